@@ -1,0 +1,56 @@
+import type { IconName } from '@/components/ui/Icon';
+import { colors } from './theme';
+
+type Side = 'supplier' | 'outlet';
+
+interface Section {
+  route: string;
+  icon: IconName;
+  color: string;
+  /** Where the section is offered, and to whom. */
+  place: 'tab' | 'business' | 'account';
+  sides: readonly Side[];
+}
+
+const both = ['supplier', 'outlet'] as const;
+
+/** Feeds the tabs, the menu and the headers, in this order. A section's label is `sections.<name>`. */
+export const sections = {
+  home: { route: '/', icon: 'home-outline', color: colors.primary, place: 'tab', sides: both },
+  catalogue: { route: '/catalogue', icon: 'grid-outline', color: colors.green, place: 'tab', sides: ['outlet'] },
+  orders: { route: '/orders', icon: 'receipt-outline', color: colors.orange, place: 'tab', sides: both },
+  products: { route: '/products', icon: 'cube-outline', color: colors.green, place: 'tab', sides: ['supplier'] },
+  menu: { route: '/menu', icon: 'menu-outline', color: colors.green, place: 'tab', sides: both },
+  suppliers: {
+    route: '/suppliers',
+    icon: 'business-outline',
+    color: colors.primary,
+    place: 'business',
+    sides: ['outlet'],
+  },
+  outlets: {
+    route: '/outlets',
+    icon: 'storefront-outline',
+    color: colors.primary,
+    place: 'business',
+    sides: ['supplier'],
+  },
+  categories: {
+    route: '/categories',
+    icon: 'pricetags-outline',
+    color: colors.green,
+    place: 'business',
+    sides: ['supplier'],
+  },
+  staff: { route: '/staff', icon: 'people-outline', color: colors.violet, place: 'business', sides: ['supplier'] },
+  settings: { route: '/settings', icon: 'settings-outline', color: colors.grey, place: 'account', sides: both },
+} as const satisfies Record<string, Section>;
+
+export type SectionName = keyof typeof sections;
+
+export function sectionsAt(place: Section['place'], side: Side): SectionName[] {
+  return (Object.keys(sections) as SectionName[]).filter((name) => {
+    const section: Section = sections[name];
+    return section.place === place && section.sides.includes(side);
+  });
+}

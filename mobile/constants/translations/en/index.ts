@@ -1,0 +1,27 @@
+import { auth } from './auth';
+import { cart } from './cart';
+import { catalogue } from './catalogue';
+import { common } from './common';
+import { home } from './home';
+import { links } from './links';
+import { onboarding } from './onboarding';
+import { orders } from './orders';
+import { products } from './products';
+import { sections } from './sections';
+import { settings } from './settings';
+import { staff } from './staff';
+
+export const en = {
+  auth,
+  cart,
+  catalogue,
+  common,
+  home,
+  links,
+  onboarding,
+  orders,
+  products,
+  sections,
+  settings,
+  staff,
+};

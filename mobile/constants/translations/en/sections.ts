@@ -1,0 +1,12 @@
+export const sections = {
+  home: 'Home',
+  catalogue: 'Catalogue',
+  orders: 'Orders',
+  products: 'Products',
+  menu: 'Menu',
+  suppliers: 'Suppliers',
+  outlets: 'Outlets',
+  categories: 'Categories',
+  staff: 'Staff',
+  settings: 'Settings',
+};
