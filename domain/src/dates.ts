@@ -1,0 +1,24 @@
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function formatFor(timeZone: string): Intl.DateTimeFormat {
+  const format =
+    formats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  formats.set(timeZone, format);
+  return format;
+}
+
+/** The calendar date, as `YYYY-MM-DD`, of a moment in a zone. "Today" is always this in the supplier's zone. */
+export function dateIn(timeZone: string, moment: Date): string {
+  const [month, day, year] = formatFor(timeZone).format(moment).split('/');
+  return `${year}-${month}-${day}`;
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+/** Every refusal that the API gives, by its stable code. `{{name}}` is filled from the problem's `params`. */
+export const errors = {
+  'bad-request': { status: 400, text: 'The request could not be read: {{cause}}' },
+  'not-signed-in': { status: 401, text: 'Sign in to continue.' },
+  'wrong-credentials': { status: 401, text: 'The e-mail address, phone number or password is wrong.' },
+  'wrong-code': { status: 401, text: 'That code is wrong or has expired. Ask for a new one.' },
+  'sign-in-first': { status: 401, text: 'You already have an account. Sign in, then open the invitation again.' },
+  forbidden: { status: 403, text: 'Your role does not allow this.' },
+  'no-organization': { status: 403, text: 'Set up your business first.' },
+  'invite-for-another': { status: 403, text: 'This invitation is for someone else.' },
+  'not-found': { status: 404, text: 'This does not exist, or is not yours to see.' },
+  'id-reused': { status: 409, text: 'This id was already used for a different request.' },
+  'identifier-taken': { status: 409, text: 'An account with this e-mail address or phone number exists. Sign in.' },
+  'already-member': { status: 409, text: 'This person already belongs to a business.' },
+  'last-owner': { status: 409, text: 'A business needs at least one owner.' },
+  'currency-fixed': { status: 409, text: 'The currency cannot change once you have products.' },
+  'already-linked': { status: 409, text: 'You are already linked to this supplier.' },
+  'link-inactive': { status: 409, text: 'The link between this supplier and outlet is not active.' },
+  'link-state': { status: 409, text: 'This link has changed, and no longer allows that.' },
+  'external-id-taken': { status: 409, text: 'Another record has this back-office id.' },
+  'sku-taken': { status: 409, text: 'Another product has this SKU.' },
+  'category-taken': { status: 409, text: 'Another category has this name.' },
+  'price-changed': { status: 409, text: 'Prices have changed. The total is now {{total}}.' },
+  'product-archived': { status: 409, text: 'No longer sold: {{names}}.' },
+  'status-conflict': { status: 409, text: 'This order has moved on, and no longer allows that.' },
+  'too-large': { status: 413, text: 'This is larger than the limit of {{limit}}.' },
+  invalid: { status: 422, text: 'Some fields need correcting.' },
+  'invalid-invite': { status: 422, text: 'This invitation is used up or has expired. Ask for a new one.' },
+  'invalid-invite-code': { status: 422, text: 'This invite code is wrong, used or expired. Ask your supplier.' },
+  'not-an-image': { status: 422, text: 'This file is not a JPEG, PNG or WebP image.' },
+  'too-many-requests': { status: 429, text: 'Too many tries. Wait {{seconds}} seconds.' },
+  'server-error': { status: 500, text: 'Something went wrong on the server. Try again.' },
+  unavailable: { status: 503, text: 'The server cannot do this right now. Try again shortly.' },
+} as const;
+
+export type ErrorCode = keyof typeof errors;
+
+const params = z.record(z.string(), z.union([z.string(), z.number()]));
+
+export const FieldError = z.object({
+  /** A JSON pointer into the body or the query, such as `/lines/0/qty`. */
+  pointer: z.string(),
+  detail: z.string(),
+  /** A key of `fieldRules`, for clients that translate. */
+  rule: z.string(),
+  params: params.optional(),
+});
+export type FieldError = z.infer<typeof FieldError>;
+
+/** RFC 9457 problem details. Some codes add members, such as the new figures of `price-changed`. */
+export const Problem = z.looseObject({
+  status: z.number(),
+  code: z.enum(Object.keys(errors) as [ErrorCode]),
+  title: z.string(),
+  params: params.optional(),
+  errors: z.array(FieldError).optional(),
+});
+export type Problem = z.infer<typeof Problem>;

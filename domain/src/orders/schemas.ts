@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { amount, date, id, longText, PageQuery, shortText, time } from '../fields';
+import { limits } from '../limits';
+import { orderStatuses } from './statuses';
+
+const status = z.enum(orderStatuses);
+
+/** Name, SKU, unit and price are copies, made when the order was placed. */
+export const OrderLine = z.object({
+  productId: id,
+  sku: z.string(),
+  name: z.string(),
+  unit: z.string(),
+  unitPrice: amount,
+  qty: z.number(),
+  lineTotal: amount,
+  discount: amount,
+});
+export type OrderLine = z.infer<typeof OrderLine>;
+
+export const OrderEvent = z.object({
+  status,
+  at: time,
+  byUser: id,
+  byName: z.string(),
+  bySide: z.enum(['supplier', 'outlet']),
+  reason: z.string().nullable(),
+});
+export type OrderEvent = z.infer<typeof OrderEvent>;
+
+export const OrderSummary = z.object({
+  id,
+  number: z.string(),
+  supplierId: id,
+  supplierName: z.string(),
+  outletId: id,
+  outletName: z.string(),
+  status,
+  /** What the caller may move the order to. */
+  nextStatuses: z.array(status),
+  currency: z.string(),
+  subtotal: amount,
+  discount: amount,
+  total: amount,
+  orderedTotal: amount,
+  lineCount: z.number(),
+  /** The day on which the server received it, in the supplier's zone. */
+  orderDate: date,
+  requestedDate: date.nullable(),
+  createdAt: time,
+  updatedAt: time,
+});
+export type OrderSummary = z.infer<typeof OrderSummary>;
+
+export const Order = OrderSummary.extend({
+  outletAddress: z.string(),
+  note: z.string(),
+  rejectReason: z.string().nullable(),
+  lines: z.array(OrderLine),
+  events: z.array(OrderEvent),
+});
+export type Order = z.infer<typeof Order>;
+
+export const NewOrder = z.strictObject({
+  id: id.optional(),
+  supplierId: id,
+  lines: z
+    .array(z.strictObject({ productId: id, qty: z.int().min(1).max(limits.orderQty) }))
+    .min(1)
+    .max(limits.orderLines),
+  note: longText.optional(),
+  requestedDate: date.nullish(),
+  /** The total that the buyer saw. A higher one makes no order. */
+  expectedTotal: amount.optional(),
+});
+export type NewOrder = z.infer<typeof NewOrder>;
+
+/** Members of the `price-changed` and `product-archived` problems: the order as it would be now. */
+export interface Requote extends Pick<Order, 'lines' | 'subtotal' | 'discount' | 'total'> {
+  archivedProductIds: string[];
+}
+
+export const StatusChange = z
+  .strictObject({ status, reason: longText.optional() })
+  .refine((change) => change.status !== 'rejected' || change.reason, { path: ['reason'], error: 'required' });
+export type StatusChange = z.infer<typeof StatusChange>;
+
+export const OrderQuery = PageQuery.extend({
+  supplierId: id.optional(),
+  outletId: id.optional(),
+  /** One status, or several with commas between. */
+  status: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(status))
+    .optional(),
+  from: date.optional(),
+  to: date.optional(),
+  /** An order's number, or words of the other side's name. */
+  q: shortText.optional(),
+});
+export type OrderQuery = z.infer<typeof OrderQuery>;
+
+/** The caller's open orders by status, and those placed today in their supplier's zone. */
+export const OrderCounts = z.object({
+  today: z.number(),
+  submitted: z.number(),
+  confirmed: z.number(),
+  shipping: z.number(),
+});
+export type OrderCounts = z.infer<typeof OrderCounts>;
