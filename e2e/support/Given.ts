@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { addMember, createOwner, link, register } from '../../tools/support/people';
+import type { Account, Member, OrganizationFields, Person } from '../../tools/support/people';
+
+interface Product {
+  id: string;
+  name: string;
+  sku: string;
+}
+
+interface Order {
+  id: string;
+  number: string;
+  total: string;
+}
+
+/** Sets a test's data up through the public API. Anything else is a call on a person's own `api`. */
+export class Given {
+  readonly member = addMember;
+  readonly link = link;
+
+  constructor(private readonly url: string) {}
+
+  /** Someone who has an account and no organisation yet. */
+  person(account?: Partial<Account>): Promise<Person> {
+    return register(this.url, account);
+  }
+
+  supplier(fields: Partial<OrganizationFields> = {}): Promise<Member> {
+    const defaults = { kind: 'supplier', name: 'Harbour Drinks', currency: 'GBP', timeZone: 'Europe/London' } as const;
+    return createOwner(this.url, { ...defaults, ...fields }, { name: 'Priya Nair' });
+  }
+
+  outlet(fields: Partial<OrganizationFields> = {}): Promise<Member> {
+    return createOwner(this.url, { kind: 'outlet', name: 'Corner Shop', address: '12 Mill Lane', ...fields });
+  }
+
+  async linkedPair(): Promise<{ supplier: Member; outlet: Member }> {
+    const [supplier, outlet] = await Promise.all([this.supplier(), this.outlet()]);
+    await link(supplier, outlet);
+    return { supplier, outlet };
+  }
+
+  product(supplier: Member, fields: object = {}): Promise<Product> {
+    const sku = randomUUID().slice(0, 8);
+    return supplier.api.post('/products', { sku, name: 'Sparkling water', unit: 'case', price: '10.00', ...fields });
+  }
+
+  order(outlet: Member, supplier: Member, lines: { productId: string; qty: number }[], fields = {}): Promise<Order> {
+    return outlet.api.post('/orders', { supplierId: supplier.organization.id, lines, ...fields });
+  }
+}
