@@ -1,18 +1,9 @@
+import type { Order } from '@sro/domain/orders/schemas';
+import type { NewOrganization } from '@sro/domain/organizations/schemas';
+import type { NewProduct, Product } from '@sro/domain/products/schemas';
 import { randomUUID } from 'node:crypto';
 import { addMember, createOwner, link, register } from '../../tools/support/people';
-import type { Account, Member, OrganizationFields, Person } from '../../tools/support/people';
-
-interface Product {
-  id: string;
-  name: string;
-  sku: string;
-}
-
-interface Order {
-  id: string;
-  number: string;
-  total: string;
-}
+import type { Account, Member, Person } from '../../tools/support/people';
 
 /** Sets a test's data up through the public API. Anything else is a call on a person's own `api`. */
 export class Given {
@@ -26,12 +17,12 @@ export class Given {
     return register(this.url, account);
   }
 
-  supplier(fields: Partial<OrganizationFields> = {}): Promise<Member> {
+  supplier(fields: Partial<NewOrganization> = {}): Promise<Member> {
     const defaults = { kind: 'supplier', name: 'Harbour Drinks', currency: 'GBP', timeZone: 'Europe/London' } as const;
     return createOwner(this.url, { ...defaults, ...fields }, { name: 'Priya Nair' });
   }
 
-  outlet(fields: Partial<OrganizationFields> = {}): Promise<Member> {
+  outlet(fields: Partial<NewOrganization> = {}): Promise<Member> {
     return createOwner(this.url, { kind: 'outlet', name: 'Corner Shop', address: '12 Mill Lane', ...fields });
   }
 
@@ -41,7 +32,7 @@ export class Given {
     return { supplier, outlet };
   }
 
-  product(supplier: Member, fields: object = {}): Promise<Product> {
+  product(supplier: Member, fields: Partial<NewProduct> = {}): Promise<Product> {
     const sku = randomUUID().slice(0, 8);
     return supplier.api.post('/products', { sku, name: 'Sparkling water', unit: 'case', price: '10.00', ...fields });
   }

@@ -1,12 +1,5 @@
-interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-interface Tokens {
-  accessToken: string;
-  refreshToken: string;
-}
+import type { Tokens } from '@sro/domain/accounts/schemas';
+import type { Page } from '@sro/domain/fields';
 
 /** One person's calls to the public API. A refusal throws, with the server's explanation. */
 export class ApiClient {
@@ -61,6 +54,7 @@ export class ApiClient {
       response = await this.send(method, path, body);
     }
     const text = await response.text();
+    if (response.status === 429) throw new Error('The server limits calls. Start it with RATE_LIMITS=off.');
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);
     return (text ? JSON.parse(text) : undefined) as Reply;
   }

@@ -1,4 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import type { Link } from '@sro/domain/links/schemas';
+import type { NewOrganization, Organization } from '@sro/domain/organizations/schemas';
+import { randomBytes } from 'node:crypto';
 import { ApiClient } from './ApiClient';
 
 export interface Account {
@@ -12,19 +14,13 @@ export interface Person extends Account {
 }
 
 export interface Member extends Person {
-  organization: { id: string; name: string };
+  organization: Organization;
 }
 
-export interface OrganizationFields {
-  kind: 'supplier' | 'outlet' | 'agent';
-  name: string;
-  address?: string;
-  currency?: string;
-  timeZone?: string;
-}
+export const randomWord = (): string => randomBytes(6).toString('hex');
 
 function completeAccount(account: Partial<Account>): Account {
-  return { name: 'Sam Carter', identifier: `${randomUUID()}@example.com`, password: randomUUID(), ...account };
+  return { name: 'Sam Carter', identifier: `${randomWord()}@example.com`, password: randomWord(), ...account };
 }
 
 /** Registers a person. An e-mail address and a password that are not given are made up. */
@@ -36,11 +32,7 @@ export async function register(url: string, given: Partial<Account> = {}): Promi
 }
 
 /** Registers a person as the owner of a new organisation. */
-export async function createOwner(
-  url: string,
-  fields: OrganizationFields,
-  account?: Partial<Account>,
-): Promise<Member> {
+export async function createOwner(url: string, fields: NewOrganization, account?: Partial<Account>): Promise<Member> {
   const person = await register(url, account);
   const { organization } = await person.api.authenticate<Pick<Member, 'organization'>>('/organizations', fields);
   return { ...person, organization };
@@ -56,7 +48,7 @@ export async function addMember(admin: Member, role: 'staff' | 'admin', given: P
 }
 
 /** Links an outlet to a supplier by invite code. */
-export async function link(supplier: Member, outlet: Member): Promise<{ id: string }> {
+export async function link(supplier: Member, outlet: Member): Promise<Link> {
   const { name } = outlet.organization;
   const { inviteCode } = await supplier.api.post<{ inviteCode: string }>('/links', { name });
   return outlet.api.post('/links/redeem', { inviteCode });
