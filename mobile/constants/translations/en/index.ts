@@ -1,3 +1,4 @@
+import { fieldRules } from '@sro/domain/validation';
 import { auth } from './auth';
 import { cart } from './cart';
 import { catalogue } from './catalogue';
@@ -16,6 +17,7 @@ export const en = {
   cart,
   catalogue,
   common,
+  fieldRules,
   home,
   links,
   onboarding,

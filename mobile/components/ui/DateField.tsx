@@ -1,0 +1,59 @@
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { formatDate } from '@/utils/format';
+import type { FieldProps } from './Field';
+import { PickerField } from './PickerField';
+
+registerTranslation('en', en);
+
+/** Days are written YYYY-MM-DD, as in the API. */
+interface Props extends FieldProps {
+  value: string | null | undefined;
+  onChange: (day: string | undefined) => void;
+  min?: string;
+  max?: string;
+  placeholder?: string;
+}
+
+function toDate(day: string | null | undefined): Date | undefined {
+  return day ? parseISO(day) : undefined;
+}
+
+export function DateField({ value, onChange, min, max, placeholder, ...field }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const [open, setOpen] = useState(false);
+
+  function choose({ date }: { date: Date | undefined }): void {
+    setOpen(false);
+    onChange(date && formatISO(date, { representation: 'date' }));
+  }
+
+  return (
+    <>
+      <PickerField
+        {...field}
+        text={value ? formatDate(value) : undefined}
+        placeholder={placeholder ?? t('common.chooseDate')}
+        icon="calendar-outline"
+        onPress={() => setOpen(true)}
+        onClear={() => onChange(undefined)}
+      />
+      {open && (
+        <DatePickerModal
+          visible
+          mode="single"
+          locale={i18n.language}
+          label={field.label}
+          date={toDate(value)}
+          validRange={{ startDate: toDate(min), endDate: toDate(max) }}
+          startWeekOnMonday
+          onConfirm={choose}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

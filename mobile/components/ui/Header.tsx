@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, readable, sizes, spacing } from '@/constants/theme';
+import { useAccent } from './accent';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** True goes back, or Home when the screen was opened from a link. A function takes over. */
+  back?: boolean | (() => void);
+  actions?: readonly { icon: IconName; label: string; onPress: () => void }[];
+  /** More for the band, under the title, such as a HeaderPill. */
+  headerContent?: ReactNode;
+  /** Lifts the readable width, for a list beside its detail. */
+  wide?: boolean;
+}
+
+function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Header({ title, subtitle, back, actions, headerContent, wide }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const accent = useAccent();
+  return (
+    <View style={{ backgroundColor: accent, paddingTop: top }}>
+      <View style={[styles.band, !wide && readable]}>
+        <View style={styles.line}>
+          {back && (
+            <IconButton
+              variant="header"
+              icon="arrow-back"
+              label={t('common.back')}
+              onPress={back === true ? goBack : back}
+            />
+          )}
+          <View style={styles.words}>
+            <Text
+              variant={back ? 'figure' : 'header'}
+              color={colors.onAccent}
+              role="heading"
+              numberOfLines={back ? 2 : 1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="secondary" color={colors.onAccent} numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions?.map((action) => (
+            <IconButton key={action.label} variant="header" {...action} />
+          ))}
+        </View>
+        {headerContent}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { padding: spacing.lg, gap: spacing.sm },
+  line: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+});

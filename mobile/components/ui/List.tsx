@@ -1,0 +1,126 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, spacing } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { Divider } from './Divider';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { LoadError } from './LoadError';
+import { Loading } from './Loading';
+
+/** The result of an RTK Query hook, paged or not. */
+interface ListQuery {
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface Props<Item> {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** The item's `id` unless given. */
+  keyOf?: (item: Item) => string;
+  query?: ListQuery;
+  /** For when there is nothing yet. */
+  empty: EmptyStateProps;
+  /** True while a search or a filter is on, so that an empty list says that nothing matches. */
+  filtered?: boolean;
+  onClearFilters?: () => void;
+  /** `cards` spaces the items apart; `rows` joins them into one card. */
+  variant?: 'cards' | 'rows';
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Room at the end for something that floats over the list. */
+  bottomInset?: number;
+}
+
+function idOf(item: unknown): string {
+  return (item as { id: string }).id;
+}
+
+/** A long list with all its states. Put it in a `<Screen scroll={false}>`. */
+export function List<Item>({
+  items,
+  renderItem,
+  keyOf = idOf,
+  query,
+  empty,
+  filtered,
+  onClearFilters,
+  variant = 'cards',
+  header,
+  footer,
+  bottomInset = 0,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const refreshControl = usePullToRefresh(query?.refetch);
+  const failure = query?.error && !query.isFetching ? <LoadError error={query.error} onRetry={query.refetch} /> : null;
+
+  function placeholder(): ReactElement {
+    if (query?.isFetching) return <Loading />;
+    if (failure) return failure;
+    if (!filtered) return <EmptyState {...empty} />;
+    const action = onClearFilters && { label: t('common.clearFilters'), onPress: onClearFilters };
+    return (
+      <EmptyState icon="search-outline" title={t('common.noMatch')} message={t('common.noMatchHint')} action={action} />
+    );
+  }
+
+  function cell({ item, index }: { item: Item; index: number }): ReactElement {
+    if (variant === 'cards') return <View style={styles.card}>{renderItem(item, index)}</View>;
+    return (
+      <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+        {index > 0 && <Divider inset />}
+        {renderItem(item, index)}
+      </View>
+    );
+  }
+
+  function loadMore(): void {
+    if (query?.hasNextPage && !query.isFetching && !query.error) query.fetchNextPage?.();
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={cell}
+      keyExtractor={keyOf}
+      ListHeaderComponent={<View style={header ? styles.header : styles.top}>{header}</View>}
+      ListEmptyComponent={placeholder()}
+      ListFooterComponent={
+        <View style={[styles.footer, { paddingBottom: spacing.lg + bottomInset }]}>
+          {query?.isFetchingNextPage && <Loading />}
+          {items.length > 0 && failure}
+          {footer}
+        </View>
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      // New records arrive at the top, where holding the scroll position would hide them.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { height: spacing.lg },
+  header: { padding: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
+  card: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  row: {
+    marginHorizontal: spacing.lg,
+    backgroundColor: colors.card,
+    borderColor: colors.divider,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    overflow: 'hidden',
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+});

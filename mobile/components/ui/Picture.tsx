@@ -1,0 +1,46 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { colors, radius } from '@/constants/theme';
+import { absoluteUrl } from '@/services/serverAddress';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  /** As the API gives it. Without one, the icon shows. */
+  url: string | null | undefined;
+  /** The side of a square. Leave it out to size the picture with `style`. */
+  size?: number;
+  /** Leave it out when text beside the picture says the same. */
+  label?: string;
+  icon?: IconName;
+  fit?: 'cover' | 'contain';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Picture({ url, size, label = '', icon = 'image-outline', fit = 'cover', style }: Props): ReactElement {
+  return (
+    <View style={[styles.frame, size !== undefined && { width: size, height: size }, style]}>
+      {!url && <Icon name={icon} size={size ? size * 0.45 : 48} color={colors.outline} />}
+      {url ? (
+        <Image
+          source={absoluteUrl(url)}
+          recyclingKey={url}
+          alt={label}
+          accessibilityLabel={label}
+          contentFit={fit}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.divider,
+  },
+});

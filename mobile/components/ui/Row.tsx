@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, sizes, spacing, tint } from '@/constants/theme';
+import { useAccent } from './accent';
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  /** Drawn on a tinted disc. Use `left` for an avatar or a picture. */
+  icon?: IconName;
+  color?: string;
+  left?: ReactNode;
+  /** Replaces the chevron. It lies outside the row's own button, so it may hold controls. */
+  right?: ReactNode;
+  /** Makes the row one of a set of choices, tinted and ticked when true. */
+  selected?: boolean;
+  danger?: boolean;
+  onPress?: () => void;
+  accessibilityLabel?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  icon,
+  color,
+  left,
+  right,
+  selected,
+  danger,
+  onPress,
+  accessibilityLabel,
+}: Props): ReactElement {
+  const accent = useAccent();
+  const isChoice = selected !== undefined;
+  const content = (
+    <>
+      {icon ? <IconDisc icon={icon} color={danger ? colors.danger : color} /> : left}
+      <View style={styles.words}>
+        <Text variant="strong" color={danger ? colors.danger : undefined} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color={selected ? colors.grey : undefined} numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {selected && <Icon name="checkmark-circle" size={22} color={accent} />}
+      {onPress && !right && !isChoice && !danger && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, selected && { backgroundColor: tint(accent) }]}>
+      {onPress ? (
+        <Touchable
+          role={isChoice ? 'radio' : 'button'}
+          aria-checked={selected}
+          aria-label={accessibilityLabel}
+          onPress={() => onPress()}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {right ? <View style={styles.right}>{right}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  words: { flex: 1 },
+  right: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.lg },
+});

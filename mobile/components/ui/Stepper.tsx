@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, fonts, radius, sizes, spacing, typography } from '@/constants/theme';
+import { IconButton } from './IconButton';
+
+interface Props {
+  value: number;
+  onChange: (value: number) => void;
+  /** Names the field, such as "Quantity of Green tea". The buttons are "Increase <label>" and "Decrease <label>". */
+  label: string;
+  min?: number;
+  max?: number;
+  disabled?: boolean;
+}
+
+export function Stepper({ value, onChange, label, min = 0, max = 9999, disabled }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<string | null>(null);
+
+  function commit(next: number): void {
+    setDraft(null);
+    const allowed = Math.min(max, Math.max(min, next));
+    if (allowed !== value) onChange(allowed);
+  }
+
+  // A blank or a zero waits for the field to be left, since reporting it could remove the line being typed in.
+  function type(text: string): void {
+    if (!/^\d*$/.test(text)) return;
+    const typed = Number(text);
+    if (typed >= Math.max(min, 1)) commit(typed);
+    else setDraft(text);
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="remove"
+        variant="tinted"
+        label={t('common.decrease', { name: label })}
+        disabled={disabled || value <= min}
+        onPress={() => commit(value - 1)}
+      />
+      <TextInput
+        aria-label={label}
+        value={draft ?? String(value)}
+        onChangeText={type}
+        onBlur={() => commit(draft ? Number(draft) : value)}
+        editable={!disabled}
+        inputMode="numeric"
+        returnKeyType="done"
+        maxLength={String(max).length}
+        maxFontSizeMultiplier={1.2}
+        selectTextOnFocus
+        style={styles.field}
+      />
+      <IconButton
+        icon="add"
+        variant="tinted"
+        label={t('common.increase', { name: label })}
+        disabled={disabled || value >= max}
+        onPress={() => commit(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  field: {
+    width: 56,
+    height: sizes.touch,
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: fonts.medium,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.control,
+  },
+});

@@ -1,0 +1,61 @@
+import { currencyDecimals, formatAmount } from '@sro/domain/money';
+import { parseISO } from 'date-fns/parseISO';
+import { i18n } from '@/constants/translations/i18n';
+
+// Making a formatter is slow on Hermes, and lists format on every row.
+function perKey<Formatter>(make: (language: string, key: string) => Formatter): (key?: string) => Formatter {
+  const made = new Map<string, Formatter>();
+  return (key = '') => {
+    const id = `${i18n.language} ${key}`;
+    const formatter = made.get(id) ?? make(i18n.language, key);
+    made.set(id, formatter);
+    return formatter;
+  };
+}
+
+const moneyFormat = perKey((language, currency) => {
+  const digits = currencyDecimals(currency);
+  return new Intl.NumberFormat(language, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+});
+const numberFormat = perKey((language) => new Intl.NumberFormat(language));
+const dateFormat = perKey(
+  (language) => new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short', year: 'numeric' }),
+);
+const dateTimeFormat = perKey(
+  (language) =>
+    new Intl.DateTimeFormat(language, {
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+);
+
+/** Hermes formats only floats, which keep every cent below this. */
+const EXACT_BELOW = 1e13;
+
+/** Takes an amount as the API writes it, or a bigint of hundredths. */
+export function formatMoney(amount: string | bigint, currency: string): string {
+  const text = typeof amount === 'bigint' ? formatAmount(amount, currency) : amount;
+  const value = Number(text);
+  return Math.abs(value) < EXACT_BELOW ? moneyFormat(currency).format(value) : `${currency} ${text}`;
+}
+
+export function formatNumber(value: number): string {
+  return numberFormat().format(value);
+}
+
+/** Takes a day (`YYYY-MM-DD`), which stays that day in any zone, or a moment, shown in the device's zone. */
+export function formatDate(iso: string): string {
+  return dateFormat().format(parseISO(iso));
+}
+
+export function formatDateTime(iso: string): string {
+  return dateTimeFormat().format(parseISO(iso));
+}
