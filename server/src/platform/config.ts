@@ -1,0 +1,31 @@
+import { join, resolve } from 'node:path';
+import { z } from 'zod';
+import { packageRoot } from './packageRoot';
+
+const Settings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
+  RATE_LIMITS: z.enum(['on', 'off']).default('on'),
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
+  WEB_DIR: z.string().default(join(packageRoot, 'mobile', 'dist')),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+  SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+});
+
+export type Config = z.infer<typeof Settings>;
+
+/** A setting that the operator must mend, shown without a stack trace. */
+export class SetupError extends Error {}
+
+export function readConfig(env: NodeJS.ProcessEnv): Config {
+  const result = Settings.refine((settings) => !settings.SMTP_URL || settings.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'SMTP_URL needs a sender address',
+  }).safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')));
+  if (!result.success) throw new SetupError(`A setting is wrong:\n${z.prettifyError(result.error)}`);
+  return { ...result.data, DATA_DIR: resolve(result.data.DATA_DIR), WEB_DIR: resolve(result.data.WEB_DIR) };
+}

@@ -1,0 +1,60 @@
+import { join } from 'node:path';
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Config } from '../config';
+import { packageRoot } from '../packageRoot';
+import { repeat } from '../repeat';
+import { locks } from './locks';
+
+/** The database, or a transaction on it. */
+export type Db = PgDatabase<NodePgQueryResultHKT>;
+export type Pool = pg.Pool;
+
+export interface Database {
+  db: Db;
+  pool: Pool;
+  close: () => Promise<void>;
+}
+
+const UPKEEP_MS = 60_000;
+
+async function migrateOnce(pool: Pool): Promise<void> {
+  const client = await pool.connect();
+  try {
+    await client.query('select pg_advisory_lock($1)', [locks.migrations]);
+    await migrate(drizzle(client), { migrationsFolder: join(packageRoot, 'server', 'migrations') });
+    await client.query('select pg_advisory_unlock($1)', [locks.migrations]);
+  } finally {
+    client.release();
+  }
+}
+
+/** The embedded database has no background workers, so its log and dead rows would grow without end. */
+async function upkeep(pool: Pool): Promise<void> {
+  const { rows } = await pool.query<{ name: string }>("select tablename as name from pg_tables where schemaname = 'public'");
+  for (const { name } of rows) await pool.query(`vacuum analyze ${pg.escapeIdentifier(name)}`);
+  await pool.query('checkpoint');
+}
+
+/** Opens PostgreSQL, or else the embedded database, and brings its tables up to date. */
+export async function openDatabase(config: Config, onError: (error: unknown) => void): Promise<Database> {
+  const embedded = config.DATABASE_URL ? null : await (await import('./openEmbedded')).openEmbedded(config.DATA_DIR);
+  const pool = new pg.Pool(embedded?.config ?? { connectionString: config.DATABASE_URL, connectionTimeoutMillis: 10_000 });
+  // A connection that breaks, idle or in use, must not end the process. Its query fails, and the pool replaces it.
+  pool.on('error', onError).on('connect', (client) => client.on('error', onError));
+  const chores = embedded && repeat(UPKEEP_MS, () => upkeep(pool), onError);
+  const close = async (): Promise<void> => {
+    await chores?.stop();
+    await pool.end();
+    await embedded?.close();
+  };
+  try {
+    await migrateOnce(pool);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { db: drizzle(pool, { casing: 'snake_case' }), pool, close };
+}

@@ -1,0 +1,76 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import { limits } from '@sro/domain/limits';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { Person, Services } from '../context';
+import { Refusal } from '../Refusal';
+import { addRoute } from './addRoute';
+import type { Route } from './route';
+import { sendProblem } from './sendProblem';
+import { serveWebApp } from './serveWebApp';
+
+export type Identify = (token: string) => Promise<Person | null>;
+
+/** A minute's allowance. Signed-out callers share an address's, and a whole market may share one address. */
+const REQUESTS_A_MINUTE = { person: 1200, address: 6000 };
+
+export async function buildHttp(services: Services, routes: Route[], identify: Identify): Promise<FastifyInstance> {
+  const { config, log } = services;
+  const app = Fastify({
+    loggerInstance: log,
+    bodyLimit: limits.jsonBytes,
+    trustProxy: config.TRUST_PROXY ?? false,
+    frameworkErrors: sendProblem,
+  });
+  app.setErrorHandler(sendProblem).setNotFoundHandler(() => {
+    throw new Refusal('not-found');
+  });
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Plain HTTP must work on a local network.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(cookie, { hook: false });
+  await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 10 } });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Supplier Retail Ordering API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(swaggerUi, { routePrefix: '/docs' });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  await serveWebApp(app, config.WEB_DIR);
+
+  await app.register(async (api) => {
+    api.decorateRequest('person', null).addHook('onRequest', async (request) => {
+      const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      if (token) request.person = await identify(token);
+    });
+    if (config.RATE_LIMITS === 'on') {
+      await api.register(rateLimit, {
+        timeWindow: 60_000,
+        keyGenerator: (request) => request.person?.userId ?? request.ip,
+        max: (request) => (request.person ? REQUESTS_A_MINUTE.person : REQUESTS_A_MINUTE.address),
+        errorResponseBuilder: (_request, { ttl }) => new Refusal('too-many-requests', { seconds: Math.ceil(ttl / 1000) }),
+      });
+    }
+    for (const route of routes) addRoute(api, services, route);
+  });
+  return app;
+}

@@ -1,0 +1,50 @@
+import type { ErrorCode } from '@sro/domain/errors';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import type { Creation } from '../createOnce';
+import type { Access } from './access';
+
+interface Input<Params, Query, Body> {
+  params: Params;
+  query: Query;
+  body: Body;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+interface Declaration<Caller, Params, Query, Body, Answer, Result> {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  url: string;
+  summary: string;
+  access: Access<Caller>;
+  params?: z.ZodType<Params>;
+  query?: z.ZodType<Query>;
+  body?: z.ZodType<Body>;
+  /** The body is a multipart form with one `file`, which the handler reads from `request`. */
+  multipart?: boolean;
+  /** Left out where the answer is empty or is not JSON. */
+  response?: z.ZodType<Answer>;
+  /** By default 200, or 204 with no `response`. */
+  status?: number;
+  /** Refusals beyond those that follow from the access rule and the schemas. */
+  errors?: ErrorCode[];
+  /** Unique constraints that this call may break, and the refusal that each stands for. */
+  conflicts?: Record<string, ErrorCode>;
+  handle(ctx: Context<Caller>, input: Input<Params, Query, Body>): Promise<Result>;
+}
+
+export type Route = Declaration<unknown, unknown, unknown, unknown, unknown, unknown> & { creates?: boolean };
+
+export function route<Caller, Params, Query, Body, Answer>(
+  declaration: Declaration<Caller, Params, Query, Body, Answer, NoInfer<Answer>>,
+): Route {
+  return declaration;
+}
+
+/** A POST that answers 201, or 200 to a retry. */
+export function creationRoute<Caller, Params, Query, Body, Answer>(
+  declaration: Omit<Declaration<Caller, Params, Query, Body, Answer, Creation<NoInfer<Answer>>>, 'method' | 'status'>,
+): Route {
+  return { ...declaration, method: 'POST', creates: true, errors: ['id-reused', ...(declaration.errors ?? [])] };
+}

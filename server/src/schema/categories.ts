@@ -1,0 +1,15 @@
+import { integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { organizations } from './organizations';
+
+export const categories = pgTable(
+  'categories',
+  {
+    id: uuid().primaryKey(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    name: text().notNull(),
+    sort: integer().notNull().default(0),
+  },
+  (t) => [unique('categories_name').on(t.supplierId, t.name)],
+);

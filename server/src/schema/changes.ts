@@ -1,0 +1,28 @@
+import type { ChangeAction, ChangeKind, Notice } from '@sro/domain/changes';
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+
+export const changes = pgTable(
+  'changes',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    /** Given after the commit, since ids are taken before it and a reader that follows them would skip rows. */
+    position: bigint({ mode: 'number' }),
+    kind: text().$type<ChangeKind>().notNull(),
+    action: text().$type<ChangeAction>().notNull(),
+    recordId: uuid().notNull(),
+    /** Who may know: these two, and with `broadcast` every outlet that is actively linked to the supplier. */
+    supplierId: uuid(),
+    outletId: uuid(),
+    broadcast: boolean().notNull().default(false),
+    byUser: uuid(),
+    byOrgId: uuid(),
+    notice: jsonb().$type<Notice>(),
+    at: instant().notNull(),
+  },
+  (t) => [
+    index('changes_unnumbered').on(t.id).where(sql`${t.position} is null`),
+    uniqueIndex('changes_position').on(t.position).where(sql`${t.position} is not null`),
+  ],
+);

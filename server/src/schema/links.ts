@@ -1,0 +1,30 @@
+import { linkStatuses } from '@sro/domain/links/schemas';
+import { sql } from 'drizzle-orm';
+import { check, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant, isKnown } from './columns';
+import { organizations } from './organizations';
+
+export const links = pgTable(
+  'links',
+  {
+    id: uuid().primaryKey(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    outletId: uuid().references(() => organizations.id),
+    status: text({ enum: linkStatuses }).notNull(),
+    name: text().notNull(),
+    searchText: text().notNull(),
+    externalId: text(),
+    inviteCode: text().unique('links_invite_code'),
+    inviteExpiresAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    unique('links_pair').on(t.outletId, t.supplierId),
+    unique('links_external_id').on(t.supplierId, t.externalId),
+    index('links_by_supplier').on(t.supplierId, t.createdAt, t.id),
+    check('links_status', isKnown(t.status)),
+    check('links_claimed', sql`${t.status} <> 'active' or ${t.outletId} is not null`),
+  ],
+);

@@ -1,0 +1,20 @@
+import { roles } from '@sro/domain/members/schemas';
+import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from './accounts';
+import { instant, isKnown } from './columns';
+import { organizations } from './organizations';
+
+export const members = pgTable(
+  'members',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    role: text({ enum: roles }).notNull(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [index('members_by_org').on(t.orgId, t.createdAt, t.userId), check('members_role', isKnown(t.role))],
+);

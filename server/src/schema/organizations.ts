@@ -1,0 +1,25 @@
+import { organizationKinds } from '@sro/domain/organizations/schemas';
+import { sql } from 'drizzle-orm';
+import { check, doublePrecision, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, isKnown } from './columns';
+
+export const organizations = pgTable(
+  'organizations',
+  {
+    id: uuid().primaryKey(),
+    kind: text({ enum: organizationKinds }).notNull(),
+    name: text().notNull(),
+    searchText: text().notNull(),
+    address: text().notNull().default(''),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    logoUrl: text(),
+    currency: text(),
+    timeZone: text(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    check('organizations_kind', isKnown(t.kind)),
+    check('organizations_money', sql`${t.kind} <> 'supplier' or (${t.currency}, ${t.timeZone}) is not null`),
+  ],
+);

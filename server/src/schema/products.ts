@@ -1,0 +1,36 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, index, integer, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { categories } from './categories';
+import { instant } from './columns';
+import { organizations } from './organizations';
+
+export const products = pgTable(
+  'products',
+  {
+    id: uuid().primaryKey(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    categoryId: uuid().references(() => categories.id),
+    sku: text().notNull(),
+    name: text().notNull(),
+    unit: text().notNull(),
+    price: numeric({ precision: 12, scale: 2 }).notNull(),
+    description: text().notNull().default(''),
+    imageUrls: text().array().notNull().default([]),
+    barcode: text(),
+    orderMultiple: integer().notNull().default(1),
+    archived: boolean().notNull().default(false),
+    externalId: text(),
+    searchText: text().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  (t) => [
+    unique('products_sku').on(t.supplierId, t.sku),
+    unique('products_external_id').on(t.supplierId, t.externalId),
+    index('products_by_name').on(t.supplierId, t.name, t.id),
+    index('products_by_category').on(t.categoryId, t.name, t.id),
+    index('products_search').using('gin', t.searchText.op('gin_trgm_ops')),
+    check('products_figures', sql`${t.price} >= 0 and ${t.orderMultiple} >= 1`),
+  ],
+);
