@@ -1,4 +1,5 @@
 import { healthRoutes } from './features/health/routes';
+import { orderRoutes } from './features/orders/routes';
 import type { Route } from './platform/http/route';
 
-export const routes: Route[] = [...healthRoutes];
+export const routes: Route[] = [...healthRoutes, ...orderRoutes];

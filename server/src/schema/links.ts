@@ -1,7 +1,7 @@
 import { linkStatuses } from '@sro/domain/links/schemas';
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant, isKnown } from './columns';
+import { instant, isOneOf } from './columns';
 import { organizations } from './organizations';
 
 export const links = pgTable(
@@ -24,7 +24,7 @@ export const links = pgTable(
     unique('links_pair').on(t.outletId, t.supplierId),
     unique('links_external_id').on(t.supplierId, t.externalId),
     index('links_by_supplier').on(t.supplierId, t.createdAt, t.id),
-    check('links_status', isKnown(t.status)),
+    check('links_status', isOneOf(t.status, linkStatuses)),
     check('links_claimed', sql`${t.status} <> 'active' or ${t.outletId} is not null`),
   ],
 );

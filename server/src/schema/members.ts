@@ -1,7 +1,7 @@
 import { roles } from '@sro/domain/members/schemas';
 import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
-import { instant, isKnown } from './columns';
+import { instant, isOneOf } from './columns';
 import { organizations } from './organizations';
 
 export const members = pgTable(
@@ -16,5 +16,5 @@ export const members = pgTable(
     role: text({ enum: roles }).notNull(),
     createdAt: instant().notNull(),
   },
-  (t) => [index('members_by_org').on(t.orgId, t.createdAt, t.userId), check('members_role', isKnown(t.role))],
+  (t) => [index('members_by_org').on(t.orgId, t.createdAt, t.userId), check('members_role', isOneOf(t.role, roles))],
 );

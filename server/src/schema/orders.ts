@@ -1,8 +1,21 @@
 import type { OrderEvent, OrderLine } from '@sro/domain/orders/schemas';
 import { orderStatuses } from '@sro/domain/orders/statuses';
 import { sql } from 'drizzle-orm';
-import { bigint, check, date, index, integer, json, jsonb, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant, isKnown } from './columns';
+import {
+  bigint,
+  check,
+  date,
+  index,
+  integer,
+  json,
+  jsonb,
+  numeric,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { instant, isOneOf } from './columns';
 import { organizations } from './organizations';
 
 const TOTAL = { precision: 20, scale: 2 };
@@ -38,7 +51,7 @@ export const orders = pgTable(
     index('orders_by_status').on(t.supplierId, t.status, t.number),
     index('orders_by_date').on(t.supplierId, t.orderDate),
     index('orders_by_outlet').on(t.outletId, t.createdAt, t.number),
-    check('orders_status', isKnown(t.status)),
+    check('orders_status', isOneOf(t.status, orderStatuses)),
     check('orders_totals', sql`${t.total} = ${t.subtotal} - ${t.discount} and ${t.total} >= 0 and ${t.lineCount} > 0`),
   ],
 );

@@ -1,7 +1,7 @@
 import { organizationKinds } from '@sro/domain/organizations/schemas';
 import { sql } from 'drizzle-orm';
 import { check, doublePrecision, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, isKnown } from './columns';
+import { instant, isOneOf } from './columns';
 
 export const organizations = pgTable(
   'organizations',
@@ -19,7 +19,7 @@ export const organizations = pgTable(
     createdAt: instant().notNull(),
   },
   (t) => [
-    check('organizations_kind', isKnown(t.kind)),
+    check('organizations_kind', isOneOf(t.kind, organizationKinds)),
     check('organizations_money', sql`${t.kind} <> 'supplier' or (${t.currency}, ${t.timeZone}) is not null`),
   ],
 );

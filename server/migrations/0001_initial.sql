@@ -1,0 +1,154 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"identifier" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_identifier" UNIQUE("identifier")
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"sort" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "categories_name" UNIQUE("supplier_id","name")
+);
+--> statement-breakpoint
+CREATE TABLE "changes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"position" bigint,
+	"kind" text NOT NULL,
+	"action" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"supplier_id" uuid,
+	"outlet_id" uuid,
+	"broadcast" boolean DEFAULT false NOT NULL,
+	"by_user" uuid,
+	"by_org_id" uuid,
+	"notice" jsonb,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "links" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"outlet_id" uuid,
+	"status" text NOT NULL,
+	"name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"external_id" text,
+	"invite_code" text,
+	"invite_expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "links_invite_code" UNIQUE("invite_code"),
+	CONSTRAINT "links_pair" UNIQUE("outlet_id","supplier_id"),
+	CONSTRAINT "links_external_id" UNIQUE("supplier_id","external_id"),
+	CONSTRAINT "links_status" CHECK ("links"."status" in ('pending', 'active', 'ended')),
+	CONSTRAINT "links_claimed" CHECK ("links"."status" <> 'active' or "links"."outlet_id" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "members_role" CHECK ("members"."role" in ('owner', 'admin', 'staff'))
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"outlet_id" uuid NOT NULL,
+	"number" bigint NOT NULL,
+	"status" text NOT NULL,
+	"subtotal" numeric(20, 2) NOT NULL,
+	"discount" numeric(20, 2) NOT NULL,
+	"total" numeric(20, 2) NOT NULL,
+	"ordered_total" numeric(20, 2) NOT NULL,
+	"line_count" integer NOT NULL,
+	"order_date" date NOT NULL,
+	"requested_date" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"note" text NOT NULL,
+	"lines" json NOT NULL,
+	"events" jsonb NOT NULL,
+	CONSTRAINT "orders_number" UNIQUE("supplier_id","number"),
+	CONSTRAINT "orders_status" CHECK ("orders"."status" in ('submitted', 'confirmed', 'shipping', 'delivered', 'cancelled', 'rejected')),
+	CONSTRAINT "orders_totals" CHECK ("orders"."total" = "orders"."subtotal" - "orders"."discount" and "orders"."total" >= 0 and "orders"."line_count" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "organizations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"search_text" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"logo_url" text,
+	"currency" text,
+	"time_zone" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "organizations_kind" CHECK ("organizations"."kind" in ('supplier', 'outlet', 'agent')),
+	CONSTRAINT "organizations_money" CHECK ("organizations"."kind" <> 'supplier' or ("organizations"."currency", "organizations"."time_zone") is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"category_id" uuid,
+	"sku" text NOT NULL,
+	"name" text NOT NULL,
+	"unit" text NOT NULL,
+	"price" numeric(12, 2) NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"image_urls" text[] DEFAULT '{}' NOT NULL,
+	"barcode" text,
+	"order_multiple" integer DEFAULT 1 NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"external_id" text,
+	"search_text" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "products_sku" UNIQUE("supplier_id","sku"),
+	CONSTRAINT "products_external_id" UNIQUE("supplier_id","external_id"),
+	CONSTRAINT "products_figures" CHECK ("products"."price" >= 0 and "products"."order_multiple" >= 1)
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "categories" ADD CONSTRAINT "categories_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "links" ADD CONSTRAINT "links_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes"."position" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "changes_position" ON "changes" USING btree ("position") WHERE "changes"."position" is not null;--> statement-breakpoint
+CREATE INDEX "links_by_supplier" ON "links" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "members_by_org" ON "members" USING btree ("org_id","created_at","user_id");--> statement-breakpoint
+CREATE INDEX "orders_by_status" ON "orders" USING btree ("supplier_id","status","number");--> statement-breakpoint
+CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date");--> statement-breakpoint
+CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number");--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","name","id");--> statement-breakpoint
+CREATE INDEX "products_by_category" ON "products" USING btree ("category_id","name","id");--> statement-breakpoint
+CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);

@@ -1,0 +1,45 @@
+import { formatAmount, parseAmount } from '@sro/domain/money';
+import type { Order, OrderSummary } from '@sro/domain/orders/schemas';
+import { nextStatuses } from '@sro/domain/orders/statuses';
+import type { Side } from '@sro/domain/organizations/schemas';
+import type { orders } from '../../schema/orders';
+
+export type OrderRow = typeof orders.$inferSelect;
+
+type SummaryRow = Omit<OrderRow, 'note' | 'lines' | 'events'> &
+  Pick<OrderSummary, 'supplierName' | 'outletName' | 'currency'>;
+
+export function summaryView(row: SummaryRow, side: Side): OrderSummary {
+  const money = (stored: string): string => formatAmount(parseAmount(stored), row.currency);
+  return {
+    id: row.id,
+    number: String(row.number),
+    supplierId: row.supplierId,
+    supplierName: row.supplierName,
+    outletId: row.outletId,
+    outletName: row.outletName,
+    status: row.status,
+    nextStatuses: nextStatuses(row.status, side),
+    currency: row.currency,
+    subtotal: money(row.subtotal),
+    discount: money(row.discount),
+    total: money(row.total),
+    orderedTotal: money(row.orderedTotal),
+    lineCount: row.lineCount,
+    orderDate: row.orderDate,
+    requestedDate: row.requestedDate,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+  };
+}
+
+export function orderView(row: OrderRow & SummaryRow & Pick<Order, 'outletAddress'>, side: Side): Order {
+  return {
+    ...summaryView(row, side),
+    outletAddress: row.outletAddress,
+    note: row.note,
+    rejectReason: row.events.find(({ status }) => status === 'rejected')?.reason ?? null,
+    lines: row.lines,
+    events: row.events,
+  };
+}

@@ -1,0 +1,68 @@
+import type { Page } from '@sro/domain/fields';
+import type { Order, OrderQuery, OrderSummary } from '@sro/domain/orders/schemas';
+import { and, eq, getTableColumns, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Context, Member } from '../../platform/context';
+import { hasWords } from '../../platform/database/hasWords';
+import { paginate } from '../../platform/database/paginate';
+import { found } from '../../platform/Refusal';
+import { orders } from '../../schema/orders';
+import { organizations } from '../../schema/organizations';
+import { orderView, summaryView } from './orderViews';
+
+const supplier = alias(organizations, 'supplier');
+const outlet = alias(organizations, 'outlet');
+
+const { note, lines, events, ...figures } = getTableColumns(orders);
+const summaryColumns = {
+  ...figures,
+  supplierName: supplier.name,
+  outletName: outlet.name,
+  currency: sql<string>`${supplier.currency}`,
+};
+
+export function ownOrders({ side, orgId }: Member): SQL {
+  return eq(side === 'supplier' ? orders.supplierId : orders.outletId, orgId);
+}
+
+export async function readOrder({ db, caller }: Context, id: string): Promise<Order> {
+  const rows = await db
+    .select({ ...summaryColumns, note, lines, events, outletAddress: outlet.address })
+    .from(orders)
+    .innerJoin(supplier, eq(supplier.id, orders.supplierId))
+    .innerJoin(outlet, eq(outlet.id, orders.outletId))
+    .where(and(eq(orders.id, id), ownOrders(caller)));
+  return orderView(found(rows), caller.side);
+}
+
+function matching({ side }: Member, q: string): SQL {
+  const byName = hasWords(side === 'supplier' ? outlet.searchText : supplier.searchText, q) ?? sql`true`;
+  const number = /^#?(\d{1,15})$/.exec(q)?.[1];
+  return number ? sql`(${eq(orders.number, Number(number))} or ${byName})` : byName;
+}
+
+export function listOrders({ db, caller }: Context, query: OrderQuery): Promise<Page<OrderSummary>> {
+  const { supplierId, outletId, status, from, to, q } = query;
+  const select = db
+    .select(summaryColumns)
+    .from(orders)
+    .innerJoin(supplier, eq(supplier.id, orders.supplierId))
+    .innerJoin(outlet, eq(outlet.id, orders.outletId));
+  // A supplier's numbers rise with time. An outlet's orders carry several suppliers' numbers.
+  const isSupplier = caller.side === 'supplier';
+  return paginate(select, query, {
+    where: and(
+      ownOrders(caller),
+      supplierId ? eq(orders.supplierId, supplierId) : undefined,
+      outletId ? eq(orders.outletId, outletId) : undefined,
+      status && inArray(orders.status, status),
+      from ? gte(orders.orderDate, from) : undefined,
+      to ? lte(orders.orderDate, to) : undefined,
+      q ? matching(caller, q) : undefined,
+    ),
+    by: isSupplier ? [orders.number] : [orders.createdAt, orders.number, orders.id],
+    key: (row) => (isSupplier ? [row.number] : [row.createdAt, row.number, row.id]),
+    direction: 'desc',
+    view: (row) => summaryView(row, caller.side),
+  });
+}
