@@ -11,16 +11,19 @@ interface Props {
   label: string;
   min?: number;
   max?: number;
+  /** The buttons move between multiples of this, and a typed number is rounded up to one when the field is left. */
+  step?: number;
   disabled?: boolean;
 }
 
-export function Stepper({ value, onChange, label, min = 0, max = 9999, disabled }: Props): ReactElement {
+export function Stepper({ value, onChange, label, min = 0, max = 9999, step = 1, disabled }: Props): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<string | null>(null);
+  const highest = max - (max % step);
 
   function commit(next: number): void {
     setDraft(null);
-    const allowed = Math.min(max, Math.max(min, next));
+    const allowed = Math.min(highest, Math.max(min, next));
     if (allowed !== value) onChange(allowed);
   }
 
@@ -39,13 +42,13 @@ export function Stepper({ value, onChange, label, min = 0, max = 9999, disabled 
         variant="tinted"
         label={t('common.decrease', { name: label })}
         disabled={disabled || value <= min}
-        onPress={() => commit(value - 1)}
+        onPress={() => commit((Math.ceil(value / step) - 1) * step)}
       />
       <TextInput
         aria-label={label}
         value={draft ?? String(value)}
         onChangeText={type}
-        onBlur={() => commit(draft ? Number(draft) : value)}
+        onBlur={() => commit(Math.ceil((draft ? Number(draft) : value) / step) * step)}
         editable={!disabled}
         inputMode="numeric"
         returnKeyType="done"
@@ -58,8 +61,8 @@ export function Stepper({ value, onChange, label, min = 0, max = 9999, disabled 
         icon="add"
         variant="tinted"
         label={t('common.increase', { name: label })}
-        disabled={disabled || value >= max}
-        onPress={() => commit(value + 1)}
+        disabled={disabled || value >= highest}
+        onPress={() => commit((Math.floor(value / step) + 1) * step)}
       />
     </View>
   );

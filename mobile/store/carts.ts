@@ -1,0 +1,102 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { parseAmount } from '@sro/domain/money';
+import type { Requote } from '@sro/domain/orders/schemas';
+import type { Product } from '@sro/domain/products/schemas';
+
+/** A product as the buyer last saw it, so that a cart reads and adds up without the server. */
+export interface CartLine extends Pick<Product, 'name' | 'unit' | 'orderMultiple' | 'archived'> {
+  productId: string;
+  unitPrice: string;
+  /** The price that the line had before the supplier changed it. */
+  previousPrice?: string;
+  qty: number;
+}
+
+export interface Cart {
+  lines: CartLine[];
+  note: string;
+  requestedDate: string | null;
+  /** The total that the server last refused. */
+  previousTotal?: string;
+  /** The id under which this very content was sent, with no answer yet. Sending it again makes one order. */
+  orderId?: string;
+}
+
+interface CartsState {
+  /** Whose catalogue the buyer had open last. */
+  supplierId: string | null;
+  bySupplier: Record<string, Cart>;
+}
+
+type CartAction<Fields = unknown> = PayloadAction<{ supplierId: string } & Fields>;
+
+export const emptyCart: Cart = { lines: [], note: '', requestedDate: null };
+const initialState: CartsState = { supplierId: null, bySupplier: {} };
+
+/** Other content is another order, so it gives up the id. */
+function revise(state: CartsState, supplierId: string, change: (cart: Cart) => Partial<Cart>): void {
+  const cart = state.bySupplier[supplierId] ?? emptyCart;
+  state.bySupplier[supplierId] = { ...cart, orderId: undefined, previousTotal: undefined, ...change(cart) };
+}
+
+function withLine(cart: Cart, line: CartLine): CartLine[] {
+  const isOther = ({ productId }: CartLine): boolean => productId !== line.productId;
+  if (line.qty === 0) return cart.lines.filter(isOther);
+  return cart.lines.every(isOther) ? [...cart.lines, line] : cart.lines.map((old) => (isOther(old) ? old : line));
+}
+
+function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
+  const prices = new Map(requote.lines.map((line) => [line.productId, line.unitPrice]));
+  const archived = new Set(requote.archivedProductIds);
+  return lines.map((line) => {
+    if (archived.has(line.productId)) return { ...line, archived: true };
+    const unitPrice = prices.get(line.productId) ?? line.unitPrice;
+    const isSame = parseAmount(unitPrice) === parseAmount(line.unitPrice);
+    return isSame ? line : { ...line, unitPrice, previousPrice: line.unitPrice };
+  });
+}
+
+export const carts = createSlice({
+  name: 'carts',
+  initialState,
+  reducers: {
+    supplierChosen(state, { payload }: PayloadAction<string>) {
+      state.supplierId = payload;
+    },
+    /** A quantity of zero takes the line out. */
+    lineSet(state, { payload }: CartAction<{ line: CartLine }>) {
+      revise(state, payload.supplierId, (cart) => ({ lines: withLine(cart, payload.line) }));
+    },
+    detailsChanged(state, { payload }: CartAction<Partial<Pick<Cart, 'note' | 'requestedDate'>>>) {
+      const { supplierId, ...details } = payload;
+      revise(state, supplierId, () => details);
+    },
+    cartEmptied(state, { payload }: CartAction) {
+      delete state.bySupplier[payload.supplierId];
+    },
+    orderSent(state, { payload }: CartAction<{ orderId: string }>) {
+      const cart = state.bySupplier[payload.supplierId];
+      if (cart) cart.orderId = payload.orderId;
+    },
+    /** A cart that was edited after it was sent is the start of another order, and stays. */
+    orderPlaced(state, { payload }: CartAction<{ orderId: string }>) {
+      if (state.bySupplier[payload.supplierId]?.orderId === payload.orderId)
+        delete state.bySupplier[payload.supplierId];
+    },
+    orderRequoted(state, { payload }: CartAction<{ requote: Requote; previousTotal: string }>) {
+      const { supplierId, requote, previousTotal } = payload;
+      revise(state, supplierId, (cart) => ({ lines: requoteLines(cart.lines, requote), previousTotal }));
+    },
+    /** `multiples` has the order multiples, by product, that the refusal named. */
+    orderRefused(state, { payload }: CartAction<{ multiples: Record<string, number> }>) {
+      revise(state, payload.supplierId, (cart) => ({
+        lines: cart.lines.map((line) => ({
+          ...line,
+          orderMultiple: payload.multiples[line.productId] ?? line.orderMultiple,
+        })),
+      }));
+    },
+  },
+});
+
+export const cartActions = carts.actions;
