@@ -121,6 +121,7 @@ CREATE TABLE "products" (
 	"archived" boolean DEFAULT false NOT NULL,
 	"external_id" text,
 	"search_text" text NOT NULL,
+	"sort_name" text NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "products_sku" UNIQUE("supplier_id","sku"),
 	CONSTRAINT "products_external_id" UNIQUE("supplier_id","external_id"),
@@ -130,6 +131,16 @@ CREATE TABLE "products" (
 CREATE TABLE "receipts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid,
+	"by_user" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"needed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -142,6 +153,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_supplier_id_organizations_id_fk" FOR
 ALTER TABLE "orders" ADD CONSTRAINT "orders_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes"."position" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_position" ON "changes" USING btree ("position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "links_by_supplier" ON "links" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
@@ -149,6 +161,6 @@ CREATE INDEX "members_by_org" ON "members" USING btree ("org_id","created_at","u
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("supplier_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date");--> statement-breakpoint
 CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number");--> statement-breakpoint
-CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","name","id");--> statement-breakpoint
-CREATE INDEX "products_by_category" ON "products" USING btree ("category_id","name","id");--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "products_by_category" ON "products" USING btree ("category_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);

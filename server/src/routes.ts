@@ -1,5 +1,16 @@
+import { categoryRoutes } from './features/categories/routes';
 import { healthRoutes } from './features/health/routes';
+import { linkRoutes } from './features/links/routes';
 import { orderRoutes } from './features/orders/routes';
+import { productRoutes } from './features/products/routes';
+import { uploadRoutes } from './features/uploads/routes';
 import type { Route } from './platform/http/route';
 
-export const routes: Route[] = [...healthRoutes, ...orderRoutes];
+export const routes: Route[] = [
+  ...healthRoutes,
+  ...linkRoutes,
+  ...uploadRoutes,
+  ...categoryRoutes,
+  ...productRoutes,
+  ...orderRoutes,
+];

@@ -1,9 +1,12 @@
 import { identify } from './features/accounts/identify';
 import { serveSockets } from './features/changes/serveSockets';
+import { SWEEP_PAUSE_MS, sweepUploads } from './features/uploads/sweepUploads';
 import { openServices } from './openServices';
 import type { Config } from './platform/config';
 import type { Clock, Services } from './platform/context';
+import { causeOf } from './platform/database/failures';
 import { buildHttp, type Identify } from './platform/http/buildHttp';
+import { repeat } from './platform/repeat';
 import { routes } from './routes';
 
 export interface RunningServer {
@@ -18,7 +21,13 @@ export async function startServer(config: Config, { clock }: { clock?: Clock } =
   const whoHolds: Identify = (token) => identify(services, token);
   const app = await buildHttp(services, routes, whoHolds);
   const sockets = await serveSockets(services, app.server, whoHolds);
+  const sweeper = repeat(
+    SWEEP_PAUSE_MS,
+    () => sweepUploads(services),
+    (error) => services.log.error({ err: causeOf(error) }, 'sweeping uploads failed'),
+  );
   const close = async (): Promise<void> => {
+    await sweeper.stop();
     await sockets.stop();
     await app.close();
     await closeServices();

@@ -23,13 +23,15 @@ export const products = pgTable(
     archived: boolean().notNull().default(false),
     externalId: text(),
     searchText: text().notNull(),
+    /** The name without case or accents, so that the order of a list does not hang on the database's locale. */
+    sortName: text().notNull(),
     updatedAt: instant().notNull(),
   },
   (t) => [
     unique('products_sku').on(t.supplierId, t.sku),
     unique('products_external_id').on(t.supplierId, t.externalId),
-    index('products_by_name').on(t.supplierId, t.name, t.id),
-    index('products_by_category').on(t.categoryId, t.name, t.id),
+    index('products_by_name').on(t.supplierId, t.sortName, t.id),
+    index('products_by_category').on(t.categoryId, t.sortName, t.id),
     index('products_search').using('gin', t.searchText.op('gin_trgm_ops')),
     check('products_figures', sql`${t.price} >= 0 and ${t.orderMultiple} >= 1`),
   ],

@@ -1,0 +1,78 @@
+import type { Page } from '@sro/domain/fields';
+import type { Link, LinkQuery } from '@sro/domain/links/schemas';
+import { isAdmin } from '@sro/domain/members/schemas';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Context, Member } from '../../platform/context';
+import { hasWords } from '../../platform/database/hasWords';
+import { paginate } from '../../platform/database/paginate';
+import { found, invalidField } from '../../platform/Refusal';
+import { links } from '../../schema/links';
+import { organizations } from '../../schema/organizations';
+
+export type LinkRow = typeof links.$inferSelect;
+
+const supplier = alias(organizations, 'supplier');
+const outlet = alias(organizations, 'outlet');
+
+export const isOwnLink = ({ side, orgId }: Member): SQL =>
+  eq(side === 'supplier' ? links.supplierId : links.outletId, orgId);
+
+function viewOf({ link, ...parties }: { link: LinkRow } & Pick<Link, 'supplier' | 'outlet'>, caller: Member): Link {
+  const isSupplier = caller.side === 'supplier';
+  const showsCode = isSupplier && isAdmin(caller.role) && link.inviteExpiresAt !== null;
+  return {
+    id: link.id,
+    supplierId: link.supplierId,
+    outletId: link.outletId,
+    status: link.status,
+    name: isSupplier ? link.name : null,
+    externalId: isSupplier ? link.externalId : null,
+    inviteCode: showsCode ? link.inviteCode : null,
+    inviteExpiresAt: showsCode ? link.inviteExpiresAt : null,
+    createdAt: link.createdAt,
+    ...parties,
+  };
+}
+
+function pageOfLinks({ db, caller }: Context, page: LinkQuery, where: SQL | undefined): Promise<Page<Link>> {
+  const select = db
+    .select({
+      link: links,
+      supplier: {
+        name: supplier.name,
+        address: supplier.address,
+        logoUrl: supplier.logoUrl,
+        currency: sql<string>`${supplier.currency}`,
+        timeZone: sql<string>`${supplier.timeZone}`,
+      },
+      outlet: { name: outlet.name, address: outlet.address, logoUrl: outlet.logoUrl },
+    })
+    .from(links)
+    .innerJoin(supplier, eq(supplier.id, links.supplierId))
+    .leftJoin(outlet, eq(outlet.id, links.outletId));
+  return paginate(select, page, {
+    where: and(isOwnLink(caller), where),
+    by: [links.createdAt, links.id],
+    key: ({ link }) => [link.createdAt, link.id],
+    direction: 'desc',
+    view: (row) => viewOf(row, caller),
+  });
+}
+
+export async function readLink(ctx: Context, id: string): Promise<Link> {
+  return found((await pageOfLinks(ctx, { limit: 1 }, eq(links.id, id))).items);
+}
+
+/** An outlet cannot filter by what its supplier keeps about it, as the results would give that away. */
+export function listLinks(ctx: Context, query: LinkQuery): Promise<Page<Link>> {
+  const { status, externalId, q } = query;
+  const isSupplier = ctx.caller.side === 'supplier';
+  if (externalId && !isSupplier) throw invalidField('/externalId', { rule: 'not-allowed' });
+  const where = and(
+    status && eq(links.status, status),
+    externalId ? eq(links.externalId, externalId) : undefined,
+    isSupplier ? or(hasWords(links.searchText, q), hasWords(outlet.searchText, q)) : hasWords(supplier.searchText, q),
+  );
+  return pageOfLinks(ctx, query, where);
+}

@@ -1,0 +1,83 @@
+import { IdParams, pageOf } from '@sro/domain/fields';
+import { Link, LinkPatch, LinkQuery, NewLink, Redemption } from '@sro/domain/links/schemas';
+import { member } from '../../platform/http/access';
+import { creationRoute, route, type Route } from '../../platform/http/route';
+import { listLinks, readLink } from './queries';
+import { redeemCode } from './redeemCode';
+import { createLink, releaseLink, renewCode, updateLink } from './service';
+
+const supplierAdmin = member({ side: 'supplier', adminOnly: true });
+const conflicts = { links_external_id: 'external-id-taken' } as const;
+
+export const linkRoutes: Route[] = [
+  creationRoute({
+    url: '/links',
+    summary: 'Make a link for one customer, with its invite code',
+    access: supplierAdmin,
+    body: NewLink,
+    response: Link,
+    conflicts,
+    handle: (ctx, { body }) => createLink(ctx, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/links/redeem',
+    summary: 'Claim a link with its invite code',
+    access: member({ side: 'outlet' }),
+    body: Redemption,
+    response: Link,
+    errors: ['invalid-invite-code'],
+    conflicts: { links_pair: 'already-linked' },
+    handle: (ctx, { body }) => redeemCode(ctx, body.inviteCode),
+  }),
+  route({
+    method: 'GET',
+    url: '/links',
+    summary: 'List your links, newest first',
+    access: member(),
+    query: LinkQuery,
+    response: pageOf(Link),
+    handle: (ctx, { query }) => listLinks(ctx, query),
+  }),
+  route({
+    method: 'GET',
+    url: '/links/:id',
+    summary: 'Get a link',
+    access: member(),
+    params: IdParams,
+    response: Link,
+    handle: (ctx, { params }) => readLink(ctx, params.id),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/links/:id',
+    summary: "End a link from either side, or as the supplier's admin rename it",
+    access: member(),
+    params: IdParams,
+    body: LinkPatch,
+    response: Link,
+    errors: ['forbidden'],
+    conflicts,
+    handle: (ctx, { params, body }) => updateLink(ctx, params.id, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/links/:id/code',
+    summary: 'Issue a fresh code, for a pending link or to revive an ended one',
+    access: supplierAdmin,
+    params: IdParams,
+    response: Link,
+    errors: ['link-state'],
+    handle: (ctx, { params }) => renewCode(ctx, params.id),
+  }),
+  route({
+    method: 'POST',
+    url: '/links/:id/release',
+    summary: 'Take a link back from the wrong outlet, and issue a fresh code',
+    access: supplierAdmin,
+    params: IdParams,
+    response: Link,
+    errors: ['link-state'],
+    handle: (ctx, { params }) => releaseLink(ctx, params.id),
+  }),
+];

@@ -1,0 +1,61 @@
+import { IdParams, pageOf } from '@sro/domain/fields';
+import { CatalogueQuery, NewProduct, Product, ProductPatch, ProductQuery } from '@sro/domain/products/schemas';
+import { member } from '../../platform/http/access';
+import { creationRoute, route, type Route } from '../../platform/http/route';
+import { listCatalogue, listProducts, readProduct } from './queries';
+import { createProduct, updateProduct } from './service';
+
+const supplier = member({ side: 'supplier' });
+const conflicts = { products_sku: 'sku-taken', products_external_id: 'external-id-taken' } as const;
+
+export const productRoutes: Route[] = [
+  creationRoute({
+    url: '/products',
+    summary: 'Add a product',
+    access: supplier,
+    body: NewProduct,
+    response: Product,
+    conflicts,
+    handle: (ctx, { body }) => createProduct(ctx, body),
+  }),
+  route({
+    method: 'GET',
+    url: '/products',
+    summary: 'List your own products by name, archived ones too unless filtered',
+    access: supplier,
+    query: ProductQuery,
+    response: pageOf(Product),
+    handle: (ctx, { query }) => listProducts(ctx, query),
+  }),
+  route({
+    method: 'GET',
+    url: '/products/:id',
+    summary: "Get your own or a linked supplier's product",
+    access: member(),
+    params: IdParams,
+    response: Product,
+    errors: ['link-inactive'],
+    handle: (ctx, { params }) => readProduct(ctx, params.id),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/products/:id',
+    summary: 'Edit, archive or restore a product',
+    access: supplier,
+    params: IdParams,
+    body: ProductPatch,
+    response: Product,
+    conflicts,
+    handle: (ctx, { params, body }) => updateProduct(ctx, params.id, body),
+  }),
+  route({
+    method: 'GET',
+    url: '/catalogue',
+    summary: 'List what a linked supplier sells, by name',
+    access: member(),
+    query: CatalogueQuery,
+    response: pageOf(Product),
+    errors: ['not-found', 'link-inactive'],
+    handle: (ctx, { query }) => listCatalogue(ctx, query),
+  }),
+];

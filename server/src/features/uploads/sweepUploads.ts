@@ -1,0 +1,33 @@
+import { eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import type { Services } from '../../platform/context';
+import { fileStore } from '../../platform/fileStore';
+import { organizations } from '../../schema/organizations';
+import { products } from '../../schema/products';
+import { receipts } from '../../schema/receipts';
+import { uploads } from '../../schema/uploads';
+import { fileNameOf, imageSizes, URL_PREFIX } from './addresses';
+
+export const SWEEP_PAUSE_MS = 6 * 3_600_000;
+const KEPT_MS = 30 * 86_400_000;
+
+/** Deletes the images that nothing has used for 30 days. Every column that holds an upload's address is listed here. */
+export async function sweepUploads(services: Services): Promise<void> {
+  const { db, clock } = services;
+  const now = clock();
+  const inUse = db
+    .select({ url: organizations.logoUrl })
+    .from(organizations)
+    .where(isNotNull(organizations.logoUrl))
+    .unionAll(db.select({ url: sql<string>`unnest(${products.imageUrls})` }).from(products));
+  await db
+    .update(uploads)
+    .set({ neededAt: now.toISOString() })
+    .where(inArray(sql`${URL_PREFIX}::text || ${uploads.id}`, inUse));
+
+  const isStale = lt(uploads.neededAt, new Date(now.getTime() - KEPT_MS).toISOString());
+  for (const { id } of await db.delete(uploads).where(isStale).returning({ id: uploads.id })) {
+    for (const size of imageSizes) await fileStore(services).remove(fileNameOf(id, size));
+    // Last, so that a late retry of the upload stores it anew only once the old files are gone.
+    await db.delete(receipts).where(eq(receipts.id, id));
+  }
+}
