@@ -1,5 +1,8 @@
+import { accountRoutes } from './features/accounts/routes';
 import { categoryRoutes } from './features/categories/routes';
 import { healthRoutes } from './features/health/routes';
+import { memberRoutes } from './features/members/routes';
+import { organizationRoutes } from './features/organizations/routes';
 import { linkRoutes } from './features/links/routes';
 import { orderRoutes } from './features/orders/routes';
 import { productRoutes } from './features/products/routes';
@@ -8,6 +11,9 @@ import type { Route } from './platform/http/route';
 
 export const routes: Route[] = [
   ...healthRoutes,
+  ...accountRoutes,
+  ...organizationRoutes,
+  ...memberRoutes,
   ...linkRoutes,
   ...uploadRoutes,
   ...categoryRoutes,

@@ -1,4 +1,4 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 
 export const users = pgTable('users', {
@@ -11,10 +11,26 @@ export const users = pgTable('users', {
 });
 
 /** One sign-in on one device. Deleting the row ends it. */
-export const sessions = pgTable('sessions', {
-  id: uuid().primaryKey(),
-  userId: uuid()
-    .notNull()
-    .references(() => users.id),
-  createdAt: instant().notNull(),
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** Names the refresh token that was used last. That one and its direct successors are good. */
+    lastNonce: text().notNull(),
+    refreshedAt: instant().notNull(),
+    /** After a sign-in by code, a password may be set without the current one until this time. */
+    mayResetUntil: instant(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [index('sessions_by_user').on(t.userId)],
+);
+
+export const oneTimeCodes = pgTable('one_time_codes', {
+  identifier: text().primaryKey(),
+  codeHash: text().notNull(),
+  tries: integer().notNull().default(0),
+  expiresAt: instant().notNull(),
 });

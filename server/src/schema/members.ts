@@ -18,3 +18,23 @@ export const members = pgTable(
   },
   (t) => [index('members_by_org').on(t.orgId, t.createdAt, t.userId), check('members_role', isOneOf(t.role, roles))],
 );
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey(),
+    orgId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    identifier: text().notNull(),
+    role: text({ enum: roles }).notNull(),
+    invitedBy: uuid()
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant().notNull(),
+    /** When it was accepted, withdrawn or replaced. */
+    closedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [index('invites_by_org').on(t.orgId, t.createdAt, t.id), check('invites_role', isOneOf(t.role, roles))],
+);

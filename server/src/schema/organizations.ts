@@ -1,5 +1,5 @@
 import { organizationKinds } from '@sro/domain/organizations/schemas';
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { check, doublePrecision, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf } from './columns';
 
@@ -23,3 +23,8 @@ export const organizations = pgTable(
     check('organizations_money', sql`${t.kind} <> 'supplier' or (${t.currency}, ${t.timeZone}) is not null`),
   ],
 );
+
+const { searchText: _searchText, ...shown } = getTableColumns(organizations);
+
+/** The columns that the API gives. */
+export const organizationColumns = shown;

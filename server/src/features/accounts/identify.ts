@@ -1,12 +1,10 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { perServer, type Person, type Services } from '../../platform/context';
 import { together } from '../../platform/database/together';
 import { sessions, users } from '../../schema/accounts';
 import { members } from '../../schema/members';
-import { organizations } from '../../schema/organizations';
+import { organizationColumns, organizations } from '../../schema/organizations';
 import { readAccessToken } from './accessTokens';
-
-const { searchText: _searchText, ...organizationColumns } = getTableColumns(organizations);
 
 const sessionReader = perServer(({ db }) => {
   const select = db
