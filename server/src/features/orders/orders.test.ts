@@ -1,0 +1,190 @@
+import { randomUUID } from 'node:crypto';
+import { io } from 'socket.io-client';
+import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { link, newColleague, newOutlet, newProduct, newSupplier } from '../../../test/cast';
+import { useServer } from '../../../test/useServer';
+
+const server = useServer();
+afterEach(() => server.setTime(undefined));
+
+async function trade(supplierFields = {}, productFields = {}) {
+  const supplier = await newSupplier(server, supplierFields);
+  const outlet = await newOutlet(server);
+  const { id: linkId } = await link(supplier, outlet);
+  const product = await newProduct(supplier, productFields);
+  const order = (fields = {}) => ({ supplierId: supplier.id, lines: [{ productId: product.id, qty: 3 }], ...fields });
+  const place = (fields = {}) => outlet.ok('POST /orders', order(fields));
+  return { supplier, outlet, linkId, product, order, place };
+}
+
+const move = (who, order, status, reason = undefined) =>
+  who.call(`PATCH /orders/${order.id}/status`, { status, reason });
+
+test('an order keeps its prices, and adds two lines of one product together', async () => {
+  const { supplier, outlet, product, place } = await trade();
+  const line = { productId: product.id, qty: 2 };
+  const placed = await place({ lines: [line, line], note: 'Back door "B" \\ 1', requestedDate: '2020-01-31' });
+  await supplier.ok(`PATCH /products/${product.id}`, { price: '99.00', name: 'Renamed' });
+
+  expect(placed).toMatchObject({ number: '1001', status: 'submitted', total: '40.00', nextStatuses: ['cancelled'] });
+  expect(placed.lines).toMatchObject([{ name: 'Test Product', unitPrice: '10.00', qty: 4, lineTotal: '40.00' }]);
+  expect(await outlet.ok(`GET /orders/${placed.id}`)).toEqual(placed);
+});
+
+test('an id sent twice at once, again, and days later makes one order, one number and one event', async () => {
+  const { supplier, outlet, product, order } = await trade();
+  const body = order({ id: randomUUID() });
+  const other = order({ id: randomUUID() });
+  const answers = await Promise.all([body, body, other, body].map((one) => outlet.call('POST /orders', one)));
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 201, 201]);
+
+  await supplier.ok(`PATCH /products/${product.id}`, { archived: true });
+  server.setTime(Date.now() + 5 * 86_400_000);
+  await outlet.signInAgain();
+  const late = await outlet.call('POST /orders', body);
+  expect([late.status, late.body, late.body.events.length]).toEqual([200, answers[0].body, 1]);
+  expect((await outlet.call('POST /orders', { ...body, note: 'other' })).body.code).toBe('id-reused');
+  expect((await outlet.ok('GET /orders')).items).toHaveLength(2);
+  const { rows } = await server.services.pool.query('select 1 from changes where record_id = $1', [body.id]);
+  expect(rows).toHaveLength(1);
+});
+
+test('orders that arrive together each get their own answer', async () => {
+  const { outlet, product, order } = await trade();
+  const quantities = Array.from({ length: 40 }, (_, index) => index + 1);
+  const bodies = quantities.map((qty) => order({ lines: [{ productId: qty % 5 ? product.id : randomUUID(), qty }] }));
+  const answers = await Promise.all(bodies.map((body) => outlet.call('POST /orders', body)));
+  expect(answers.map(({ body }) => body.total ?? body.code)).toEqual(
+    quantities.map((qty) => (qty % 5 ? `${qty}0.00` : 'invalid')),
+  );
+
+  const numbers = (orders) => Object.fromEntries(orders.map(({ id, number }) => [id, number]));
+  const placed = answers.filter(({ status }) => status === 201).map(({ body }) => body);
+  expect(numbers((await outlet.ok('GET /orders')).items)).toEqual(numbers(placed));
+});
+
+test('a higher total or an archived product makes no order and leaves the id free', async () => {
+  const { supplier, outlet, product, order } = await trade();
+  const id = randomUUID();
+  const dearer = await outlet.call('POST /orders', order({ id, expectedTotal: '29.99' }));
+  expect(dearer.body).toMatchObject({
+    status: 409,
+    code: 'price-changed',
+    total: '30.00',
+    lines: [{ unitPrice: '10.00' }],
+  });
+  expect((await outlet.call('POST /orders', order({ id, expectedTotal: '31.00' }))).status).toBe(201);
+
+  await supplier.ok(`PATCH /products/${product.id}`, { archived: true });
+  const gone = await outlet.call('POST /orders', order());
+  expect(gone.body).toMatchObject({ code: 'product-archived', archivedProductIds: [product.id] });
+});
+
+test('bad lines are refused by name', async () => {
+  const { outlet, product, order } = await trade({}, { orderMultiple: 3 });
+  const foreign = await newProduct(await newSupplier(server));
+  const refusal = async (quantities, productId = product.id) => {
+    const { body } = await outlet.call('POST /orders', order({ lines: quantities.map((qty) => ({ productId, qty })) }));
+    return `${body.errors[0].pointer} ${body.errors[0].rule}`;
+  };
+  expect(await refusal([])).toBe('/lines too-few');
+  expect(await refusal([0])).toBe('/lines/0/qty too-low');
+  expect(await refusal([1.5])).toBe('/lines/0/qty whole-number');
+  expect(await refusal([9999, 3])).toBe('/lines/0/qty too-high');
+  expect(await refusal([4])).toBe('/lines/0/qty order-multiple');
+  expect(await refusal([3], foreign.id)).toBe('/lines/0/productId unknown-record');
+  expect(await refusal(Array(2001).fill(3))).toBe('/lines too-many');
+});
+
+test('an ended link takes no new order, and its open one can finish', async () => {
+  const { supplier, outlet, linkId, order, place } = await trade();
+  const placed = await place();
+  await supplier.ok(`PATCH /links/${linkId}`, { status: 'ended' });
+  expect((await outlet.call('POST /orders', order())).body.code).toBe('link-inactive');
+
+  for (const status of ['confirmed', 'shipping', 'delivered']) await move(supplier, placed, status);
+  const { events } = await outlet.ok(`GET /orders/${placed.id}`);
+  expect(events.map(({ status }) => status)).toEqual(['submitted', 'confirmed', 'shipping', 'delivered']);
+});
+
+test('a status follows the table, and a rejection needs a reason', async () => {
+  const { supplier, outlet, place } = await trade();
+  const placed = await place();
+  expect((await move(outlet, placed, 'confirmed')).status).toBe(403);
+  expect((await move(supplier, placed, 'cancelled')).status).toBe(403);
+  expect((await move(supplier, placed, 'delivered')).status).toBe(409);
+  expect((await move(supplier, placed, 'submitted')).status).toBe(409);
+  expect((await move(supplier, placed, 'rejected', ' ')).body.errors).toMatchObject([
+    { pointer: '/reason', rule: 'required' },
+  ]);
+  expect((await move(supplier, placed, 'rejected', 'No van')).body).toMatchObject({
+    rejectReason: 'No van',
+    nextStatuses: [],
+  });
+});
+
+test('of a confirmation and a cancellation that race, one wins', async () => {
+  const { supplier, outlet, place } = await trade();
+  const placed = await place();
+  const answers = await Promise.all([move(supplier, placed, 'confirmed'), move(outlet, placed, 'cancelled')]);
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
+  expect((await outlet.ok(`GET /orders/${placed.id}`)).events).toHaveLength(2);
+});
+
+test("lists page, filter and count by the supplier's day", async () => {
+  server.setTime('2030-03-31T16:59:00Z');
+  const { supplier, outlet, place } = await trade(
+    { currency: 'VND', timeZone: 'Asia/Ho_Chi_Minh' },
+    { price: '12345' },
+  );
+  const first = await place();
+  server.setTime('2030-03-31T17:00:00Z');
+  for (let placed = 0; placed < 4; placed++) await place();
+  await move(supplier, first, 'confirmed');
+  expect(first).toMatchObject({ orderDate: '2030-03-31', total: '37035' });
+
+  for (const who of [supplier, outlet]) {
+    const numbers = async (query) => (await who.ok(`GET /orders?${query}`)).items.map(({ number }) => number);
+    const { nextCursor } = await who.ok('GET /orders?limit=2');
+    expect(await numbers(`cursor=${nextCursor}`)).toEqual(['1003', '1002', '1001']);
+    expect(await numbers('to=2030-03-31')).toEqual(['1001']);
+    expect(await numbers('status=confirmed,shipping')).toEqual(['1001']);
+    expect(await numbers('q=1004')).toEqual(['1004']);
+    expect(await numbers('q=TEST&from=2030-04-01')).toHaveLength(4);
+    expect(await numbers('q=%25')).toEqual([]);
+    expect(await who.ok('GET /orders/counts')).toEqual({ today: 4, submitted: 4, confirmed: 1, shipping: 0 });
+  }
+  for (const cursor of ['nonsense', Buffer.from('["x"]').toString('base64url')]) {
+    expect((await supplier.call(`GET /orders?cursor=${cursor}`)).body.errors[0].rule).toBe('cursor');
+  }
+});
+
+async function listen(token) {
+  const socket = io(server.url, { transports: ['websocket'], auth: { token }, forceNew: true, reconnection: false });
+  onTestFinished(() => void socket.close());
+  const orders = [];
+  socket.on('changes', (events) => orders.push(...events.filter(({ kind }) => kind === 'order')));
+  await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
+  return { socket, orders };
+}
+
+test('sockets tell the two sides of an order and nobody else, and drop a removed member', async () => {
+  const [ours, theirs] = [await trade(), await trade()];
+  const clerk = await newColleague(server, ours.supplier);
+  const [desk, shop, rival] = await Promise.all(
+    [clerk, ours.outlet, theirs.supplier].map((who) => listen(who.accessToken)),
+  );
+  await expect(listen('forged')).rejects.toThrow('not-signed-in');
+
+  const placed = await ours.place();
+  await move(clerk, placed, 'confirmed');
+  const later = await theirs.place();
+  const patience = { timeout: 15_000 };
+  for (const { orders } of [desk, shop]) {
+    await expect.poll(() => orders.map(({ notice }) => notice.status), patience).toEqual(['submitted', 'confirmed']);
+  }
+  await expect.poll(() => rival.orders.map(({ id }) => id), patience).toEqual([later.id]);
+
+  await ours.supplier.ok(`DELETE /members/${(await clerk.ok('GET /me')).user.id}`);
+  await expect.poll(() => desk.socket.connected, patience).toBe(false);
+});
