@@ -1,0 +1,38 @@
+import { createOwner, link, randomWord, type Member } from '../support/people';
+import { outlets, suppliers } from './businesses';
+import { DAY, HISTORY_DAYS, planOrders, type Step } from './planOrders';
+import { seedSupplier, type SeededSupplier } from './seedSupplier';
+
+const signInLine = (label: string, { identifier, organization }: Member): string =>
+  `  ${label.padEnd(16)}${identifier.padEnd(34)}${organization.name}`;
+
+/** Fills an empty server through its public API, moving its clock through three months. Gives the sign-ins as text. */
+export async function seedDemo(url: string, setTime: (time: number) => void): Promise<string> {
+  const now = Date.now();
+  const password = randomWord();
+  setTime(now - HISTORY_DAYS * DAY);
+
+  const sellers: SeededSupplier[] = await Promise.all(suppliers.map((each) => seedSupplier(url, each, password)));
+  const signIns = sellers.flatMap(({ owner, clerk }) => [
+    signInLine('Supplier owner', owner),
+    signInLine('Supplier staff', clerk),
+  ]);
+
+  const steps: Step[] = [];
+  for (const [index, { name, kind, address, owner, suppliers: linked }] of outlets.entries()) {
+    const identifier = `${/^\w+/.exec(name.toLowerCase())?.[0]}@example.com`;
+    const outlet = await createOwner(url, { kind, name, address }, { name: owner, identifier, password });
+    signIns.push(signInLine(kind === 'agent' ? 'Agent' : 'Outlet', outlet));
+    for (const [rank, seller] of sellers.slice(0, linked).entries()) {
+      await link(seller.owner, outlet);
+      // The lags leave today's lists with orders in every open status.
+      steps.push(...planOrders(seller, outlet, (index + rank) % 4, now));
+    }
+  }
+
+  for (const { at, run } of steps.sort((a, b) => a.at - b.at)) {
+    setTime(at);
+    await run();
+  }
+  return [`Sign in as any of these, with the password ${password}`, ...signIns].join('\n');
+}
