@@ -1,0 +1,29 @@
+import axios, { type AxiosRequestConfig } from 'axios';
+import { serverAddress } from '../serverAddress';
+import { vaultHeaders } from '../tokenVault';
+import { isProblem, networkError } from './ApiError';
+
+const TIMEOUT_MS = 20_000;
+
+export type ApiRequest = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data' | 'baseURL' | 'timeout'>;
+
+/** One HTTP exchange. Rejects with an `ApiError`. */
+export async function send<Result>(request: ApiRequest, accessToken?: string): Promise<Result> {
+  const response = await axios
+    .request<Result>({
+      baseURL: serverAddress(),
+      timeout: TIMEOUT_MS,
+      ...request,
+      headers: { ...vaultHeaders, Authorization: accessToken && `Bearer ${accessToken}` },
+      paramsSerializer: { indexes: null },
+      validateStatus: null,
+    })
+    .catch(() => Promise.reject(networkError));
+
+  const { status, data } = response;
+  if (isProblem(data)) throw data;
+  // A Wi-Fi portal or a proxy answers in the server's place with a page of its own, even with a 200.
+  const isOurs = typeof data === 'object' || ((status === 202 || status === 204) && !data);
+  if (status >= 300 || !isOurs) throw networkError;
+  return data;
+}

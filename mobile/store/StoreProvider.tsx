@@ -1,0 +1,26 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { followServer } from './followServer';
+import { useAppDispatch, useAppSelector } from './hooks';
+import { restoreSession } from './session';
+import { store } from './store';
+
+export function StoreProvider({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Provider store={store}>
+      <SessionKeeper />
+      {children}
+    </Provider>
+  );
+}
+
+function SessionKeeper(): null {
+  const dispatch = useAppDispatch();
+  const personId = useAppSelector((state) => state.session.profile?.user.id);
+  const organizationId = useAppSelector((state) => state.session.profile?.organization?.id);
+
+  useEffect(() => void dispatch(restoreSession()), [dispatch]);
+  // A socket hears one organisation's changes, so joining or leaving one needs a new socket.
+  useEffect(() => (personId ? dispatch(followServer()) : undefined), [dispatch, personId, organizationId]);
+  return null;
+}

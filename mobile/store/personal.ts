@@ -1,0 +1,2 @@
+/** Slices that belong to one person. They are saved on the device, outlast a sign-out, and are hidden from others. */
+export const personalReducers = {};

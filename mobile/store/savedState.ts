@@ -1,0 +1,44 @@
+import type { Me } from '@sro/domain/accounts/schemas';
+import { readStored, removeStored, writeStored } from '@/services/storage';
+import { personalReducers } from './personal';
+
+interface Envelope {
+  version: number;
+  value: unknown;
+}
+
+/** When a saved shape changes, add a step here. Step n takes the value saved under `name` from version n to n + 1. */
+const migrations: ((name: string, value: unknown) => unknown)[] = [];
+
+const PROFILE = 'profile';
+
+export const personalSliceNames = Object.keys(personalReducers) as (keyof typeof personalReducers)[];
+
+const sliceKey = (personId: string, name: string): string => `person/${personId}/${name}`;
+
+async function load(key: string, name: string): Promise<unknown> {
+  const saved = await readStored<Envelope>(key);
+  return saved && migrations.slice(saved.version).reduce((value, migrate) => migrate(name, value), saved.value);
+}
+
+function save(key: string, value: unknown): Promise<void> {
+  return writeStored(key, { version: migrations.length, value } satisfies Envelope);
+}
+
+/** Whoever was signed in when the app last ran. */
+export function loadProfile(): Promise<Me | undefined> {
+  return load(PROFILE, PROFILE) as Promise<Me | undefined>;
+}
+
+export function saveProfile(profile: Me | null): Promise<void> {
+  return profile ? save(PROFILE, profile) : removeStored(PROFILE);
+}
+
+export async function loadPersonalSlices(personId: string): Promise<Record<string, unknown>> {
+  const entries = personalSliceNames.map(async (name) => [name, await load(sliceKey(personId, name), name)] as const);
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+export function savePersonalSlice(personId: string, name: string, value: unknown): Promise<void> {
+  return save(sliceKey(personId, name), value);
+}
