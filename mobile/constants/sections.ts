@@ -48,9 +48,9 @@ export const sections = {
 
 export type SectionName = keyof typeof sections;
 
-export function sectionsAt(place: Section['place'], side: Side): SectionName[] {
+export function sectionsAt(place: Section['place'], side?: Side): SectionName[] {
   return (Object.keys(sections) as SectionName[]).filter((name) => {
     const section: Section = sections[name];
-    return section.place === place && section.sides.includes(side);
+    return section.place === place && (!side || section.sides.includes(side));
   });
 }

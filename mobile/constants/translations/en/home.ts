@@ -1,1 +1,36 @@
-export const home = {};
+export const home = {
+  unlinked: {
+    title: 'Link a supplier to see news',
+    message: 'Ask your supplier for an invite code. Once you enter it, you can browse their products and order.',
+    action: 'Enter an invite code',
+  },
+  suppliers: 'Your suppliers',
+  orderFrom: 'Order from {{name}}',
+  allSuppliers: 'All suppliers',
+  openOrders: 'Open orders',
+  noOpenOrders: 'No open orders',
+  noOpenOrdersHint: 'Choose a supplier to start one.',
+  waiting: 'Waiting for you',
+  nothingWaiting: 'No orders to confirm',
+  nothingWaitingHint: 'New orders show here as they come in.',
+  seeAll: 'See all',
+  figures: {
+    today: 'New orders today',
+    submitted: 'To confirm',
+    confirmed: 'To ship',
+    shipping: 'On the way',
+  },
+  steps: {
+    title: 'Get ready for orders',
+    product: 'Add a product',
+    productHint: 'Outlets order from your catalogue.',
+    outlet: 'Link an outlet',
+    outletHint: 'Give a shop its invite code.',
+    done: 'Done',
+  },
+  notFound: {
+    title: 'Not found',
+    message: 'This link leads nowhere in the app',
+    action: 'Go to Home',
+  },
+};

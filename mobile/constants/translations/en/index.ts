@@ -5,6 +5,7 @@ import { catalogue } from './catalogue';
 import { common } from './common';
 import { home } from './home';
 import { links } from './links';
+import { menu } from './menu';
 import { onboarding } from './onboarding';
 import { orders } from './orders';
 import { products } from './products';
@@ -20,6 +21,7 @@ export const en = {
   fieldRules,
   home,
   links,
+  menu,
   onboarding,
   orders,
   products,

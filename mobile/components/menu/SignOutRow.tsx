@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '@/components/ui/Dialog';
+import { Row } from '@/components/ui/Row';
+import { useAppDispatch } from '@/store/hooks';
+import { signOut } from '@/store/session';
+
+export function SignOutRow(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Row danger icon="log-out-outline" title={t('menu.signOut')} onPress={() => setAsking(true)} />
+      <Dialog
+        danger
+        visible={asking}
+        title={t('menu.signOutTitle')}
+        message={t('menu.signOutMessage')}
+        confirmLabel={t('menu.signOut')}
+        onConfirm={() => void dispatch(signOut())}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { colors } from '@/constants/theme';
+import { useSession } from '@/hooks/useSession';
+
+/**
+ * Who may open which screen. A route that is not listed is open to everyone, as the invitation is.
+ * A person who may not see a route lands on the first one here that they may.
+ */
+export function RootStack(): ReactElement | null {
+  const { status, side, mayResetPassword } = useSession();
+  const known = status !== 'loading';
+  useEffect(() => {
+    if (known) hideSplashScreen();
+  }, [known]);
+  if (!known) return null;
+
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
+      <Stack.Protected guard={status === 'ready'}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="order/[id]" />
+        <Stack.Screen name="settings" />
+        <Stack.Protected guard={side === 'outlet'}>
+          <Stack.Screen name="product/[id]" />
+          <Stack.Screen name="suppliers" />
+        </Stack.Protected>
+        <Stack.Protected guard={side === 'supplier'}>
+          <Stack.Screen name="product-editor" />
+          <Stack.Screen name="categories" />
+          <Stack.Screen name="outlets" />
+          <Stack.Screen name="outlet/[id]" />
+          <Stack.Screen name="staff" />
+        </Stack.Protected>
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'onboarding'}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signedOut'}>
+        <Stack.Screen name="(auth)/sign-in" />
+        <Stack.Screen name="(auth)/sign-up" />
+      </Stack.Protected>
+      <Stack.Protected guard={mayResetPassword}>
+        <Stack.Screen name="new-password" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
