@@ -3,11 +3,13 @@ import { auth } from './auth';
 import { cart } from './cart';
 import { catalogue } from './catalogue';
 import { common } from './common';
+import { errors } from './errors';
 import { home } from './home';
 import { links } from './links';
 import { menu } from './menu';
 import { onboarding } from './onboarding';
 import { orders } from './orders';
+import { photos } from './photos';
 import { products } from './products';
 import { sections } from './sections';
 import { settings } from './settings';
@@ -18,12 +20,14 @@ export const en = {
   cart,
   catalogue,
   common,
+  errors,
   fieldRules,
   home,
   links,
   menu,
   onboarding,
   orders,
+  photos,
   products,
   sections,
   settings,
