@@ -7,6 +7,8 @@ export const changeKinds = [
   'category',
   'product',
   'order',
+  'program',
+  'registration',
 ] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 export type ChangeAction = 'created' | 'updated' | 'deleted';

@@ -14,6 +14,9 @@ export function dateIn(timeZone: string, moment: Date): string {
   return `${year}-${month}-${day}`;
 }
 
+/** No zone's today is earlier than this date. */
+export const earliestToday = (now: Date): string => new Date(now.getTime() - 86_400_000).toISOString().slice(0, 10);
+
 export function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });

@@ -5,6 +5,7 @@ export const limits = {
   orderQty: 9999,
   passwordMin: 8,
   passwordMax: 200,
+  batchRows: 1000,
   pageRows: 500,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,

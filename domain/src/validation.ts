@@ -35,6 +35,8 @@ export const fieldRules = {
   'order-multiple': 'Order in multiples of {{multiple}}.',
   'not-lower': 'A quantity can only be lowered. The highest allowed is {{max}}.',
   'all-zero': 'At least one line must keep a quantity.',
+  'before-start': 'The end cannot be before the start.',
+  'needs-product': 'A discount or a target needs at least one product.',
   'not-allowed': 'This field does not apply here.',
 } as const;
 

@@ -102,6 +102,8 @@ CREATE TABLE "orders" (
 	"line_count" integer NOT NULL,
 	"order_date" date NOT NULL,
 	"requested_date" date,
+	"entered_by_supplier" boolean NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"note" text NOT NULL,
@@ -123,6 +125,7 @@ CREATE TABLE "organizations" (
 	"logo_url" text,
 	"currency" text,
 	"time_zone" text,
+	"min_order_total" numeric(12, 2),
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "organizations_kind" CHECK ("organizations"."kind" in ('supplier', 'outlet', 'agent')),
 	CONSTRAINT "organizations_money" CHECK ("organizations"."kind" <> 'supplier' or ("organizations"."currency", "organizations"."time_zone") is not null)
@@ -150,9 +153,49 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_figures" CHECK ("products"."price" >= 0 and "products"."order_multiple" >= 1)
 );
 --> statement-breakpoint
+CREATE TABLE "programs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"image_url" text,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"discount_pct" numeric(5, 2),
+	"target_qty" integer,
+	"reward_text" text,
+	"product_ids" uuid[] NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "programs_status" CHECK ("programs"."status" in ('draft', 'active', 'ended')),
+	CONSTRAINT "programs_terms" CHECK ("programs"."start" <= "programs"."end" and "programs"."discount_pct" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE "registrations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"program_id" uuid NOT NULL,
+	"outlet_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "registrations_once" UNIQUE("outlet_id","program_id"),
+	CONSTRAINT "registrations_status" CHECK ("registrations"."status" in ('pending', 'approved', 'rejected'))
+);
+--> statement-breakpoint
 CREATE TABLE "receipts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sell_in" (
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"outlet_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"delivered_on" date NOT NULL,
+	CONSTRAINT "sell_in_order_id_product_id_pk" PRIMARY KEY("order_id","product_id")
 );
 --> statement-breakpoint
 CREATE TABLE "throttles" (
@@ -183,6 +226,10 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_supplier_id_organizations_id_fk" FOR
 ALTER TABLE "orders" ADD CONSTRAINT "orders_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "programs" ADD CONSTRAINT "programs_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "registrations" ADD CONSTRAINT "registrations_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sell_in" ADD CONSTRAINT "sell_in_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes"."position" is null;--> statement-breakpoint
@@ -196,4 +243,7 @@ CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at
 CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_category" ON "products" USING btree ("category_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "programs_by_supplier" ON "programs" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "registrations_by_program" ON "registrations" USING btree ("program_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "sell_in_by_outlet" ON "sell_in" USING btree ("outlet_id","supplier_id","delivered_on");--> statement-breakpoint
 CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, name, PageQuery, shortText, time } from '../fields';
+import { amount, id, name, PageQuery, shortText, time } from '../fields';
 
 export const linkStatuses = ['pending', 'active', 'ended'] as const;
 export type LinkStatus = (typeof linkStatuses)[number];
@@ -17,7 +17,7 @@ export const Link = z.object({
   /** For admins, while unused. */
   inviteCode: z.string().nullable(),
   inviteExpiresAt: time.nullable(),
-  supplier: Party.extend({ currency: z.string(), timeZone: z.string() }),
+  supplier: Party.extend({ currency: z.string(), timeZone: z.string(), minOrderTotal: amount.nullable() }),
   outlet: Party.nullable(),
   createdAt: time,
 });

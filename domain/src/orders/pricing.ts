@@ -16,11 +16,15 @@ export interface Priced<Line> {
 }
 
 /** The figures of a cart or an order. A discount is rounded once a line, and `lineTotal` is before it. */
-export function priceLines<Line extends Priceable>(lines: Line[], currency: string): Priced<Line> {
+export function priceLines<Line extends Priceable>(
+  lines: Line[],
+  currency: string,
+  qtyOf = (line: Line): number => line.qty,
+): Priced<Line> {
   let subtotal = 0n;
   let discount = 0n;
   const priced = lines.map((line) => {
-    const lineTotal = parseAmount(line.unitPrice) * BigInt(line.qty);
+    const lineTotal = parseAmount(line.unitPrice) * BigInt(qtyOf(line));
     const lineDiscount = percentOf(lineTotal, line.discountPct ?? 0, currency);
     subtotal += lineTotal;
     discount += lineDiscount;
@@ -32,6 +36,12 @@ export function priceLines<Line extends Priceable>(lines: Line[], currency: stri
     discount: formatAmount(discount, currency),
     total: formatAmount(subtotal - discount, currency),
   };
+}
+
+/** What a total, after discount, lacks of a supplier's minimum order. Null when it is enough. */
+export function missingToMinimum(total: string, minimum: string | null, currency: string): string | null {
+  const missing = parseAmount(minimum ?? '0') - parseAmount(total);
+  return missing > 0n ? formatAmount(missing, currency) : null;
 }
 
 /** Checks all that an order holds of one product. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { amount, date, id, longText, PageQuery, shortText, time } from '../fields';
 import { limits } from '../limits';
-import { orderStatuses } from './statuses';
+import { moves, orderStatuses } from './statuses';
 
 const status = z.enum(orderStatuses);
 
@@ -13,6 +13,12 @@ export const OrderLine = z.object({
   unit: z.string(),
   unitPrice: amount,
   qty: z.number(),
+  confirmedQty: z.number().nullable(),
+  deliveredQty: z.number().nullable(),
+  programId: id.nullable(),
+  programTitle: z.string().nullable(),
+  discountPct: z.number().nullable(),
+  /** For the latest of the three quantities, before discount. */
   lineTotal: amount,
   discount: amount,
 });
@@ -47,6 +53,8 @@ export const OrderSummary = z.object({
   /** The day on which the server received it, in the supplier's zone. */
   orderDate: date,
   requestedDate: date.nullable(),
+  enteredBySupplier: z.boolean(),
+  deliveredAt: time.nullable(),
   createdAt: time,
   updatedAt: time,
 });
@@ -63,7 +71,9 @@ export type Order = z.infer<typeof Order>;
 
 export const NewOrder = z.strictObject({
   id: id.optional(),
-  supplierId: id,
+  /** An outlet names the supplier. A supplier that enters a phoned-in order names the outlet. */
+  supplierId: id.optional(),
+  outletId: id.optional(),
   lines: z
     .array(z.strictObject({ productId: id, qty: z.int().min(1).max(limits.orderQty) }))
     .min(1)
@@ -81,9 +91,30 @@ export interface Requote extends Pick<Order, 'lines' | 'subtotal' | 'discount' |
 }
 
 export const StatusChange = z
-  .strictObject({ status, reason: longText.optional() })
+  .strictObject({
+    status,
+    reason: longText.optional(),
+    /** Lower quantities, when confirming or delivering. A line left out keeps its own. */
+    lines: z
+      .array(z.strictObject({ productId: id, qty: z.int().min(0) }))
+      .max(limits.orderLines)
+      .optional(),
+    /** When a delivery really took place. */
+    at: time.optional(),
+  })
+  .refine((change) => !change.lines || moves[change.status]?.setsQuantities, { path: ['lines'], error: 'not-allowed' })
+  .refine((change) => !change.at || change.status === 'delivered', { path: ['at'], error: 'not-allowed' })
   .refine((change) => change.status !== 'rejected' || change.reason, { path: ['reason'], error: 'required' });
 export type StatusChange = z.infer<typeof StatusChange>;
+
+export const BatchStatusChange = StatusChange.safeExtend({ id });
+export type BatchStatusChange = z.infer<typeof BatchStatusChange>;
+
+export const CallOff = z.strictObject({ reason: longText.min(1) });
+export type CallOff = z.infer<typeof CallOff>;
+
+export const OrderPatch = z.strictObject({ deliveredAt: time });
+export type OrderPatch = z.infer<typeof OrderPatch>;
 
 export const OrderQuery = PageQuery.extend({
   supplierId: id.optional(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isTimeZone } from '../dates';
-import { id, longText, name, time, uploadUrl } from '../fields';
+import { amount, id, longText, name, price, time, uploadUrl } from '../fields';
 import { currencyChoices } from '../money';
 
 export const organizationKinds = ['supplier', 'outlet', 'agent'] as const;
@@ -21,6 +21,7 @@ export const Organization = z.object({
   /** Suppliers only. */
   currency: z.string().nullable(),
   timeZone: z.string().nullable(),
+  minOrderTotal: amount.nullable(),
   createdAt: time,
 });
 export type Organization = z.infer<typeof Organization>;
@@ -37,6 +38,7 @@ export const OrganizationPatch = z
       .toUpperCase()
       .refine((value) => currencyChoices.some(({ code }) => code === value), 'currency'),
     timeZone: name.refine(isTimeZone, 'time-zone'),
+    minOrderTotal: price.nullable(),
   })
   .partial();
 export type OrganizationPatch = z.infer<typeof OrganizationPatch>;

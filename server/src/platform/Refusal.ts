@@ -1,6 +1,7 @@
 import { errors, type ErrorCode, type Problem } from '@sro/domain/errors';
 import { fillTemplate, type Params } from '@sro/domain/fillTemplate';
-import { fieldError, type Breach } from '@sro/domain/validation';
+import { check, fieldError, type Breach, type Checked } from '@sro/domain/validation';
+import type { z } from 'zod';
 
 /** A request that the server turns down, with a code from the error catalogue. */
 export class Refusal extends Error {
@@ -15,6 +16,13 @@ export class Refusal extends Error {
 export function invalidField(pointer: string, breach: Breach): Refusal {
   return new Refusal('invalid', undefined, { errors: [fieldError(pointer, breach)] });
 }
+
+export function accepted<T>(result: Checked<T>): T {
+  if (!result.ok) throw new Refusal('invalid', undefined, { errors: result.errors });
+  return result.value;
+}
+
+export const readInput = <T>(schema: z.ZodType<T>, input: unknown): T => accepted(check(schema, input ?? {}));
 
 /** The first row of a query that is scoped to the caller. Absent and someone else's look alike. */
 export function found<Row>([row]: Row[]): Row {

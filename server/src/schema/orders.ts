@@ -3,6 +3,7 @@ import { orderStatuses } from '@sro/domain/orders/statuses';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   date,
   index,
@@ -40,6 +41,8 @@ export const orders = pgTable(
     lineCount: integer().notNull(),
     orderDate: date().notNull(),
     requestedDate: date(),
+    enteredBySupplier: boolean().notNull(),
+    deliveredAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
     note: text().notNull(),

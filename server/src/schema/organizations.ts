@@ -1,6 +1,6 @@
 import { organizationKinds } from '@sro/domain/organizations/schemas';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { check, doublePrecision, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, doublePrecision, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf } from './columns';
 
 export const organizations = pgTable(
@@ -16,6 +16,7 @@ export const organizations = pgTable(
     logoUrl: text(),
     currency: text(),
     timeZone: text(),
+    minOrderTotal: numeric({ precision: 12, scale: 2 }),
     createdAt: instant().notNull(),
   },
   (t) => [

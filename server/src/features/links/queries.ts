@@ -45,6 +45,7 @@ function pageOfLinks({ db, caller }: Context, page: LinkQuery, where: SQL | unde
         logoUrl: supplier.logoUrl,
         currency: sql<string>`${supplier.currency}`,
         timeZone: sql<string>`${supplier.timeZone}`,
+        minOrderTotal: supplier.minOrderTotal,
       },
       outlet: { name: outlet.name, address: outlet.address, logoUrl: outlet.logoUrl },
     })

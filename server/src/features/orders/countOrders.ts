@@ -1,4 +1,4 @@
-import { dateIn } from '@sro/domain/dates';
+import { dateIn, earliestToday } from '@sro/domain/dates';
 import type { OrderCounts } from '@sro/domain/orders/schemas';
 import { openStatuses } from '@sro/domain/orders/statuses';
 import { and, count, eq, gte, inArray } from 'drizzle-orm';
@@ -7,16 +7,12 @@ import { orders } from '../../schema/orders';
 import { organizations } from '../../schema/organizations';
 import { ownOrders } from './readOrders';
 
-const DAY_MS = 86_400_000;
-
 async function countToday({ db, caller, now }: Context): Promise<number> {
-  // No zone's today is earlier than yesterday in UTC.
-  const earliest = dateIn('UTC', new Date(now.getTime() - DAY_MS));
   const days = await db
     .select({ date: orders.orderDate, timeZone: organizations.timeZone, orders: count() })
     .from(orders)
     .innerJoin(organizations, eq(organizations.id, orders.supplierId))
-    .where(and(ownOrders(caller), gte(orders.orderDate, earliest)))
+    .where(and(ownOrders(caller), gte(orders.orderDate, earliestToday(now))))
     .groupBy(orders.orderDate, organizations.timeZone);
   return days
     .filter(({ date, timeZone }) => timeZone && date === dateIn(timeZone, now))

@@ -28,6 +28,8 @@ export function summaryView(row: SummaryRow, side: Side): OrderSummary {
     lineCount: row.lineCount,
     orderDate: row.orderDate,
     requestedDate: row.requestedDate,
+    enteredBySupplier: row.enteredBySupplier,
+    deliveredAt: row.deliveredAt,
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,
   };

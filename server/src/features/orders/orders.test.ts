@@ -159,6 +159,72 @@ test("lists page, filter and count by the supplier's day", async () => {
   }
 });
 
+test('short confirmations and deliveries need a reason, and totals follow them', async () => {
+  const { supplier, product, place } = await trade();
+  const { id } = await place();
+  const lower = async (status, qty, reason = undefined) =>
+    (await supplier.call(`PATCH /orders/${id}/status`, { status, reason, lines: [{ productId: product.id, qty }] }))
+      .body;
+  expect((await lower('confirmed', 2)).errors[0].rule).toBe('required');
+  expect((await lower('confirmed', 4, 'More')).errors[0].rule).toBe('not-lower');
+  expect((await lower('confirmed', 0, 'None')).errors[0].rule).toBe('all-zero');
+  expect(await lower('confirmed', 2, 'Low stock')).toMatchObject({ total: '20.00', orderedTotal: '30.00' });
+  expect((await lower('shipping', 1, 'Why')).errors[0].rule).toBe('not-allowed');
+  await move(supplier, { id }, 'shipping');
+  const delivered = await lower('delivered', 1, 'Broken');
+  expect(delivered).toMatchObject({ total: '10.00', lines: [{ qty: 3, confirmedQty: 2, deliveredQty: 1 }] });
+  expect(await supplier.ok(`GET /orders/${id}`)).toEqual(delivered);
+});
+
+test('a batch gives a result for each order, can be tried dry, and can be sent again', async () => {
+  const { supplier, outlet, place } = await trade();
+  const [open, cancelled, foreign] = [await place(), await place(), await (await trade()).place()];
+  await move(outlet, cancelled, 'cancelled');
+  const items = [open, cancelled, foreign, { id: 'x' }].map(({ id }) => ({ id, status: 'confirmed' }));
+  const send = async (dryRun) =>
+    (await supplier.ok('POST /orders/status/batch', { items, dryRun })).results.map(
+      (one) => one.error?.code ?? one.outcome,
+    );
+  const failures = ['status-conflict', 'not-found', 'invalid'];
+  expect(await send(true)).toEqual(['updated', ...failures]);
+  expect(await send(false)).toEqual(['updated', ...failures]);
+  expect(await send(false)).toEqual(['unchanged', ...failures]);
+});
+
+test("a delivery's time can be set back to the order's, and an admin can correct it or call an order off", async () => {
+  server.setTime('2030-05-01T23:55:00Z');
+  const { supplier, place } = await trade();
+  const [first, second] = [await place(), await place()];
+  expect((await supplier.call(`POST /orders/${second.id}/call-off`, { reason: 'Flood' })).status).toBe(409);
+  for (const status of ['confirmed', 'shipping'])
+    for (const order of [first, second]) await move(supplier, order, status);
+  expect((await supplier.ok(`POST /orders/${second.id}/call-off`, { reason: 'Flood' })).events.at(-1)).toMatchObject({
+    status: 'cancelled',
+    bySide: 'supplier',
+    reason: 'Flood',
+  });
+
+  server.setTime('2030-05-02T00:05:00Z');
+  const deliver = (at) => supplier.call(`PATCH /orders/${first.id}/status`, { status: 'delivered', at });
+  for (const at of ['2030-05-01T23:54:00Z', '2030-05-03T00:00:00Z']) expect((await deliver(at)).status).toBe(422);
+  expect((await deliver('2030-05-02T00:01:00Z')).body.deliveredAt).toBe('2030-05-02T00:01:00.000Z');
+  await supplier.ok(`PATCH /orders/${first.id}`, { deliveredAt: '2030-05-01T23:58:00Z' });
+  const { rows } = await server.services.pool.query('select qty, delivered_on::text from sell_in where order_id = $1', [
+    first.id,
+  ]);
+  expect(rows).toEqual([{ qty: 3, delivered_on: '2030-05-01' }]);
+});
+
+test('a phoned-in order is marked, and a minimum order says what is missing', async () => {
+  const { supplier, outlet, order } = await trade();
+  const { id } = await supplier.ok('POST /orders', order({ supplierId: undefined, outletId: outlet.id }));
+  expect(await outlet.ok(`GET /orders/${id}`)).toMatchObject({ enteredBySupplier: true, outletName: 'Test Outlet' });
+
+  await supplier.ok(`PATCH /organizations/${supplier.id}`, { minOrderTotal: '42.5' });
+  const { body } = await outlet.call('POST /orders', order());
+  expect(body).toMatchObject({ code: 'below-minimum', params: { minimum: '42.50', missing: '12.50' } });
+});
+
 async function listen(token) {
   const socket = io(server.url, { transports: ['websocket'], auth: { token }, forceNew: true, reconnection: false });
   onTestFinished(() => void socket.close());

@@ -1,12 +1,20 @@
 import type { FieldError } from '@sro/domain/errors';
 import { formatAmount, parseAmount } from '@sro/domain/money';
-import { checkQuantity, priceLines, type Priced } from '@sro/domain/orders/pricing';
+import { checkQuantity, missingToMinimum, priceLines, type Priced } from '@sro/domain/orders/pricing';
 import type { NewOrder, OrderLine, Requote } from '@sro/domain/orders/schemas';
+import type { LineDiscount } from '@sro/domain/programs/discounts';
 import { fieldError } from '@sro/domain/validation';
 import { Refusal } from '../../platform/Refusal';
 import type { ProductTerms } from './readTerms';
 
 type Line = Omit<OrderLine, 'lineTotal' | 'discount'>;
+
+interface Conditions {
+  products: ProductTerms[];
+  discountOf: (productId: string) => LineDiscount;
+  currency: string;
+  minOrderTotal: string | null;
+}
 
 /** Two lines for one product become one, in the place of the first. */
 function mergeLines(lines: NewOrder['lines']): Map<string, { index: number; qty: number }> {
@@ -19,7 +27,10 @@ function mergeLines(lines: NewOrder['lines']): Map<string, { index: number; qty:
 }
 
 /** Prices an order at the supplier's prices of this moment, or refuses it with what the buyer must see first. */
-export function quoteOrder(input: NewOrder, products: ProductTerms[], currency: string): Priced<Line> {
+export function quoteOrder(
+  input: NewOrder,
+  { products, discountOf, currency, minOrderTotal }: Conditions,
+): Priced<Line> {
   const byId = new Map(products.map((product) => [product[0], product]));
   const errors: FieldError[] = [];
   const lines: Line[] = [];
@@ -34,7 +45,17 @@ export function quoteOrder(input: NewOrder, products: ProductTerms[], currency: 
     const breach = checkQuantity(qty, multiple);
     if (breach && !isArchived) errors.push(fieldError(`/lines/${index}/qty`, breach));
     const unitPrice = formatAmount(parseAmount(price), currency);
-    (isArchived ? archived : lines).push({ productId, sku, name, unit, unitPrice, qty });
+    (isArchived ? archived : lines).push({
+      productId,
+      sku,
+      name,
+      unit,
+      unitPrice,
+      qty,
+      confirmedQty: null,
+      deliveredQty: null,
+      ...discountOf(productId),
+    });
   }
   if (errors.length > 0) throw new Refusal('invalid', undefined, { errors });
 
@@ -45,6 +66,10 @@ export function quoteOrder(input: NewOrder, products: ProductTerms[], currency: 
   }
   if (input.expectedTotal !== undefined && parseAmount(quote.total) > parseAmount(input.expectedTotal)) {
     throw new Refusal('price-changed', { total: quote.total }, requote);
+  }
+  const missing = missingToMinimum(quote.total, minOrderTotal, currency);
+  if (minOrderTotal && missing) {
+    throw new Refusal('below-minimum', { minimum: formatAmount(parseAmount(minOrderTotal), currency), missing });
   }
   return quote;
 }

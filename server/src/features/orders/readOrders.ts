@@ -8,7 +8,7 @@ import { paginate } from '../../platform/database/paginate';
 import { found } from '../../platform/Refusal';
 import { orders } from '../../schema/orders';
 import { organizations } from '../../schema/organizations';
-import { orderView, summaryView } from './orderViews';
+import { orderView, summaryView, type OrderRow } from './orderViews';
 
 const supplier = alias(organizations, 'supplier');
 const outlet = alias(organizations, 'outlet');
@@ -25,14 +25,28 @@ export function ownOrders({ side, orgId }: Member): SQL {
   return eq(side === 'supplier' ? orders.supplierId : orders.outletId, orgId);
 }
 
-export async function readOrder({ db, caller }: Context, id: string): Promise<Order> {
-  const rows = await db
-    .select({ ...summaryColumns, note, lines, events, outletAddress: outlet.address })
+export type FullRow = OrderRow &
+  Pick<Order, 'supplierName' | 'outletName' | 'outletAddress' | 'currency'> & { timeZone: string };
+
+export async function readOrderRow({ db, caller }: Context, id: string, { lock = false } = {}): Promise<FullRow> {
+  const select = db
+    .select({
+      ...summaryColumns,
+      note,
+      lines,
+      events,
+      outletAddress: outlet.address,
+      timeZone: sql<string>`${supplier.timeZone}`,
+    })
     .from(orders)
     .innerJoin(supplier, eq(supplier.id, orders.supplierId))
     .innerJoin(outlet, eq(outlet.id, orders.outletId))
     .where(and(eq(orders.id, id), ownOrders(caller)));
-  return orderView(found(rows), caller.side);
+  return found(await (lock ? select.for('no key update', { of: orders }) : select));
+}
+
+export async function readOrder(ctx: Context, id: string): Promise<Order> {
+  return orderView(await readOrderRow(ctx, id), ctx.caller.side);
 }
 
 function matching({ side }: Member, q: string): SQL {

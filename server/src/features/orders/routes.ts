@@ -1,20 +1,30 @@
+import { Batch, BatchResult } from '@sro/domain/batches';
 import { IdParams, pageOf } from '@sro/domain/fields';
-import { NewOrder, Order, OrderCounts, OrderQuery, OrderSummary, StatusChange } from '@sro/domain/orders/schemas';
+import {
+  CallOff,
+  NewOrder,
+  Order,
+  OrderCounts,
+  OrderPatch,
+  OrderQuery,
+  OrderSummary,
+  StatusChange,
+} from '@sro/domain/orders/schemas';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { countOrders } from './countOrders';
-import { moveOrder } from './moveOrder';
+import { callOffOrder, correctDeliveryTime, moveOrder, moveOrders } from './moveOrder';
 import { placeOrder } from './placeOrder';
 import { listOrders, readOrder } from './readOrders';
 
 export const orderRoutes: Route[] = [
   creationRoute({
     url: '/orders',
-    summary: 'Place an order with a linked supplier',
-    access: member({ side: 'outlet' }),
+    summary: 'Place an order with a linked supplier, or enter one for a linked outlet',
+    access: member(),
     body: NewOrder,
     response: Order,
-    errors: ['not-found', 'link-inactive', 'price-changed', 'product-archived'],
+    errors: ['not-found', 'link-inactive', 'price-changed', 'product-archived', 'below-minimum'],
     handle: (ctx, { body }) => placeOrder(ctx, body),
   }),
   route({
@@ -53,5 +63,36 @@ export const orderRoutes: Route[] = [
     response: Order,
     errors: ['forbidden', 'status-conflict'],
     handle: (ctx, { params, body }) => moveOrder(ctx, params.id, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/orders/status/batch',
+    summary: "Move many orders. Each item is an order's id beside the fields of a status change",
+    access: member({ side: 'supplier' }),
+    body: Batch,
+    response: BatchResult,
+    handle: (ctx, { body }) => moveOrders(ctx, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/orders/:id/call-off',
+    summary: 'Cancel a confirmed or shipping order that will never arrive',
+    access: member({ side: 'supplier', adminOnly: true }),
+    params: IdParams,
+    body: CallOff,
+    response: Order,
+    errors: ['status-conflict'],
+    handle: (ctx, { params, body }) => callOffOrder(ctx, params.id, body.reason),
+  }),
+  route({
+    method: 'PATCH',
+    url: '/orders/:id',
+    summary: 'Correct the time of a delivery',
+    access: member({ side: 'supplier', adminOnly: true }),
+    params: IdParams,
+    body: OrderPatch,
+    response: Order,
+    errors: ['status-conflict'],
+    handle: (ctx, { params, body }) => correctDeliveryTime(ctx, params.id, body.deliveredAt),
   }),
 ];

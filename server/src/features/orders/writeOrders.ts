@@ -4,24 +4,30 @@ import { together } from '../../platform/database/together';
 import { orderSequenceOf } from '../../schema/orders';
 import type { OrderRow } from './orderViews';
 
-export type OrderDraft = Omit<OrderRow, 'number'> & { byUser: string; fingerprint: string | undefined };
+export type OrderDraft = Omit<OrderRow, 'number'> & {
+  byUser: string;
+  byOrgId: string;
+  fingerprint: string | undefined;
+};
 
 const WRITE = `
   with draft as materialized (
     select *, nextval(sequence::regclass) as number from json_to_recordset($1) as draft (
       id uuid, "supplierId" uuid, "outletId" uuid, status text, subtotal numeric, discount numeric, total numeric,
       "orderedTotal" numeric, "lineCount" integer, "orderDate" date, "requestedDate" date, "createdAt" timestamptz,
-      note text, lines json, events jsonb, "byUser" uuid, fingerprint text, sequence text)
+      note text, lines json, events jsonb, "enteredBySupplier" boolean,
+      "byUser" uuid, "byOrgId" uuid, fingerprint text, sequence text)
   ), placed as (
     insert into orders (id, supplier_id, outlet_id, number, status, subtotal, discount, total, ordered_total,
-      line_count, order_date, requested_date, created_at, updated_at, note, lines, events)
+      line_count, order_date, requested_date, created_at, updated_at, note, lines, events, entered_by_supplier)
     select id, "supplierId", "outletId", number, status, subtotal, discount, total, "orderedTotal",
-      "lineCount", "orderDate", "requestedDate", "createdAt", "createdAt", note, lines, events from draft
+      "lineCount", "orderDate", "requestedDate", "createdAt", "createdAt", note, lines, events, "enteredBySupplier"
+    from draft
   ), received as (
     insert into receipts (id, fingerprint) select id, fingerprint from draft where fingerprint is not null
   ), logged as (
     insert into changes (kind, action, record_id, supplier_id, outlet_id, by_user, by_org_id, notice, at)
-    select 'order', 'created', id, "supplierId", "outletId", "byUser", "outletId",
+    select 'order', 'created', id, "supplierId", "outletId", "byUser", "byOrgId",
       jsonb_build_object('number', number::text, 'status', status), "createdAt" from draft
   )
   select number from draft`;

@@ -1,3 +1,4 @@
+import { checkDecimals } from '@sro/domain/money';
 import type {
   NewOrganization,
   Organization,
@@ -23,9 +24,12 @@ async function selectOrganization({ db }: Context<unknown>, id: string): Promise
   return found(await db.select(organizationColumns).from(organizations).where(eq(organizations.id, id)));
 }
 
-function assertFieldsApply(kind: OrganizationKind, input: OrganizationPatch): void {
-  const stray = kind !== 'supplier' && (['currency', 'timeZone'] as const).find((field) => input[field]);
+function assertFieldsApply(kind: OrganizationKind, input: OrganizationPatch, currency = input.currency): void {
+  const stray =
+    kind !== 'supplier' && (['currency', 'timeZone', 'minOrderTotal'] as const).find((field) => input[field]);
   if (stray) throw invalidField(`/${stray}`, { rule: 'not-allowed' });
+  const breach = input.minOrderTotal && currency && checkDecimals(input.minOrderTotal, currency);
+  if (breach) throw invalidField('/minOrderTotal', breach);
 }
 
 function attachLogo(ctx: Context<Person>, orgId: string, { logoUrl }: OrganizationPatch): Promise<void> {
@@ -89,7 +93,7 @@ async function logUpdate(ctx: Context): Promise<void> {
 export function updateOrganization(outer: Context, id: string, patch: OrganizationPatch): Promise<Organization> {
   const { organization } = outer.caller;
   if (id !== organization.id) throw new Refusal('not-found');
-  assertFieldsApply(organization.kind, patch);
+  assertFieldsApply(organization.kind, patch, patch.currency ?? organization.currency ?? undefined);
   return inTransaction(outer, async (ctx) => {
     if (Object.keys(patch).length === 0) return organization;
     if (patch.currency && patch.currency !== organization.currency) await assertCurrencyFree(ctx);

@@ -1,10 +1,9 @@
-import { check } from '@sro/domain/validation';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import type { Person, Services } from '../context';
 import type { Creation } from '../createOnce';
 import { brokenUnique } from '../database/failures';
-import { Refusal } from '../Refusal';
+import { readInput, Refusal } from '../Refusal';
 import { describeRoute, statusOf } from './describeRoute';
 import type { Route } from './route';
 
@@ -14,12 +13,7 @@ declare module 'fastify' {
   }
 }
 
-function read(schema: z.ZodType | undefined, input: unknown): unknown {
-  if (!schema) return undefined;
-  const result = check(schema, input ?? {});
-  if (!result.ok) throw new Refusal('invalid', undefined, { errors: result.errors });
-  return result.value;
-}
+const read = (schema: z.ZodType | undefined, input: unknown): unknown => schema && readInput(schema, input);
 
 function readParams(route: Route, request: FastifyRequest): unknown {
   const result = route.params?.safeParse(request.params);
@@ -29,7 +23,8 @@ function readParams(route: Route, request: FastifyRequest): unknown {
 
 function explain(route: Route, error: unknown): unknown {
   const constraint = brokenUnique(error);
-  const code = constraint && (route.conflicts?.[constraint] ?? (route.creates && constraint.endsWith('_pkey') && 'id-reused'));
+  const code =
+    constraint && (route.conflicts?.[constraint] ?? (route.creates && constraint.endsWith('_pkey') && 'id-reused'));
   return code ? new Refusal(code) : error;
 }
 
@@ -46,7 +41,13 @@ export function addRoute(app: FastifyInstance, services: Services, route: Route)
     async handler(request, reply) {
       const ctx = { services, db: services.db, now: services.clock(), caller: route.access.admit(request.person) };
       const params = readParams(route, request);
-      const input = { params, query: read(route.query, request.query), body: read(route.body, request.body), request, reply };
+      const input = {
+        params,
+        query: read(route.query, request.query),
+        body: read(route.body, request.body),
+        request,
+        reply,
+      };
       void reply.code(statusOf(route)).header('cache-control', 'no-store');
       try {
         const result = await route.handle(ctx, input);

@@ -1,0 +1,48 @@
+import { dateIn } from '@sro/domain/dates';
+import type { Order } from '@sro/domain/orders/schemas';
+import { and, eq } from 'drizzle-orm';
+import { inTransaction, type Context } from '../../platform/context';
+import { logChange } from '../../platform/logChange';
+import { orders } from '../../schema/orders';
+import { sellIn } from '../../schema/sellIn';
+import { orderView, type OrderRow } from './orderViews';
+import { ownOrders, readOrderRow, type FullRow } from './readOrders';
+
+async function recordSellIn({ db }: Context, row: FullRow, deliveredAt: string): Promise<void> {
+  const { id: orderId, supplierId, outletId } = row;
+  const deliveredOn = dateIn(row.timeZone, new Date(deliveredAt));
+  const lines = row.lines.flatMap(({ productId, deliveredQty: qty }) =>
+    qty ? [{ orderId, productId, supplierId, outletId, qty, deliveredOn }] : [],
+  );
+  await db
+    .insert(sellIn)
+    .values(lines)
+    .onConflictDoUpdate({ target: [sellIn.orderId, sellIn.productId], set: { deliveredOn } });
+}
+
+/** Changes an order under its row lock, so that of two changes that race, the second sees the first. Null changes nothing. */
+export function updateOrder(
+  outer: Context,
+  id: string,
+  decide: (row: FullRow) => Partial<OrderRow> | null,
+): Promise<{ order: Order; changed: boolean }> {
+  return inTransaction(outer, async (ctx) => {
+    const { db, caller, now } = ctx;
+    const before = await readOrderRow(ctx, id, { lock: true });
+    const decided = decide(before);
+    if (!decided) return { order: orderView(before, caller.side), changed: false };
+
+    const update = { ...decided, updatedAt: now.toISOString() };
+    const row = { ...before, ...update };
+    await db
+      .update(orders)
+      .set(update)
+      .where(and(eq(orders.id, id), ownOrders(caller)));
+    if (update.deliveredAt) await recordSellIn(ctx, row, update.deliveredAt);
+
+    const { supplierId, outletId, status } = row;
+    const notice = status === before.status ? null : { number: String(row.number), status };
+    await logChange(ctx, { kind: 'order', action: 'updated', recordId: id, supplierId, outletId, notice });
+    return { order: orderView(row, caller.side), changed: true };
+  });
+}
