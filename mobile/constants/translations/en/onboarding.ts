@@ -1,1 +1,25 @@
-export const onboarding = {};
+export const onboarding = {
+  title: 'What is your business?',
+  invited: 'Joining a business that is already here? Open the invitation link that they sent you.',
+  signOut: 'Sign out',
+  kinds: {
+    outlet: { label: 'Outlet', hint: 'A shop that orders from suppliers', title: 'Set up your outlet' },
+    agent: { label: 'Agent', hint: 'A distributor that buys to sell on', title: 'Set up your agency' },
+    supplier: { label: 'Supplier', hint: 'Sells to outlets and agents', title: 'Set up your company' },
+  },
+  seenBy: { outlet: 'Your suppliers see your name and address.', supplier: 'Your outlets see your name and logo.' },
+  create: 'Create business',
+  business: {
+    name: 'Business name',
+    address: 'Address',
+    lat: 'Latitude',
+    lng: 'Longitude',
+    positionHint: 'Optional, in degrees, such as 51.5072 and -0.1276.',
+    currency: 'Currency',
+    currencyHint: 'It cannot change once you have a product.',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Sets when your day starts and ends.',
+    logo: 'Logo',
+  },
+  skip: 'Skip for now',
+};

@@ -1,1 +1,17 @@
-export const settings = {};
+export const settings = {
+  account: 'Account',
+  profile: 'Profile',
+  name: 'Your name',
+  identifier: 'You sign in with',
+  password: {
+    title: 'Change password',
+    message: 'This signs you out on your other devices.',
+    current: 'Current password',
+    new: 'New password',
+    hint: 'At least {{min}} characters.',
+    done: 'Password changed',
+  },
+  business: 'Business',
+  details: 'Business details',
+  linked: { suppliers: 'Linked suppliers', outlets: 'Linked outlets' },
+};

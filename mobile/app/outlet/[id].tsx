@@ -1,0 +1,1 @@
+export { OutletScreen as default } from '@/components/links/OutletScreen';
