@@ -1,0 +1,68 @@
+import type { OrderSummary } from '@sro/domain/orders/schemas';
+import { openStatuses } from '@sro/domain/orders/statuses';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, spacing } from '@/constants/theme';
+import { useSession } from '@/hooks/useSession';
+import { formatDate, formatDateTime, formatMoney } from '@/utils/format';
+import { OrderHeadline } from './OrderHeadline';
+import { otherPartyName } from './otherPartyName';
+
+interface Props {
+  order: OrderSummary;
+  onPress: () => void;
+  /** Marks the order that is open beside the list. */
+  selected?: boolean;
+  /** Buttons, which lie outside the card's own. */
+  children?: ReactNode;
+}
+
+export function OrderCard({ order, onPress, selected, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = otherPartyName(order, useSession().side);
+  const total = formatMoney(order.total, order.currency);
+  const label = t('orders.cardLabel', {
+    number: order.number,
+    name,
+    status: t(`orders.status.${order.status}`),
+    total,
+  });
+
+  return (
+    <Card style={[styles.card, selected && styles.selected]}>
+      <Touchable aria-label={label} aria-current={selected} onPress={() => onPress()} style={styles.summary}>
+        <OrderHeadline order={order} />
+        <View style={styles.line}>
+          <Text variant="title" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          <Text variant="title" tabular>
+            {total}
+          </Text>
+        </View>
+        <Text variant="secondary">
+          {t('orders.lineCount', { count: order.lineCount })} · {formatDateTime(order.createdAt)}
+        </Text>
+        {order.requestedDate && openStatuses.includes(order.status) ? (
+          <Text variant="label" color={colors.orange}>
+            {t('orders.wantedOn', { date: formatDate(order.requestedDate) })}
+          </Text>
+        ) : null}
+      </Touchable>
+      {children ? <View style={styles.buttons}>{children}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  selected: { boxShadow: `0 0 0 2px ${colors.orange} inset` },
+  summary: { padding: spacing.lg, gap: spacing.xs },
+  line: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs },
+  name: { flex: 1 },
+  buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,38 @@
+import type { OrderLine } from '@sro/domain/orders/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import { formatMoney, formatNumber } from '@/utils/format';
+
+export function OrderLineRow({ line, currency }: { line: OrderLine; currency: string }): ReactElement {
+  const { t } = useTranslation();
+  const price = formatMoney(line.unitPrice, currency);
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <Text variant="strong">{line.name}</Text>
+        <Text variant="secondary" color={colors.text}>
+          {t('orders.detail.quantity', { qty: formatNumber(line.qty), price, unit: line.unit })}
+        </Text>
+        <Text variant="caption">{t('orders.detail.sku', { sku: line.sku })}</Text>
+      </View>
+      <View>
+        <Text variant="strong" align="right" tabular>
+          {formatMoney(line.lineTotal, currency)}
+        </Text>
+        {Number(line.discount) > 0 && (
+          <Text variant="caption" color={colors.green} align="right">
+            {t('orders.detail.lineDiscount', { amount: formatMoney(line.discount, currency) })}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  words: { flex: 1 },
+});

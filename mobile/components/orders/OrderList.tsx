@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { sections } from '@/constants/sections';
+import { useSession } from '@/hooks/useSession';
+import { useOrdersInfiniteQuery } from '@/services/api/orders';
+import { itemsOf } from '@/services/api/pagedList';
+import { MoveButtons, type Move } from './MoveButtons';
+import { OrderCard } from './OrderCard';
+import type { ListFilters, OrderView } from './useOrderFilters';
+
+interface Props {
+  filters: ListFilters;
+  selectedId?: string;
+  onOpen: (id: string) => void;
+  onMove: (move: Move) => void;
+}
+
+function useEmptyState(view: OrderView): EmptyStateProps {
+  const { t } = useTranslation();
+  const { side } = useSession();
+  if (view === 'history') {
+    return { icon: 'time-outline', title: t('orders.empty.history'), message: t('orders.empty.historyHint') };
+  }
+  const { route } = side === 'supplier' ? sections.outlets : sections.catalogue;
+  return {
+    icon: sections.orders.icon,
+    title: t('orders.empty.open'),
+    message: t(`orders.empty.${side}.hint`),
+    action: { label: t(`orders.empty.${side}.action`), onPress: () => router.navigate(route) },
+  };
+}
+
+export function OrderList({ filters, selectedId, onOpen, onMove }: Props): ReactElement {
+  const { side } = useSession();
+  const query = useOrdersInfiniteQuery(filters.request);
+  const empty = useEmptyState(filters.view);
+
+  return (
+    <List
+      // Other filters start from the top.
+      key={JSON.stringify(filters.request)}
+      items={itemsOf(query.currentData)}
+      query={query}
+      empty={empty}
+      filtered={filters.isNarrowed || filters.status !== undefined}
+      onClearFilters={filters.clear}
+      renderItem={(order) => (
+        <OrderCard order={order} selected={order.id === selectedId} onPress={() => onOpen(order.id)}>
+          {side === 'supplier' && order.nextStatuses.length > 0 && <MoveButtons order={order} onMove={onMove} />}
+        </OrderCard>
+      )}
+    />
+  );
+}

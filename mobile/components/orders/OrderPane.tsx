@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { QueryState } from '@/components/ui/QueryState';
+import { colors, readable, spacing } from '@/constants/theme';
+import { useOrderQuery } from '@/services/api/orders';
+import { MoveButtons, type Move } from './MoveButtons';
+import { OrderDetail } from './OrderDetail';
+
+/** One order, beside the list on a wide screen. */
+export function OrderPane({ id, onMove }: { id: string; onMove: (move: Move) => void }): ReactElement {
+  const query = useOrderQuery(id);
+  return (
+    <QueryState query={query}>
+      {(order) => (
+        <>
+          <View style={[styles.fill, readable]}>
+            <OrderDetail key={id} order={order} query={query} />
+          </View>
+          {order.nextStatuses.length > 0 && (
+            <View style={styles.footer}>
+              <View style={[styles.buttons, readable]}>
+                <MoveButtons order={order} onMove={onMove} />
+              </View>
+            </View>
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  buttons: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
