@@ -1,14 +1,15 @@
 import { randomInt } from 'node:crypto';
+import { later } from '../../platform/later';
 
 /** Leaves out 0, O, 1, I and L, which are misread for one another. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const LENGTH = 10;
-const GOOD_FOR_MS = 30 * 86_400_000;
+const GOOD_FOR = { days: 30 };
 
 export function freshCode(now: Date): { inviteCode: string; inviteExpiresAt: string } {
   return {
     inviteCode: Array.from({ length: LENGTH }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join(''),
-    inviteExpiresAt: new Date(now.getTime() + GOOD_FOR_MS).toISOString(),
+    inviteExpiresAt: later(now, GOOD_FOR),
   };
 }
 

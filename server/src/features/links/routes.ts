@@ -2,6 +2,7 @@ import { IdParams, pageOf } from '@sro/domain/fields';
 import { Link, LinkPatch, LinkQuery, NewLink, Redemption } from '@sro/domain/links/schemas';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
+import { throttle } from '../../platform/throttle';
 import { listLinks, readLink } from './queries';
 import { redeemCode } from './redeemCode';
 import { createLink, releaseLink, renewCode, updateLink } from './service';
@@ -28,7 +29,10 @@ export const linkRoutes: Route[] = [
     response: Link,
     errors: ['invalid-invite-code'],
     conflicts: { links_pair: 'already-linked' },
-    handle: (ctx, { body }) => redeemCode(ctx, body.inviteCode),
+    handle: (ctx, { body, request }) =>
+      throttle(ctx, { subject: `invite-code ${ctx.caller.orgId}`, address: request.ip }, () =>
+        redeemCode(ctx, body.inviteCode),
+      ),
   }),
   route({
     method: 'GET',

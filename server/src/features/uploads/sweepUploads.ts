@@ -1,6 +1,7 @@
 import { eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
 import type { Services } from '../../platform/context';
 import { fileStore } from '../../platform/fileStore';
+import { later } from '../../platform/later';
 import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
 import { receipts } from '../../schema/receipts';
@@ -8,7 +9,7 @@ import { uploads } from '../../schema/uploads';
 import { fileNameOf, imageSizes, URL_PREFIX } from './addresses';
 
 export const SWEEP_PAUSE_MS = 6 * 3_600_000;
-const KEPT_MS = 30 * 86_400_000;
+const KEPT_DAYS = 30;
 
 /** Deletes the images that nothing has used for 30 days. Every column that holds an upload's address is listed here. */
 export async function sweepUploads(services: Services): Promise<void> {
@@ -24,7 +25,7 @@ export async function sweepUploads(services: Services): Promise<void> {
     .set({ neededAt: now.toISOString() })
     .where(inArray(sql`${URL_PREFIX}::text || ${uploads.id}`, inUse));
 
-  const isStale = lt(uploads.neededAt, new Date(now.getTime() - KEPT_MS).toISOString());
+  const isStale = lt(uploads.neededAt, later(now, { days: -KEPT_DAYS }));
   for (const { id } of await db.delete(uploads).where(isStale).returning({ id: uploads.id })) {
     for (const size of imageSizes) await fileStore(services).remove(fileNameOf(id, size));
     // Last, so that a late retry of the upload stores it anew only once the old files are gone.
