@@ -1,1 +1,52 @@
-export const auth = {};
+export const auth = {
+  name: 'Your name',
+  identifier: 'E-mail or phone',
+  password: 'Password',
+  newPassword: 'Choose a password',
+  passwordHint: 'At least {{min}} characters.',
+  code: 'One-time code',
+
+  signIn: 'Sign in',
+  signInTitle: 'Welcome',
+  signInSubtitle: 'Sign in to place and process orders.',
+  expired: 'Your sign-in has ended. Sign in again to carry on where you left off.',
+  useCode: 'Forgot your password? Use a code',
+  usePassword: 'Use my password',
+  sendCode: 'Send me a code',
+  sendCodeAgain: 'Send another code',
+  codeSent: 'If {{identifier}} has an account, a code is on its way. It lasts 10 minutes.',
+  codeFromOperator: 'This server does not send codes. Ask the person who runs it to issue one for you.',
+  codeByEmailOnly: 'Codes are sent by e-mail only. For a phone number, ask the person who runs this server.',
+  codeBySmsOnly: 'Codes are sent by text message only. For an e-mail address, ask the person who runs this server.',
+
+  toSignUp: 'Create an account',
+  signUp: 'Create account',
+  signUpTitle: 'Create your account',
+  signUpSubtitle: 'You will set up your business next.',
+  haveAccount: 'I already have an account',
+
+  resetTitle: 'Set a new password',
+  resetSubtitle: 'This signs you out on your other devices.',
+  savePassword: 'Save password',
+  keepPassword: 'Keep my current password',
+  passwordSaved: 'Your new password is saved',
+
+  invite: {
+    title: 'You are invited',
+    subtitle: 'Join your team to work on its orders.',
+    join: 'Join the team',
+    signedInAs: 'You are signed in as {{name}} ({{identifier}}).',
+    signInFirst: 'Sign in to your account to accept the invitation.',
+    switchPerson: 'This is not me',
+    broken: 'This link is incomplete. Open the whole link that you were sent, or ask for a new one.',
+    leave: 'Not now',
+  },
+
+  server: {
+    set: 'Set the server',
+    current: 'Server: {{address}}',
+    address: 'Server address',
+    hint: 'Such as https://orders.example.com or http://192.168.1.20:3000',
+    notFound: 'No ordering server answered there. Check your connection and the address, with its http:// or https://.',
+  },
+};
