@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 import { noFeatureCycle } from './tools/lint/noFeatureCycle';
 import { root } from './tools/support/root';
 
-const tests = ['**/*.test.{ts,tsx}', 'e2e/*.spec.ts'];
+const tests = ['**/*.test.{ts,tsx}', 'e2e/*.spec.ts', '*/test/**'];
 type Folders = string | string[];
 const forbid = (target: Folders, from: Folders, message: string): object => ({ target, from, message });
 
@@ -69,6 +69,7 @@ export default defineConfig(
     plugins: { local: { rules: { 'no-feature-cycle': noFeatureCycle } } },
     rules: { 'local/no-feature-cycle': 'error' },
   },
-  // Playwright's fixtures take an object pattern and a callback named `use`, which is not React's.
-  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' } },
+  { ignores: ['mobile/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // Playwright reads a fixture's needs from its object pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );

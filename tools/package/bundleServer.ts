@@ -12,5 +12,6 @@ await build({
   format: 'esm',
   target: 'node20',
   external: Object.keys(manifest.dependencies),
+  banner: { js: '#!/usr/bin/env node' },
   logLevel: 'warning',
 });
