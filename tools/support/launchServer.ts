@@ -23,12 +23,22 @@ async function isHealthy(url: string): Promise<boolean> {
 }
 
 /** Starts a throwaway server in a process of its own: a free port, empty data and no rate limits. */
-export async function launchServer(nodeArgs = CLI_FROM_SOURCE): Promise<LaunchedServer> {
+export async function launchServer(
+  nodeArgs = CLI_FROM_SOURCE,
+  settings: NodeJS.ProcessEnv = {},
+): Promise<LaunchedServer> {
   const dataDir = await mkdtemp(join(tmpdir(), 'sro-'));
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   // None of the caller's own settings are passed on, so that a test cannot reach a real database or mail server.
-  const env = { PATH: process.env.PATH, HOST: '127.0.0.1', PORT: String(port), DATA_DIR: dataDir, RATE_LIMITS: 'off' };
+  const env = {
+    PATH: process.env.PATH,
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    DATA_DIR: dataDir,
+    RATE_LIMITS: 'off',
+    ...settings,
+  };
   const server = spawn(process.execPath, nodeArgs, { cwd: root, env, stdio: ['ignore', 'inherit', 'inherit'] });
   const exited = once(server, 'exit');
 
