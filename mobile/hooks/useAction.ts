@@ -30,7 +30,7 @@ interface Action<Arg> {
 
 /** Runs a mutation, or any promise, and tells the person how it went. */
 export function useAction<Arg, Result, Values extends FieldValues = FieldValues>(
-  trigger: (arg: Arg) => { unwrap: () => Promise<Result> } | Promise<Result>,
+  trigger: (arg: Arg) => { unwrap: () => Promise<Result> } | (Promise<Result> & { unwrap?: undefined }),
   options: Options<Arg, Result, Values> = {},
 ): Action<Arg> {
   const dispatch = useAppDispatch();
@@ -58,7 +58,7 @@ export function useAction<Arg, Result, Values extends FieldValues = FieldValues>
     const personId = currentCredentials()?.personId;
     try {
       const started = trigger(arg);
-      const result = await ('unwrap' in started ? started.unwrap() : started);
+      const result = await (started.unwrap ? started.unwrap() : started);
       if (latest.current.success) toast.success(latest.current.success);
       await latest.current.onDone?.(result, arg);
     } catch (error) {

@@ -18,7 +18,7 @@ export function RootStack(): ReactElement | null {
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>
-      <Stack.Protected guard={status === 'ready'}>
+      <Stack.Protected guard={status === 'ready' && !mayResetPassword}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="order/[id]" />
         <Stack.Screen name="settings" />
@@ -34,7 +34,7 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="staff" />
         </Stack.Protected>
       </Stack.Protected>
-      <Stack.Protected guard={status === 'onboarding'}>
+      <Stack.Protected guard={status === 'onboarding' && !mayResetPassword}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
       <Stack.Protected guard={status === 'signedOut'}>
