@@ -30,7 +30,7 @@ interface CartsState {
 
 type CartAction<Fields = unknown> = PayloadAction<{ supplierId: string } & Fields>;
 
-export const emptyCart: Cart = { lines: [], note: '', requestedDate: null };
+const emptyCart: Cart = { lines: [], note: '', requestedDate: null };
 const initialState: CartsState = { supplierId: null, bySupplier: {} };
 
 /** Other content is another order, so it gives up the id. */
@@ -100,3 +100,12 @@ export const carts = createSlice({
 });
 
 export const cartActions = carts.actions;
+
+export function selectCart(state: { carts: CartsState }, supplierId: string): Cart {
+  return state.carts.bySupplier[supplierId] ?? emptyCart;
+}
+
+/** What an order would hold: a line that is no longer sold stays in view, and is left out. */
+export function orderableLines(cart: Cart): CartLine[] {
+  return cart.lines.filter((line) => !line.archived);
+}

@@ -1,2 +1,4 @@
+import { carts } from './carts';
+
 /** Slices that belong to one person. They are saved on the device, outlast a sign-out, and are hidden from others. */
-export const personalReducers = {};
+export const personalReducers = { carts: carts.reducer };

@@ -1,5 +1,4 @@
 export const cart = {
-  title: 'Cart',
   titleFor: 'Cart for {{name}}',
   open_one: 'Open cart: {{count}} product, {{total}}',
   open_other: 'Open cart: {{count}} products, {{total}}',
@@ -26,5 +25,8 @@ export const cart = {
   clearTitle: 'Empty this cart?',
   clearMessage: 'Its products, note and date will be removed.',
   empty: 'This cart is empty',
-  emptyHint: 'Add products from the catalogue.',
+  browse: 'Browse the catalogue',
+  anyDay: 'Any day',
+  misfit: 'Correct the quantity of {{name}}.',
+  update: 'Update cart',
 };

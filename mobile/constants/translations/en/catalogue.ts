@@ -1,5 +1,5 @@
 export const catalogue = {
-  supplier: 'Supplier',
+  supplier: 'Supplier: {{name}}',
   chooseSupplier: 'Choose a supplier',
   noSuppliers: 'Link a supplier to see products',
   noSuppliersHint: 'Ask your supplier for an invite code.',

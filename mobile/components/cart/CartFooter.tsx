@@ -1,0 +1,63 @@
+import { checkQuantity, priceLines } from '@sro/domain/orders/pricing';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { orderableLines, type Cart } from '@/store/carts';
+import { formatMoney } from '@/utils/format';
+
+interface Props {
+  cart: Cart;
+  currency: string;
+  busy: boolean;
+  onPlace: () => void;
+}
+
+export function CartFooter({ cart, currency, busy, onPlace }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { lines, ...totals } = priceLines(orderableLines(cart), currency);
+  const total = formatMoney(totals.total, currency);
+  const misfit = lines.find((line) => checkQuantity(line.qty, line.orderMultiple));
+  const { previousTotal } = cart;
+
+  return (
+    <>
+      {previousTotal !== undefined && (
+        <Notice
+          tone="warning"
+          message={t('cart.changed', { before: formatMoney(previousTotal, currency), after: total })}
+        />
+      )}
+      {cart.orderId !== undefined && !busy && <Notice tone="warning" message={t('cart.unanswered')} />}
+      {misfit && <Notice tone="danger" message={t('cart.misfit', { name: misfit.name })} />}
+      <View>
+        {(['subtotal', 'discount'] as const).map((figure) => (
+          <View key={figure} style={styles.figure}>
+            <Text variant="secondary">{t(`cart.${figure}`)}</Text>
+            <Text variant="secondary" tabular>
+              {formatMoney(totals[figure], currency)}
+            </Text>
+          </View>
+        ))}
+        <View style={styles.figure}>
+          <Text variant="title">{t('cart.total')}</Text>
+          <Text variant="total" tabular>
+            {total}
+          </Text>
+        </View>
+      </View>
+      <Button
+        label={t(previousTotal === undefined ? 'cart.place' : 'cart.acceptAndPlace')}
+        busy={busy}
+        disabled={lines.length === 0 || misfit !== undefined}
+        onPress={onPlace}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

@@ -1,0 +1,24 @@
+import { limits } from '@sro/domain/limits';
+import type { Product } from '@sro/domain/products/schemas';
+import { useTranslation } from 'react-i18next';
+import { cartActions, selectCart } from '@/store/carts';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { toast } from '@/utils/toast';
+
+/** How much of a product is in its supplier's cart. Setting it also takes over the price that is on screen. */
+export function useCartQuantity(product: Product): [number, (qty: number) => void] {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { id: productId, supplierId, name, unit, price: unitPrice, orderMultiple, archived } = product;
+  const isFull = useAppSelector((state) => selectCart(state, supplierId).lines.length >= limits.orderLines);
+  const line = useAppSelector((state) => selectCart(state, supplierId).lines.find((it) => it.productId === productId));
+
+  function setQuantity(qty: number): void {
+    if (isFull && !line) return toast.error(t('cart.full', { max: limits.orderLines }));
+    dispatch(
+      cartActions.lineSet({ supplierId, line: { productId, name, unit, unitPrice, orderMultiple, archived, qty } }),
+    );
+  }
+
+  return [line && !line.archived ? line.qty : 0, setQuantity];
+}

@@ -1,0 +1,64 @@
+import type { Product } from '@sro/domain/products/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { QuantityStepper } from '@/components/cart/QuantityStepper';
+import { useCartQuantity } from '@/components/cart/useCartQuantity';
+import { Thumbnail } from '@/components/products/Thumbnail';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { formatMoney } from '@/utils/format';
+
+/** The stepper lies over the row's corner and not inside its button, with its plus where "add" was. */
+export function CatalogueRow({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
+  const [qty, setQty] = useCartQuantity(product);
+  const { name, sku, unit, orderMultiple: multiple } = product;
+
+  return (
+    <View>
+      <Touchable onPress={() => router.push(`/product/${product.id}`)} style={styles.row}>
+        <Thumbnail url={product.imageUrls[0]} />
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {multiple > 1 ? `${sku} · ${t('products.multiplesOf', { multiple })}` : sku}
+          </Text>
+          <View style={[styles.price, qty > 0 && styles.besideStepper]}>
+            <Text variant="strong" color={colors.green} tabular>
+              {formatMoney(product.price, product.currency)}
+            </Text>
+            <Text variant="caption" numberOfLines={1}>
+              {t('products.perUnit', { unit })}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      <View style={styles.control}>
+        {qty > 0 ? (
+          <QuantityStepper key={product.id} product={product} value={qty} onChange={setQty} />
+        ) : (
+          <IconButton
+            variant="filled"
+            icon="add"
+            label={t('cart.addNamed', { name })}
+            onPress={() => setQty(multiple)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  words: { flex: 1 },
+  price: { minHeight: sizes.touch, justifyContent: 'center', marginTop: spacing.xs, paddingRight: sizes.control },
+  besideStepper: { paddingRight: 156 },
+  control: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+});

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips } from '@/components/ui/Chips';
+import { SearchBox } from '@/components/ui/SearchBox';
+import { useDebounced } from '@/hooks/useDebounced';
+import { useCategoriesQuery } from '@/services/api/categories';
+
+interface ProductFilters {
+  filters: { q: string; categoryId: string };
+  /** The search box and the category chips. */
+  toolbar: ReactElement;
+  listProps: { filtered: boolean; onClearFilters: () => void };
+}
+
+/** Narrows a list of products. An outlet names the supplier. */
+export function useProductFilters(supplierId?: string): ProductFilters {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [chosenId, setChosenId] = useState('');
+  const q = useDebounced(search.trim());
+  const { currentData: categories = [] } = useCategoriesQuery({ supplierId });
+  const categoryId = categories.some(({ id }) => id === chosenId) ? chosenId : '';
+  const options = [
+    { value: '', label: t('common.all') },
+    ...categories.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  return {
+    filters: { q, categoryId },
+    toolbar: (
+      <>
+        <SearchBox value={search} onChangeText={setSearch} placeholder={t('products.search')} />
+        {categories.length > 0 && (
+          <Chips label={t('products.fields.category')} options={options} value={categoryId} onChange={setChosenId} />
+        )}
+      </>
+    ),
+    listProps: {
+      filtered: q !== '' || categoryId !== '',
+      onClearFilters: () => {
+        setSearch('');
+        setChosenId('');
+      },
+    },
+  };
+}
