@@ -15,7 +15,7 @@ const layers = [
   forbid('mobile', ['server', 'tools', 'e2e'], 'The app shares code only through domain.'),
   forbid(['server/src/platform', 'server/src/schema'], 'server/src/features', 'This layer knows no feature.'),
   forbid(
-    ['constants', 'services', 'store', 'utils'].map((folder) => `mobile/${folder}`),
+    ['services', 'store', 'utils'].map((folder) => `mobile/${folder}`),
     ['mobile/app', 'mobile/components'],
     'This layer knows no screen.',
   ),
@@ -69,7 +69,7 @@ export default defineConfig(
     plugins: { local: { rules: { 'no-feature-cycle': noFeatureCycle } } },
     rules: { 'local/no-feature-cycle': 'error' },
   },
-  { ignores: ['mobile/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  { ignores: ['mobile/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' } },
   // Playwright reads a fixture's needs from its object pattern, even an empty one.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );
