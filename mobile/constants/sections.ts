@@ -1,11 +1,10 @@
-import type { IconName } from '@/components/ui/Icon';
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { Side } from '@sro/domain/organizations/schemas';
 import { colors } from './theme';
-
-type Side = 'supplier' | 'outlet';
 
 interface Section {
   route: string;
-  icon: IconName;
+  icon: keyof typeof Ionicons.glyphMap;
   color: string;
   /** Where the section is offered, and to whom. */
   place: 'tab' | 'business' | 'account';

@@ -3,17 +3,21 @@ import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/hooks/useSession';
 import { api } from '@/services/api/api';
 import { useAppDispatch } from '@/store/hooks';
+import { OutletHome } from './OutletHome';
+import { SupplierHome } from './SupplierHome';
 
 export function HomeScreen(): ReactElement {
-  const { organization } = useSession();
+  const { organization, side } = useSession();
   const dispatch = useAppDispatch();
+
+  function refresh(): Promise<unknown> {
+    dispatch(api.util.invalidateTags(['order', 'link', 'product']));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  }
+
   return (
-    <Screen
-      section="home"
-      subtitle={organization?.name}
-      onRefresh={() => dispatch(api.util.invalidateTags(['order', 'link', 'product']))}
-    >
-      {null}
+    <Screen section="home" subtitle={organization?.name} onRefresh={refresh}>
+      {side === 'supplier' ? <SupplierHome /> : <OutletHome />}
     </Screen>
   );
 }

@@ -22,6 +22,7 @@ export function RootStack(): ReactElement | null {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="order/[id]" />
         <Stack.Screen name="settings" />
+        <Stack.Screen name="business" />
         <Stack.Protected guard={side === 'outlet'}>
           <Stack.Screen name="product/[id]" />
           <Stack.Screen name="suppliers" />

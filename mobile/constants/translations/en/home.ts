@@ -5,6 +5,7 @@ export const home = {
     action: 'Enter an invite code',
   },
   suppliers: 'Your suppliers',
+  browse: 'Browse and order',
   orderFrom: 'Order from {{name}}',
   allSuppliers: 'All suppliers',
   openOrders: 'Open orders',
@@ -26,7 +27,7 @@ export const home = {
     productHint: 'Outlets order from your catalogue.',
     outlet: 'Link an outlet',
     outletHint: 'Give a shop its invite code.',
-    done: 'Done',
+    needsAdmin: 'Ask one of your admins to do this.',
   },
   notFound: {
     title: 'Not found',

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/components/ui/QueryState';
+import { useOrderCountsQuery } from '@/services/api/orders';
+import { FirstSteps } from './FirstSteps';
+import { LatestOrders } from './LatestOrders';
+import { OrderFigures } from './OrderFigures';
+
+export function SupplierHome(): ReactElement {
+  const { t } = useTranslation();
+  const query = useOrderCountsQuery();
+
+  return (
+    <QueryState query={query}>
+      {(counts) => (
+        <>
+          <FirstSteps />
+          <OrderFigures counts={counts} />
+          <LatestOrders
+            title={t('home.waiting')}
+            statuses={['submitted']}
+            listParams={{ status: 'submitted' }}
+            empty={{ title: t('home.nothingWaiting'), subtitle: t('home.nothingWaitingHint') }}
+          />
+        </>
+      )}
+    </QueryState>
+  );
+}
