@@ -1,5 +1,4 @@
 import { NewInvite } from '@sro/domain/members/schemas';
-import { getLocales } from 'expo-localization';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useCreateInviteMutation } from '@/services/api/members';
+import { deviceCountry } from '@/utils/deviceCountry';
 import { newId } from '@/utils/newId';
 import { IssuedInviteSheet } from './IssuedInviteSheet';
 import { RoleChoice } from './RoleChoice';
@@ -20,7 +20,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   const { field: role } = useController({ control: form.control, name: 'role' });
   const [createInvite, { data: issued }] = useCreateInviteMutation();
   const { run, busy } = useAction(createInvite, { form });
-  const send = form.handleSubmit((invite) => run({ ...invite, id, country: getLocales()[0].regionCode ?? undefined }));
+  const send = form.handleSubmit((invite) => run({ ...invite, id, country: deviceCountry() }));
 
   if (issued) return <IssuedInviteSheet invite={issued} onClose={onClose} />;
   return (

@@ -9,7 +9,7 @@ import { useSession } from '@/hooks/useSession';
  * A person who may not see a route lands on the first one here that they may.
  */
 export function RootStack(): ReactElement | null {
-  const { status, side, mayResetPassword } = useSession();
+  const { status, side, isAdmin, mayResetPassword } = useSession();
   const known = status !== 'loading';
   useEffect(() => {
     if (known) hideSplashScreen();
@@ -22,10 +22,14 @@ export function RootStack(): ReactElement | null {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="order/[id]" />
         <Stack.Screen name="settings" />
+        <Stack.Protected guard={isAdmin}>
+          <Stack.Screen name="business" />
+        </Stack.Protected>
         <Stack.Screen name="business" />
         <Stack.Protected guard={side === 'outlet'}>
           <Stack.Screen name="product/[id]" />
           <Stack.Screen name="suppliers" />
+          <Stack.Screen name="first-supplier" />
         </Stack.Protected>
         <Stack.Protected guard={side === 'supplier'}>
           <Stack.Screen name="product-editor" />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormField } from '@/components/ui/FormField';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
@@ -39,6 +40,17 @@ function BusinessEditor({ organization }: { organization: Organization }): React
       <Card>
         <BusinessFields form={form} onUploading={setUploading} />
       </Card>
+      {organization.kind === 'supplier' && (
+        <Card>
+          <FormField
+            control={form.control}
+            name="minOrderTotal"
+            label={t('settings.minOrderTotal')}
+            hint={t('settings.minOrderHint')}
+            inputMode="decimal"
+          />
+        </Card>
+      )}
       <DiscardGuard when={form.formState.isDirty} />
     </Screen>
   );

@@ -1,32 +1,34 @@
 import { NewOrganization, type Organization, organizationKinds } from '@sro/domain/organizations/schemas';
+import { readTypedAmount } from '@sro/domain/readTypedAmount';
 import countryToCurrency from 'country-to-currency';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
+import { deviceCountry } from '@/utils/deviceCountry';
+import { typedNumber } from '@/utils/typedNumber';
 
 const regionCurrencies: Partial<Record<string, string>> = countryToCurrency;
-
-/** Degrees with a point or a comma, since keypads differ. Blank is "not given", never zero. */
-const typedDegrees = z
-  .string()
-  .trim()
-  .regex(/^([-+]?\d+([.,]\d+)?)?$/, 'invalid')
-  .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))));
 
 export const TypedBusiness = z
   .object({
     kind: z.enum(organizationKinds),
     name: z.string(),
     address: z.string(),
-    lat: typedDegrees,
-    lng: typedDegrees,
+    lat: typedNumber,
+    lng: typedNumber,
     logoUrl: z.string().nullable(),
     currency: z.string().nullable(),
     timeZone: z.string().nullable(),
+    minOrderTotal: z.string().trim(),
   })
-  .transform(({ lat, lng, currency, timeZone, ...shared }): z.input<typeof NewOrganization> => {
+  .transform(({ lat, lng, currency, timeZone, minOrderTotal, ...shared }, context): z.input<typeof NewOrganization> => {
     if (shared.kind !== 'supplier') return { ...shared, lat, lng };
-    return { ...shared, currency: currency ?? undefined, timeZone: timeZone ?? undefined };
+    const supplier = { ...shared, currency: currency ?? undefined, timeZone: timeZone ?? undefined };
+    if (!currency || minOrderTotal === '') return { ...supplier, minOrderTotal: null };
+    const read = readTypedAmount(minOrderTotal, currency);
+    if ('amount' in read) return { ...supplier, minOrderTotal: read.amount };
+    context.addIssue({ code: 'custom', path: ['minOrderTotal'], message: read.rule, params: read.params });
+    return supplier;
   })
   .pipe(NewOrganization);
 
@@ -42,13 +44,23 @@ export interface BusinessFieldsProps {
 /** An empty form, with the currency and the time zone that the device is set to. */
 export function blankBusiness(): BusinessValues {
   // A browser tells its region, but not its currency.
-  const [{ regionCode }] = getLocales();
+  const currency = regionCurrencies[deviceCountry() ?? ''] ?? null;
   const [{ timeZone }] = getCalendars();
-  const currency = regionCurrencies[regionCode ?? ''] ?? null;
-  return { kind: 'outlet', name: '', address: '', lat: '', lng: '', logoUrl: null, currency, timeZone };
+  return {
+    kind: 'outlet',
+    name: '',
+    address: '',
+    lat: '',
+    lng: '',
+    logoUrl: null,
+    currency,
+    timeZone,
+    minOrderTotal: '',
+  };
 }
 
 export function businessValues(organization: Organization): BusinessValues {
   const { kind, name, address, lat, lng, logoUrl, currency, timeZone } = organization;
-  return { kind, name, address, lat: String(lat ?? ''), lng: String(lng ?? ''), logoUrl, currency, timeZone };
+  const typed = { lat: String(lat ?? ''), lng: String(lng ?? ''), minOrderTotal: organization.minOrderTotal ?? '' };
+  return { kind, name, address, logoUrl, currency, timeZone, ...typed };
 }

@@ -13,5 +13,7 @@ export const settings = {
   },
   business: 'Business',
   details: 'Business details',
+  minOrderTotal: 'Minimum order',
+  minOrderHint: 'The lowest total that an outlet can order, after discount. Leave it blank for none.',
   linked: { suppliers: 'Linked suppliers', outlets: 'Linked outlets' },
 };

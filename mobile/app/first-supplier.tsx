@@ -1,0 +1,1 @@
+export { FirstSupplierScreen as default } from '@/components/onboarding/FirstSupplierScreen';
