@@ -28,6 +28,7 @@ export const errors = {
   'program-closed': { status: 409, text: 'This program is not open for registration.' },
   'already-registered': { status: 409, text: 'You have already registered for this program.' },
   'too-large': { status: 413, text: 'This is larger than the limit of {{limit}}.' },
+  'export-too-large': { status: 413, text: 'An export holds at most {{limit}} rows. Choose fewer days.' },
   invalid: { status: 422, text: 'Some fields need correcting.' },
   'invalid-invite': { status: 422, text: 'This invitation is used up or has expired. Ask for a new one.' },
   'invalid-invite-code': { status: 422, text: 'This invite code is wrong, used or expired. Ask your supplier.' },

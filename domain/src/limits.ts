@@ -7,6 +7,7 @@ export const limits = {
   passwordMax: 200,
   batchRows: 1000,
   pageRows: 500,
+  exportRows: 50_000,
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
   photosPerRecord: 10,

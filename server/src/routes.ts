@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/accounts/routes';
 import { categoryRoutes } from './features/categories/routes';
+import { exportRoutes } from './features/exports/routes';
 import { healthRoutes } from './features/health/routes';
 import { memberRoutes } from './features/members/routes';
 import { organizationRoutes } from './features/organizations/routes';
@@ -19,4 +20,5 @@ export const routes: Route[] = [
   ...categoryRoutes,
   ...productRoutes,
   ...orderRoutes,
+  ...exportRoutes,
 ];

@@ -1,11 +1,21 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { serverAddress } from '../serverAddress';
 import { vaultHeaders } from '../tokenVault';
 import { isProblem, networkError } from './ApiError';
 
 const TIMEOUT_MS = 20_000;
 
-export type ApiRequest = Pick<AxiosRequestConfig, 'url' | 'method' | 'params' | 'data' | 'baseURL' | 'timeout'>;
+export type ApiRequest = Pick<
+  AxiosRequestConfig,
+  'url' | 'method' | 'params' | 'data' | 'baseURL' | 'timeout' | 'responseType'
+>;
+
+/** A call for a file gets bytes whatever the answer is: our file, our refusal, or someone else's page. */
+function fileOf<Result>({ headers, data }: AxiosResponse<Result>): Result | undefined {
+  if (headers['content-disposition']) return data;
+  const isRefusal = String(headers['content-type']).startsWith('application/problem+json');
+  return isRefusal ? (JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) as Result) : undefined;
+}
 
 /** One HTTP exchange. Rejects with an `ApiError`. */
 export async function send<Result>(request: ApiRequest, accessToken?: string): Promise<Result> {
@@ -20,10 +30,11 @@ export async function send<Result>(request: ApiRequest, accessToken?: string): P
     })
     .catch(() => Promise.reject(networkError));
 
-  const { status, data } = response;
+  const { status } = response;
+  const data = request.responseType === 'arraybuffer' ? fileOf(response) : response.data;
   if (isProblem(data)) throw data;
   // A Wi-Fi portal or a proxy answers in the server's place with a page of its own, even with a 200.
   const isOurs = typeof data === 'object' || ((status === 202 || status === 204) && !data);
   if (status >= 300 || !isOurs) throw networkError;
-  return data;
+  return data as Result;
 }

@@ -142,6 +142,8 @@ export const samples = {
       query,
       may: members,
     })),
+  'GET /exports/orders': ({ supplier, outlet }) =>
+    ['', `supplierId=${supplier.id}`, `outletId=${outlet.id}`].map((query) => ({ query, may: members })),
   'GET /orders/counts': () => ({ may: members, sees: { today: 0, submitted: 0, confirmed: 0, shipping: 0 } }),
   'GET /orders/:id': ({ order: { id } }) => ({ id, may: staff }),
   'PATCH /orders/:id/status': async ({ outlet, orderInput, supplierStaff, outletStaff }) => [

@@ -47,7 +47,7 @@ async function tryAs(name, request, { body, may = [], sees, refusals = [] }, bef
   const stranger = scene.strangers[name];
   const answer = await stranger.call(request, body);
   const after = await readDatabase();
-  const text = JSON.stringify(answer.body);
+  const text = Buffer.isBuffer(answer.body) ? answer.body.toString() : JSON.stringify(answer.body);
   const label = `${name} sent ${request} and got ${text.slice(0, 300)}`;
 
   const leaks = secretsFrom(stranger, before).filter((secret) => typeof secret === 'string' && text.includes(secret));

@@ -9,6 +9,7 @@ import { links } from './links';
 import { menu } from './menu';
 import { onboarding } from './onboarding';
 import { orders } from './orders';
+import { papers } from './papers';
 import { photos } from './photos';
 import { products } from './products';
 import { sections } from './sections';
@@ -27,6 +28,7 @@ export const en = {
   menu,
   onboarding,
   orders,
+  papers,
   photos,
   products,
   sections,
