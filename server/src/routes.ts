@@ -7,6 +7,7 @@ import { organizationRoutes } from './features/organizations/routes';
 import { linkRoutes } from './features/links/routes';
 import { orderRoutes } from './features/orders/routes';
 import { productRoutes } from './features/products/routes';
+import { programRoutes } from './features/programs/routes';
 import { uploadRoutes } from './features/uploads/routes';
 import type { Route } from './platform/http/route';
 
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...uploadRoutes,
   ...categoryRoutes,
   ...productRoutes,
+  ...programRoutes,
   ...orderRoutes,
   ...exportRoutes,
 ];

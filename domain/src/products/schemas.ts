@@ -49,3 +49,21 @@ export type ProductQuery = z.infer<typeof ProductQuery>;
 
 export const CatalogueQuery = ProductSearch.extend({ supplierId: id });
 export type CatalogueQuery = z.infer<typeof CatalogueQuery>;
+
+export const CatalogueChangesQuery = PageQuery.extend({
+  supplierId: id,
+  limit: PageQuery.shape.limit.unwrap().default(limits.pageRows),
+});
+export type CatalogueChangesQuery = z.infer<typeof CatalogueChangesQuery>;
+
+/** Products as they are now, archived ones too. Ask again at once while `more`, and keep `nextCursor` for later. */
+export const CatalogueChanges = z.object({ items: z.array(Product), nextCursor: z.string(), more: z.boolean() });
+export type CatalogueChanges = z.infer<typeof CatalogueChanges>;
+
+export const UsualItemsQuery = z.object({ supplierId: id });
+
+/** `orders` counts the recent orders that held the product, and `qty` is their median quantity. */
+export const UsualItems = z.object({
+  items: z.array(z.object({ product: Product, qty: z.number(), orders: z.number() })),
+});
+export type UsualItems = z.infer<typeof UsualItems>;

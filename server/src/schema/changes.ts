@@ -22,7 +22,14 @@ export const changes = pgTable(
     at: instant().notNull(),
   },
   (t) => [
-    index('changes_unnumbered').on(t.id).where(sql`${t.position} is null`),
-    uniqueIndex('changes_position').on(t.position).where(sql`${t.position} is not null`),
+    index('changes_unnumbered')
+      .on(t.id)
+      .where(sql`${t.position} is null`),
+    index('changes_of_products')
+      .on(t.supplierId, t.position)
+      .where(sql`${t.kind} = 'product'`),
+    uniqueIndex('changes_position')
+      .on(t.position)
+      .where(sql`${t.position} is not null`),
   ],
 );

@@ -30,6 +30,7 @@ export const products = pgTable(
   (t) => [
     unique('products_sku').on(t.supplierId, t.sku),
     unique('products_external_id').on(t.supplierId, t.externalId),
+    index('products_by_id').on(t.supplierId, t.id),
     index('products_by_name').on(t.supplierId, t.sortName, t.id),
     index('products_by_category').on(t.categoryId, t.sortName, t.id),
     index('products_search').using('gin', t.searchText.op('gin_trgm_ops')),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { link, newColleague, newEmail, newOutlet, newPerson, PASSWORD } from '../cast';
 import { formWith, plainImage } from '../images';
+import { newProgram, programInput } from '../programs';
 
 const staff = ['supplierStaff', 'outletStaff'];
 const otherOwners = ['unlinkedOutlet', 'otherOutlet', 'otherSupplier'];
@@ -20,6 +21,11 @@ const newInvite = ({ supplier }) => supplier.ok('POST /invites', { identifier: n
 const newCategory = ({ supplier }) => supplier.ok('POST /categories', { name: `Victim ${randomUUID()}` });
 const newLink = async ({ server, supplier }) => link(supplier, await newOutlet(server));
 const newMember = async ({ server, supplier }) => (await (await newColleague(server, supplier)).ok('GET /me')).user;
+async function orderAfter({ supplier, outlet, orderInput }, ...statuses) {
+  const { id } = await outlet.ok('POST /orders', orderInput);
+  for (const status of statuses) await supplier.ok(`PATCH /orders/${id}/status`, { status });
+  return id;
+}
 const productInput = () => ({ sku: randomUUID(), name: 'Tea', unit: 'box', price: '1.00' });
 
 /**
@@ -135,8 +141,59 @@ export const samples = {
   'GET /products/:id': ({ product: { id } }) => ({ id, may: browsers }),
   'PATCH /products/:id': ({ product: { id }, supplierStaff: by }) => ({ id, body: { price: '9.00' }, by }),
   'GET /catalogue': ({ supplier }) => ({ query: `supplierId=${supplier.id}`, may: browsers }),
+  'GET /catalogue/changes': ({ supplier }) =>
+    ['', '&cursor=0'].map((cursor) => ({ query: `supplierId=${supplier.id}${cursor}`, may: browsers })),
+  'GET /usual-items': ({ supplier, outletStaff: by }) => ({
+    query: `supplierId=${supplier.id}`,
+    may: ['otherOutlet'],
+    sees: { items: [] },
+    by,
+  }),
 
-  'POST /orders': ({ outletStaff: by, orderInput }) => repeated(by, '/orders', orderInput),
+  'POST /programs': async ({ supplierStaff: by, product }) => [
+    { body: programInput({ productIds: [product.id] }), refusals: ['invalid'], by },
+    await repeated(by, '/programs', programInput()),
+  ],
+  'GET /programs': ({ supplier }) =>
+    ['', `supplierId=${supplier.id}`, 'status=draft'].map((query) => ({ query, may: members })),
+  'GET /programs/:id': ({ program, draft }) => [
+    { id: program.id, may: browsers },
+    { id: draft.id, may: ['supplierStaff'] },
+  ],
+  'PATCH /programs/:id': ({ program: { id }, supplierStaff: by }) => ({ id, body: { discountPct: 5 }, by }),
+  'POST /programs/:id/registrations': async ({ supplier, outletStaff: by, draft }) => {
+    const { id } = await newProgram(supplier);
+    return [
+      { id, ...(await repeated(by, `/programs/${id}/registrations`, {})) },
+      { id: (await newProgram(supplier)).id, may: ['otherOutlet'], by },
+      { id: draft.id, by: null },
+    ];
+  },
+  'GET /programs/:id/registrations': ({ program: { id } }) => ({ id, may: browsers }),
+  'GET /registrations/:id': ({ registration: { id } }) => ({ id, may: staff }),
+  'PATCH /registrations/:id': ({ registration: { id }, supplierStaff: by }) => ({
+    id,
+    body: { status: 'approved' },
+    by,
+  }),
+
+  'POST /orders': async ({ outlet, outletStaff, supplierStaff, orderInput }) => [
+    await repeated(outletStaff, '/orders', orderInput, ['invalid']),
+    { body: { outletId: outlet.id, lines: orderInput.lines }, refusals: ['invalid'], by: supplierStaff },
+  ],
+  'POST /orders/status/batch': async (scene) => ({
+    body: { items: [{ id: await orderAfter(scene), status: 'confirmed' }] },
+    may: ['otherSupplier'],
+    by: scene.supplierStaff,
+  }),
+  'POST /orders/:id/call-off': async (scene) => ({
+    id: await orderAfter(scene, 'confirmed'),
+    body: { reason: 'Lost' },
+  }),
+  'PATCH /orders/:id': async (scene) => ({
+    id: await orderAfter(scene, 'confirmed', 'shipping', 'delivered'),
+    body: { deliveredAt: new Date().toISOString() },
+  }),
   'GET /orders': ({ supplier, outlet, order }) =>
     ['', `supplierId=${supplier.id}`, `outletId=${outlet.id}`, `q=${order.number}`].map((query) => ({
       query,

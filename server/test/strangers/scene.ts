@@ -1,5 +1,6 @@
 import { link, newColleague, newOutlet, newPerson, newProduct, newSupplier } from '../cast';
 import { newUpload } from '../images';
+import { newProgram } from '../programs';
 
 /**
  * A supplier and an outlet that trade, and those who must not get at their records. Text with "Victim" in it counts
@@ -29,9 +30,14 @@ export async function setScene(server) {
   });
   const orderInput = { supplierId: supplier.id, lines: [{ productId: product.id, qty: 2 }], note: 'Victim Note' };
   const order = await outlet.ok('POST /orders', orderInput);
+  const program = await newProgram(supplier, { title: 'Victim Program', productIds: [product.id] });
+  const draft = await newProgram(supplier, { title: 'Victim Draft', status: 'draft' });
+  const registration = await outlet.ok(`POST /programs/${program.id}/registrations`);
 
-  const isOnShow = ({ table, text }) =>
-    ['organizations', 'categories', 'products', 'uploads'].includes(table) && text.includes(supplier.id);
+  const isOnShow = ({ table, row, text }) =>
+    ['organizations', 'categories', 'products', 'programs', 'uploads'].includes(table) &&
+    text.includes(supplier.id) &&
+    row.status !== 'draft';
   const outsiders = {
     signedOut: { call: (...args) => server.call(null, ...args) },
     newcomer,
@@ -43,7 +49,7 @@ export async function setScene(server) {
   const userIds = await Promise.all(victims.map(async (as) => (await as.ok('GET /me')).user.id));
   return {
     ...{ supplier, outlet, supplierStaff, outletStaff, activeLink, upload, category, product, orderInput, order },
-    server,
+    ...{ server, program, draft, registration },
     strangers: { ...outsiders, supplierStaff, outletStaff },
     victimIds: [supplier.id, outlet.id, ...userIds],
   };

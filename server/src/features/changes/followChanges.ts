@@ -2,6 +2,7 @@ import { gt, max, sql } from 'drizzle-orm';
 import type { Services } from '../../platform/context';
 import { causeOf } from '../../platform/database/failures';
 import { locks } from '../../platform/database/locks';
+import type { Db } from '../../platform/database/openDatabase';
 import { repeat, type Repeater } from '../../platform/repeat';
 import { changes } from '../../schema/changes';
 
@@ -23,6 +24,11 @@ const NUMBER_CHANGES = `
   ) as numbered
   where changes.id = numbered.id and changes.position is null`;
 
+/** Call this outside a transaction, which would keep the lock. */
+export async function numberChanges(db: Db): Promise<void> {
+  await db.execute(sql.raw(NUMBER_CHANGES));
+}
+
 /** Hands over every change from now on, once and in order, whichever server process made it. */
 export async function followChanges(
   { db, log }: Services,
@@ -34,8 +40,13 @@ export async function followChanges(
   async function catchUp(): Promise<void> {
     let rows: LoggedChange[];
     do {
-      await db.execute(sql.raw(NUMBER_CHANGES));
-      rows = await db.select().from(changes).where(gt(changes.position, position)).orderBy(changes.position).limit(CHUNK);
+      await numberChanges(db);
+      rows = await db
+        .select()
+        .from(changes)
+        .where(gt(changes.position, position))
+        .orderBy(changes.position)
+        .limit(CHUNK);
       if (rows.length > 0) await onChanges(rows);
       position = rows.at(-1)?.position ?? position;
     } while (rows.length === CHUNK);

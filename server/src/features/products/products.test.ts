@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { link, newOutlet, newProduct, newSupplier } from '../../../test/cast';
 import { fieldRefusal, refusal } from '../../../test/refusal';
 import { useServer } from '../../../test/useServer';
@@ -14,6 +14,8 @@ beforeEach(async () => {
   await link(supplier, outlet);
   catalogue = `/catalogue?supplierId=${supplier.id}`;
 });
+
+afterEach(() => server.setTime(undefined));
 
 describe('products', () => {
   test('a SKU is trimmed, otherwise kept exactly, and unique for its supplier', async () => {
@@ -130,4 +132,60 @@ describe('categories', () => {
       fieldRefusal('/categoryId', 'unknown-record'),
     );
   });
+});
+
+describe('catalogue changes', () => {
+  const changesAfter = (cursor = '') => `GET /catalogue/changes?supplierId=${supplier.id}&limit=2&cursor=${cursor}`;
+
+  test('leave a reader with the latest of everything, though products change while it downloads', async () => {
+    const made = [];
+    for (const name of ['B', 'C', 'D', 'E', 'F']) made.push(await newProduct(supplier, { name }));
+    let page = await outlet.ok(changesAfter());
+    const saved = new Map(page.items.map((product) => [product.id, product]));
+    await supplier.ok(`PATCH /products/${made[0].id}`, { archived: true });
+    await supplier.ok(`PATCH /products/${made[4].id}`, { name: 'A' });
+    await newProduct(supplier, { id: '00000000-0000-4000-8000-000000000001' });
+    while (page.more) {
+      page = await outlet.ok(changesAfter(page.nextCursor));
+      for (const product of page.items) saved.set(product.id, product);
+    }
+    const { items } = await supplier.ok('GET /products');
+    expect(saved).toEqual(new Map(items.map((product) => [product.id, product])));
+  });
+
+  test('send only what changed, and nothing when nothing did', async () => {
+    const { id: categoryId } = await supplier.ok('POST /categories', { name: 'Grains' });
+    const { id } = await newProduct(supplier, { categoryId });
+    await newProduct(supplier);
+    const { nextCursor } = await outlet.ok(changesAfter());
+    expect(await outlet.ok(changesAfter(nextCursor))).toEqual({ items: [], nextCursor, more: false });
+    await supplier.ok(`DELETE /categories/${categoryId}`);
+    expect((await outlet.ok(changesAfter(nextCursor))).items).toMatchObject([{ id, categoryId: null }]);
+    for (const cursor of ['nonsense', '1.2', '999999999']) {
+      expect(await outlet.call(changesAfter(cursor))).toMatchObject(fieldRefusal('/cursor', 'cursor'));
+    }
+  });
+});
+
+test('usual items are those still sold from the last 90 days, with a median that can be ordered', async () => {
+  const [tea, milk, gone, old] = await Promise.all(
+    ['Tea', 'Milk', 'Gone', 'Old'].map((name) => newProduct(supplier, { name })),
+  );
+  const order = (...lines) =>
+    outlet.ok('POST /orders', {
+      supplierId: supplier.id,
+      lines: lines.map(([{ id }, qty]) => ({ productId: id, qty })),
+    });
+  await order([old, 1], [tea, 1]);
+  server.setTime(Date.now() + 91 * 86_400_000);
+  await Promise.all([supplier.signInAgain(), outlet.signInAgain()]);
+  await order([tea, 2], [milk, 7], [gone, 1]);
+  for (const qty of [90, 5]) await order([tea, qty]);
+  await outlet.ok(`PATCH /orders/${(await order([old, 1])).id}/status`, { status: 'cancelled' });
+  await supplier.ok(`PATCH /products/${gone.id}`, { archived: true });
+  await supplier.ok(`PATCH /products/${milk.id}`, { orderMultiple: 6 });
+  expect((await outlet.ok(`GET /usual-items?supplierId=${supplier.id}`)).items).toMatchObject([
+    { product: { name: 'Tea' }, qty: 5, orders: 3 },
+    { product: { name: 'Milk' }, qty: 12, orders: 1 },
+  ]);
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@sro/domain/fields';
 import { formatAmount, parseAmount } from '@sro/domain/money';
 import type { CatalogueQuery, Product, ProductQuery } from '@sro/domain/products/schemas';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { hasWords } from '../../platform/database/hasWords';
 import { paginate } from '../../platform/database/paginate';
@@ -10,7 +10,7 @@ import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
 import { assertMayBrowse } from '../links/assertMayBrowse';
 
-function pageOfProducts({ db, caller }: Context, query: ProductQuery, scope: SQL): Promise<Page<Product>> {
+function pageOfProducts({ db, caller }: Context, query: ProductQuery, scope: SQL | undefined): Promise<Page<Product>> {
   const { categoryId, archived, externalId, q } = query;
   const select = db
     .select({ product: products, currency: sql<string>`${organizations.currency}` })
@@ -50,4 +50,11 @@ export function listProducts(ctx: Context, query: ProductQuery): Promise<Page<Pr
 export async function listCatalogue(ctx: Context, { supplierId, ...query }: CatalogueQuery): Promise<Page<Product>> {
   await assertMayBrowse(ctx, supplierId);
   return pageOfProducts(ctx, { ...query, archived: false }, eq(products.supplierId, supplierId));
+}
+
+/** For a caller that is known to be allowed this supplier's goods. */
+export async function readProducts(ctx: Context, supplierId: string, ids: string[]): Promise<Product[]> {
+  if (ids.length === 0) return [];
+  const scope = and(eq(products.supplierId, supplierId), inArray(products.id, ids));
+  return (await pageOfProducts(ctx, { limit: ids.length }, scope)).items;
 }

@@ -1,9 +1,21 @@
 import { IdParams, pageOf } from '@sro/domain/fields';
-import { CatalogueQuery, NewProduct, Product, ProductPatch, ProductQuery } from '@sro/domain/products/schemas';
+import {
+  CatalogueChanges,
+  CatalogueChangesQuery,
+  CatalogueQuery,
+  NewProduct,
+  Product,
+  ProductPatch,
+  ProductQuery,
+  UsualItems,
+  UsualItemsQuery,
+} from '@sro/domain/products/schemas';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
+import { listCatalogueChanges } from './catalogueChanges';
 import { listCatalogue, listProducts, readProduct } from './queries';
 import { createProduct, updateProduct } from './service';
+import { listUsualItems } from './usualItems';
 
 const supplier = member({ side: 'supplier' });
 const conflicts = { products_sku: 'sku-taken', products_external_id: 'external-id-taken' } as const;
@@ -57,5 +69,25 @@ export const productRoutes: Route[] = [
     response: pageOf(Product),
     errors: ['not-found', 'link-inactive'],
     handle: (ctx, { query }) => listCatalogue(ctx, query),
+  }),
+  route({
+    method: 'GET',
+    url: '/catalogue/changes',
+    summary: "Download a linked supplier's products, and from then on only those that changed",
+    access: member(),
+    query: CatalogueChangesQuery,
+    response: CatalogueChanges,
+    errors: ['not-found', 'link-inactive'],
+    handle: (ctx, { query }) => listCatalogueChanges(ctx, query),
+  }),
+  route({
+    method: 'GET',
+    url: '/usual-items',
+    summary: 'List what you ordered most often from a supplier in the last 90 days',
+    access: member({ side: 'outlet' }),
+    query: UsualItemsQuery,
+    response: UsualItems,
+    errors: ['not-found', 'link-inactive'],
+    handle: (ctx, { query }) => listUsualItems(ctx, query.supplierId),
   }),
 ];

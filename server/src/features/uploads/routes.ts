@@ -16,7 +16,7 @@ export const uploadRoutes: Route[] = [
     response: Upload,
     errors: ['bad-request', 'too-large', 'not-an-image', 'no-organization', 'forbidden'],
     async handle(ctx, { query, request }) {
-      if (query.purpose === 'product') member({ side: 'supplier' }).admit(ctx.caller);
+      if (query.purpose !== 'logo') member({ side: 'supplier' }).admit(ctx.caller);
       return createUpload(ctx, query, await readSentFile(request));
     },
   }),

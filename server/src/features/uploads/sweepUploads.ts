@@ -1,9 +1,10 @@
-import { eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Services } from '../../platform/context';
 import { fileStore } from '../../platform/fileStore';
 import { later } from '../../platform/later';
 import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
+import { programs } from '../../schema/programs';
 import { receipts } from '../../schema/receipts';
 import { uploads } from '../../schema/uploads';
 import { fileNameOf, imageSizes, URL_PREFIX } from './addresses';
@@ -18,8 +19,8 @@ export async function sweepUploads(services: Services): Promise<void> {
   const inUse = db
     .select({ url: organizations.logoUrl })
     .from(organizations)
-    .where(isNotNull(organizations.logoUrl))
-    .unionAll(db.select({ url: sql<string>`unnest(${products.imageUrls})` }).from(products));
+    .unionAll(db.select({ url: sql<string>`unnest(${products.imageUrls})` }).from(products))
+    .unionAll(db.select({ url: programs.imageUrl }).from(programs));
   await db
     .update(uploads)
     .set({ neededAt: now.toISOString() })

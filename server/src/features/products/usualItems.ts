@@ -1,0 +1,39 @@
+import { limits } from '@sro/domain/limits';
+import type { UsualItems } from '@sro/domain/products/schemas';
+import { sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { later } from '../../platform/later';
+import { assertMayBrowse } from '../links/assertMayBrowse';
+import { readProducts } from './queries';
+
+const DAYS_BACK = 90;
+const MOST_ITEMS = 100;
+
+/** The multiple may have changed since, and the quantity must be one that can be ordered today. */
+const orderable = (qty: number, multiple: number): number =>
+  Math.min(Math.ceil(qty / multiple), Math.floor(limits.orderQty / multiple)) * multiple;
+
+/** What the outlet ordered most often and can still order, each with its median quantity. */
+export async function listUsualItems(ctx: Context, supplierId: string): Promise<UsualItems> {
+  await assertMayBrowse(ctx, supplierId);
+  const { rows } = await ctx.db.execute<{ id: string; qty: number; orders: number }>(sql`
+    select p.id, percentile_disc(0.5) within group (order by line.qty) as qty, count(*)::int as orders
+    from orders o
+    cross join json_to_recordset(o.lines) as line ("productId" uuid, qty int)
+    join products p on p.id = line."productId" and not p.archived
+    where o.outlet_id = ${ctx.caller.orgId} and o.supplier_id = ${supplierId}
+      and o.created_at >= ${later(ctx.now, { days: -DAYS_BACK })} and o.status not in ('cancelled', 'rejected')
+    group by p.id
+    order by count(*) desc, max(o.created_at) desc, p.sort_name
+    limit ${MOST_ITEMS}`);
+  const products = await readProducts(
+    ctx,
+    supplierId,
+    rows.map(({ id }) => id),
+  );
+  const items = rows.flatMap(({ id, qty, orders }) => {
+    const product = products.find((one) => one.id === id);
+    return product ? [{ product, qty: orderable(qty, product.orderMultiple), orders }] : [];
+  });
+  return { items };
+}

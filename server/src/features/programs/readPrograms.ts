@@ -1,0 +1,56 @@
+import type { Page, PageQuery } from '@sro/domain/fields';
+import type { Program, ProgramQuery } from '@sro/domain/programs/schemas';
+import { and, eq, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { Context, Member } from '../../platform/context';
+import { paginate } from '../../platform/database/paginate';
+import { found } from '../../platform/Refusal';
+import { links } from '../../schema/links';
+import { organizations } from '../../schema/organizations';
+import { programs, registrations } from '../../schema/programs';
+import { progressQty, viewRegistration } from './registrationViews';
+
+/** An outlet sees no drafts. Once its link has ended, it keeps only the programs that it registered for. */
+function isVisibleTo({ side, orgId }: Member): SQL | undefined {
+  if (side === 'supplier') return eq(programs.supplierId, orgId);
+  const isOpenOrJoined = or(eq(links.status, 'active'), isNotNull(registrations.id));
+  return and(eq(links.outletId, orgId), ne(programs.status, 'draft'), isOpenOrJoined);
+}
+
+function pageOfPrograms({ db, caller }: Context, page: PageQuery, where: SQL | undefined): Promise<Page<Program>> {
+  const select = db
+    .select({
+      program: programs,
+      supplierName: organizations.name,
+      timeZone: sql<string>`${organizations.timeZone}`,
+      own: registrations,
+      progress: progressQty,
+    })
+    .from(programs)
+    .innerJoin(organizations, eq(organizations.id, programs.supplierId))
+    .leftJoin(links, and(eq(links.outletId, caller.orgId), eq(links.supplierId, programs.supplierId)))
+    .leftJoin(registrations, and(eq(registrations.outletId, caller.orgId), eq(registrations.programId, programs.id)));
+  return paginate(select, page, {
+    where: and(isVisibleTo(caller), where),
+    by: [programs.createdAt, programs.id],
+    key: ({ program }) => [program.createdAt, program.id],
+    direction: 'desc',
+    view: ({ program, own, progress, ...supplier }) => ({
+      ...program,
+      ...supplier,
+      registration: own && viewRegistration(own, { outletName: caller.organization.name, progressQty: progress }),
+    }),
+  });
+}
+
+export async function readProgram(ctx: Context, id: string): Promise<Program> {
+  return found((await pageOfPrograms(ctx, { limit: 1 }, eq(programs.id, id))).items);
+}
+
+export function listPrograms(ctx: Context, query: ProgramQuery): Promise<Page<Program>> {
+  const { supplierId, status } = query;
+  const where = and(
+    supplierId ? eq(programs.supplierId, supplierId) : undefined,
+    status && eq(programs.status, status),
+  );
+  return pageOfPrograms(ctx, query, where);
+}
