@@ -39,13 +39,18 @@ function revise(state: CartsState, supplierId: string, change: (cart: Cart) => P
   state.bySupplier[supplierId] = { ...cart, orderId: undefined, previousTotal: undefined, ...change(cart) };
 }
 
-function withLine(cart: Cart, line: CartLine): CartLine[] {
+export function cartLineOf(product: Product, qty: number): CartLine {
+  const { id: productId, name, unit, price: unitPrice, orderMultiple, archived } = product;
+  return { productId, name, unit, unitPrice, orderMultiple, archived, qty };
+}
+
+export function withLine(cart: Cart, line: CartLine): CartLine[] {
   const isOther = ({ productId }: CartLine): boolean => productId !== line.productId;
   if (line.qty === 0) return cart.lines.filter(isOther);
   return cart.lines.every(isOther) ? [...cart.lines, line] : cart.lines.map((old) => (isOther(old) ? old : line));
 }
 
-function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
+export function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
   const prices = new Map(requote.lines.map((line) => [line.productId, line.unitPrice]));
   const archived = new Set(requote.archivedProductIds);
   return lines.map((line) => {
@@ -66,6 +71,9 @@ export const carts = createSlice({
     /** A quantity of zero takes the line out. */
     lineSet(state, { payload }: CartAction<{ line: CartLine }>) {
       revise(state, payload.supplierId, (cart) => ({ lines: withLine(cart, payload.line) }));
+    },
+    linesReplaced(state, { payload }: CartAction<{ lines: CartLine[] }>) {
+      revise(state, payload.supplierId, () => ({ lines: payload.lines }));
     },
     detailsChanged(state, { payload }: CartAction<Partial<Pick<Cart, 'note' | 'requestedDate'>>>) {
       const { supplierId, ...details } = payload;

@@ -1,7 +1,7 @@
 import type { Link } from '@sro/domain/links/schemas';
 import { priceLines } from '@sro/domain/orders/pricing';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AccentContext } from '@/components/ui/accent';
@@ -16,6 +16,7 @@ import { formatMoney } from '@/utils/format';
 import { CartFooter } from './CartFooter';
 import { CartLines } from './CartLines';
 import { usePlaceOrder } from './usePlaceOrder';
+import { useSheetOpen } from './useSheetOpen';
 
 /** What a list leaves free at its end, so that the pill covers no row. */
 export const CART_PILL_CLEARANCE = sizes.row + spacing.sm;
@@ -23,7 +24,7 @@ export const CART_PILL_CLEARANCE = sizes.row + spacing.sm;
 /** Floats over the catalogue while the supplier's cart holds anything, and opens it. */
 export function CartPill({ link }: { link: Link }): ReactElement {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useSheetOpen();
   const cart = useAppSelector((state) => selectCart(state, link.supplierId));
   const { name, currency } = link.supplier;
   const count = cart.lines.length;

@@ -10,8 +10,10 @@ import { menu } from './menu';
 import { onboarding } from './onboarding';
 import { orders } from './orders';
 import { papers } from './papers';
+import { phonedOrder } from './phonedOrder';
 import { photos } from './photos';
 import { products } from './products';
+import { reorder } from './reorder';
 import { sections } from './sections';
 import { settings } from './settings';
 import { staff } from './staff';
@@ -29,8 +31,10 @@ export const en = {
   onboarding,
   orders,
   papers,
+  phonedOrder,
   photos,
   products,
+  reorder,
   sections,
   settings,
   staff,

@@ -1,0 +1,16 @@
+export const phonedOrder = {
+  title: 'Enter an order',
+  hint: 'For an outlet that phoned or wrote.',
+  whose: 'Whose order is it?',
+  findOutlet: 'Find an outlet',
+  noOutlets: 'No linked outlets',
+  noOutletsHint: 'An order can be entered once an outlet has used its invite code.',
+  noProducts: 'No products to order',
+  noProductsHint: 'Add products in the Products tab first.',
+  review_one: 'Review {{count}} product, {{total}}',
+  review_other: 'Review {{count}} products, {{total}}',
+  subtotal: 'Subtotal {{total}}',
+  note: 'Note',
+  discounts: "The outlet's program discounts are taken off when you place the order.",
+  changed: 'Not ordered yet: some products have changed. Check the lines, then place it again.',
+};

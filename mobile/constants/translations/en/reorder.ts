@@ -1,0 +1,17 @@
+export const reorder = {
+  again: 'Order again',
+  againFrom: 'Order again from {{name}}',
+  lastOrder: 'Last order: {{total}} on {{date}}',
+  merged: 'Added to what was already in your cart.',
+  gone_one: '{{count}} product is no longer sold, and is left out.',
+  gone_other: '{{count}} products are no longer sold, and are left out.',
+  usual: 'Usual items',
+  usualFrom: 'Usual items from {{name}}',
+  usualHint: 'What you ordered in the last 90 days.',
+  usually: 'Usually {{qty}}',
+  openCart_one: 'Open cart: {{count}} product',
+  openCart_other: 'Open cart: {{count}} products',
+  addAll: 'Add all at the usual quantity',
+  noUsual: 'No usual items yet',
+  noUsualHint: 'What you order from this supplier will show here.',
+};
