@@ -18,8 +18,12 @@ export interface Cart {
   requestedDate: string | null;
   /** The total that the server last refused. */
   previousTotal?: string;
+  /** The server's percentages, by product, from that refusal. They win over the phone's, whose clock may be wrong. */
+  quotedDiscounts?: Record<string, number | null>;
   /** The id under which this very content was sent, with no answer yet. Sending it again makes one order. */
   orderId?: string;
+  /** The total that went with that id, which a second try must repeat. */
+  sentTotal?: string;
 }
 
 interface CartsState {
@@ -35,8 +39,9 @@ const initialState: CartsState = { supplierId: null, bySupplier: {} };
 
 /** Other content is another order, so it gives up the id. */
 function revise(state: CartsState, supplierId: string, change: (cart: Cart) => Partial<Cart>): void {
-  const cart = state.bySupplier[supplierId] ?? emptyCart;
-  state.bySupplier[supplierId] = { ...cart, orderId: undefined, previousTotal: undefined, ...change(cart) };
+  const { lines, note, requestedDate } = state.bySupplier[supplierId] ?? emptyCart;
+  const content = { lines, note, requestedDate };
+  state.bySupplier[supplierId] = { ...content, ...change(content) };
 }
 
 export function cartLineOf(product: Product, qty: number): CartLine {
@@ -82,9 +87,9 @@ export const carts = createSlice({
     cartEmptied(state, { payload }: CartAction) {
       delete state.bySupplier[payload.supplierId];
     },
-    orderSent(state, { payload }: CartAction<{ orderId: string }>) {
+    orderSent(state, { payload }: CartAction<{ orderId: string; sentTotal: string }>) {
       const cart = state.bySupplier[payload.supplierId];
-      if (cart) cart.orderId = payload.orderId;
+      if (cart) Object.assign(cart, { orderId: payload.orderId, sentTotal: payload.sentTotal });
     },
     /** A cart that was edited after it was sent is the start of another order, and stays. */
     orderPlaced(state, { payload }: CartAction<{ orderId: string }>) {
@@ -93,7 +98,12 @@ export const carts = createSlice({
     },
     orderRequoted(state, { payload }: CartAction<{ requote: Requote; previousTotal: string }>) {
       const { supplierId, requote, previousTotal } = payload;
-      revise(state, supplierId, (cart) => ({ lines: requoteLines(cart.lines, requote), previousTotal }));
+      const quotedDiscounts = Object.fromEntries(requote.lines.map((line) => [line.productId, line.discountPct]));
+      revise(state, supplierId, (cart) => ({
+        lines: requoteLines(cart.lines, requote),
+        previousTotal,
+        quotedDiscounts,
+      }));
     },
     /** `multiples` has the order multiples, by product, that the refusal named. */
     orderRefused(state, { payload }: CartAction<{ multiples: Record<string, number> }>) {

@@ -1,23 +1,32 @@
-import { checkQuantity, priceLines } from '@sro/domain/orders/pricing';
+import type { Link } from '@sro/domain/links/schemas';
+import { checkQuantity, missingToMinimum, type Priced } from '@sro/domain/orders/pricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { orderableLines, type Cart } from '@/store/carts';
+import { type Cart, type CartLine } from '@/store/carts';
 import { formatMoney } from '@/utils/format';
 
 interface Props {
   cart: Cart;
-  currency: string;
+  priced: Priced<CartLine>;
+  supplier: Link['supplier'];
   busy: boolean;
   onPlace: () => void;
 }
 
-export function CartFooter({ cart, currency, busy, onPlace }: Props): ReactElement {
+export function CartFooter({
+  cart,
+  priced,
+  supplier: { currency, minOrderTotal },
+  busy,
+  onPlace,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { lines, ...totals } = priceLines(orderableLines(cart), currency);
+  const { lines, ...totals } = priced;
+  const missing = missingToMinimum(totals.total, minOrderTotal, currency);
   const total = formatMoney(totals.total, currency);
   const misfit = lines.find((line) => checkQuantity(line.qty, line.orderMultiple));
   const { previousTotal } = cart;
@@ -32,6 +41,14 @@ export function CartFooter({ cart, currency, busy, onPlace }: Props): ReactEleme
       )}
       {cart.orderId !== undefined && !busy && <Notice tone="warning" message={t('cart.unanswered')} />}
       {misfit && <Notice tone="danger" message={t('cart.misfit', { name: misfit.name })} />}
+      {minOrderTotal && missing ? (
+        <Notice
+          message={t('cart.belowMinimum', {
+            missing: formatMoney(missing, currency),
+            minimum: formatMoney(minOrderTotal, currency),
+          })}
+        />
+      ) : null}
       <View>
         {(['subtotal', 'discount'] as const).map((figure) => (
           <View key={figure} style={styles.figure}>
@@ -51,7 +68,7 @@ export function CartFooter({ cart, currency, busy, onPlace }: Props): ReactEleme
       <Button
         label={t(previousTotal === undefined ? 'cart.place' : 'cart.acceptAndPlace')}
         busy={busy}
-        disabled={lines.length === 0 || misfit !== undefined}
+        disabled={lines.length === 0 || misfit !== undefined || missing !== null}
         onPress={onPlace}
       />
     </>

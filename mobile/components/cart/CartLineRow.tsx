@@ -15,12 +15,13 @@ import { QuantityStepper } from './QuantityStepper';
 interface Props {
   line: CartLine;
   lineTotal: string;
+  discountPct: number | null;
   currency: string;
   locked: boolean;
   onQuantity: (qty: number) => void;
 }
 
-export function CartLineRow({ line, lineTotal, currency, locked, onQuantity }: Props): ReactElement {
+export function CartLineRow({ line, lineTotal, discountPct, currency, locked, onQuantity }: Props): ReactElement {
   const { t } = useTranslation();
   const { name, unit, previousPrice, archived } = line;
   const breach = archived ? undefined : checkQuantity(line.qty, line.orderMultiple);
@@ -36,6 +37,9 @@ export function CartLineRow({ line, lineTotal, currency, locked, onQuantity }: P
             <Text variant="secondary" tabular>
               {t('products.pricePer', { price: formatMoney(line.unitPrice, currency), unit })}
             </Text>
+            {discountPct !== null && !archived && (
+              <Pill tone="success" label={t('catalogue.percentOff', { percent: discountPct })} />
+            )}
             {archived && <Pill tone="danger" label={t('cart.archived')} />}
             {previousPrice !== undefined && !archived && (
               <Pill tone="warning" label={t('cart.was', { price: formatMoney(previousPrice, currency) })} />

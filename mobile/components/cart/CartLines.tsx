@@ -2,11 +2,13 @@ import type { Link } from '@sro/domain/links/schemas';
 import { priceLines } from '@sro/domain/orders/pricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOffers } from '@/components/catalogue/useOffers';
 import { List } from '@/components/ui/List';
 import { cartActions, selectCart } from '@/store/carts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { CartDetails } from './CartDetails';
 import { CartLineRow } from './CartLineRow';
+import { discountIn } from './priceCart';
 
 interface Props {
   link: Link;
@@ -20,7 +22,9 @@ export function CartLines({ link, locked, onBrowse }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { supplierId, supplier } = link;
   // Read here, inside the sheet: props cross its portal a render late, which would move the caret while typing.
-  const { lines } = useAppSelector((state) => selectCart(state, supplierId));
+  const cart = useAppSelector((state) => selectCart(state, supplierId));
+  const { discountOf } = useOffers(supplierId);
+  const { lines } = cart;
 
   return (
     <List
@@ -38,6 +42,7 @@ export function CartLines({ link, locked, onBrowse }: Props): ReactElement {
           line={line}
           lineTotal={priceLines([line], supplier.currency).subtotal}
           currency={supplier.currency}
+          discountPct={discountIn(cart, discountOf, line.productId)}
           locked={locked}
           onQuantity={(qty) => dispatch(cartActions.lineSet({ supplierId, line: { ...line, qty } }))}
         />

@@ -1,20 +1,21 @@
 import type { Link } from '@sro/domain/links/schemas';
-import { priceLines } from '@sro/domain/orders/pricing';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOffers } from '@/components/catalogue/useOffers';
 import { AccentContext } from '@/components/ui/accent';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, shadows, sizes, spacing } from '@/constants/theme';
-import { orderableLines, selectCart } from '@/store/carts';
+import { selectCart } from '@/store/carts';
 import { useAppSelector } from '@/store/hooks';
 import { formatMoney } from '@/utils/format';
 import { CartFooter } from './CartFooter';
 import { CartLines } from './CartLines';
+import { priceCart } from './priceCart';
 import { usePlaceOrder } from './usePlaceOrder';
 import { useSheetOpen } from './useSheetOpen';
 
@@ -28,7 +29,8 @@ export function CartPill({ link }: { link: Link }): ReactElement {
   const cart = useAppSelector((state) => selectCart(state, link.supplierId));
   const { name, currency } = link.supplier;
   const count = cart.lines.length;
-  const total = formatMoney(priceLines(orderableLines(cart), currency).total, currency);
+  const priced = priceCart(cart, useOffers(link.supplierId).discountOf, currency);
+  const total = formatMoney(priced.total, currency);
   const close = (): void => setOpen(false);
   const { place, busy } = usePlaceOrder(link, (order) => {
     close();
@@ -53,7 +55,9 @@ export function CartPill({ link }: { link: Link }): ReactElement {
         title={t('cart.titleFor', { name })}
         scroll={false}
         onClose={close}
-        footer={count > 0 && <CartFooter cart={cart} currency={currency} busy={busy} onPlace={place} />}
+        footer={
+          count > 0 && <CartFooter cart={cart} priced={priced} supplier={link.supplier} busy={busy} onPlace={place} />
+        }
       >
         <CartLines link={link} locked={busy} onBrowse={close} />
       </Sheet>

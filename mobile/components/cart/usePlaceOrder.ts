@@ -1,15 +1,16 @@
 import type { Problem } from '@sro/domain/errors';
 import type { Link } from '@sro/domain/links/schemas';
-import { priceLines } from '@sro/domain/orders/pricing';
 import type { Order, Requote } from '@sro/domain/orders/schemas';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { useOffers } from '@/components/catalogue/useOffers';
 import { useAction } from '@/hooks/useAction';
 import { usePlaceOrderMutation } from '@/services/api/orders';
 import { cartActions, orderableLines, selectCart, type Cart, type CartLine } from '@/store/carts';
 import type { RootState } from '@/store/store';
 import { newId } from '@/utils/newId';
 import { toast } from '@/utils/toast';
+import { priceCart } from './priceCart';
 
 function multiplesIn(problem: Problem, sent: CartLine[]): Record<string, number> {
   const named = (problem.errors ?? []).flatMap(({ pointer, rule, params }) => {
@@ -27,16 +28,18 @@ export function usePlaceOrder(
   const { t } = useTranslation();
   const store = useStore<RootState>();
   const [placeOrder] = usePlaceOrderMutation();
+  const { discountOf } = useOffers(supplierId);
   // Read when needed, since the retry toast can be tapped after the cart has been edited.
   const currentCart = (): Cart => selectCart(store.getState(), supplierId);
-  const currentTotal = (): string => priceLines(orderableLines(currentCart()), supplier.currency).total;
+  const currentTotal = (): string =>
+    currentCart().sentTotal ?? priceCart(currentCart(), discountOf, supplier.currency).total;
 
   async function send(): Promise<void> {
     const cart = currentCart();
     const lines = orderableLines(cart).map(({ productId, qty }) => ({ productId, qty }));
     if (lines.length === 0) return;
     const { note, requestedDate, orderId = newId() } = cart;
-    store.dispatch(cartActions.orderSent({ supplierId, orderId }));
+    store.dispatch(cartActions.orderSent({ supplierId, orderId, sentTotal: currentTotal() }));
     const order = await placeOrder({
       id: orderId,
       supplierId,

@@ -11,9 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { formatMoney } from '@/utils/format';
+import { PromoBadge } from './PromoBadge';
+import type { Offers } from './useOffers';
 
 /** The stepper lies over the row's corner and not inside its button, with its plus where "add" was. */
-export function CatalogueRow({ product }: { product: Product }): ReactElement {
+export function CatalogueRow({ product, offers }: { product: Product; offers: Offers }): ReactElement {
   const { t } = useTranslation();
   const [qty, setQty] = useCartQuantity(product);
   const { name, sku, unit, orderMultiple: multiple } = product;
@@ -23,9 +25,12 @@ export function CatalogueRow({ product }: { product: Product }): ReactElement {
       <Touchable onPress={() => router.push(`/product/${product.id}`)} style={styles.row}>
         <Thumbnail url={product.imageUrls[0]} />
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="strong" numberOfLines={2} style={styles.words}>
+              {name}
+            </Text>
+            <PromoBadge productId={product.id} offers={offers} />
+          </View>
           <Text variant="caption" numberOfLines={2}>
             {multiple > 1 ? `${sku} · ${t('products.multiplesOf', { multiple })}` : sku}
           </Text>
@@ -58,6 +63,7 @@ export function CatalogueRow({ product }: { product: Product }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   words: { flex: 1 },
+  heading: { flexDirection: 'row', gap: spacing.sm },
   price: { minHeight: sizes.touch, justifyContent: 'center', marginTop: spacing.xs, paddingRight: sizes.control },
   besideStepper: { paddingRight: 156 },
   control: { position: 'absolute', right: spacing.md, bottom: spacing.md },

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { formatMoney } from '@/utils/format';
 import { Gallery } from './Gallery';
+import { ProductPrograms } from './ProductPrograms';
 
 export function ProductDetail({ product }: { product: Product }): ReactElement {
   const { t } = useTranslation();
@@ -31,6 +32,7 @@ export function ProductDetail({ product }: { product: Product }): ReactElement {
           {barcode !== null && <Text variant="secondary">{t('products.barcodeIs', { barcode })}</Text>}
         </View>
       </Card>
+      <ProductPrograms product={product} />
       {description !== '' && (
         <Card title={t('products.fields.description')}>
           <Text>{description}</Text>

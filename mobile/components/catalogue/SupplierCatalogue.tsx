@@ -10,12 +10,14 @@ import { useCatalogueInfiniteQuery } from '@/services/api/catalogue';
 import { itemsOf } from '@/services/api/pagedList';
 import { CatalogueRow } from './CatalogueRow';
 import { SupplierPicker } from './SupplierPicker';
+import { useOffers } from './useOffers';
 
 export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }): ReactElement {
   const { t } = useTranslation();
   const { supplierId, supplier } = link;
   const { filters, toolbar, listProps } = useProductFilters(supplierId);
   const query = useCatalogueInfiniteQuery({ ...filters, supplierId });
+  const offers = useOffers(supplierId);
   const products = itemsOf(query.currentData);
 
   return (
@@ -36,7 +38,7 @@ export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }
           title: t('catalogue.empty'),
           message: t('catalogue.emptyHint', { name: supplier.name }),
         }}
-        renderItem={(product) => <CatalogueRow product={product} />}
+        renderItem={(product) => <CatalogueRow product={product} offers={offers} />}
         bottomInset={CART_PILL_CLEARANCE}
       />
       <CartPill link={link} />

@@ -11,6 +11,7 @@ export const cart = {
   full: 'An order holds {{max}} products at most. Place this one, then start another.',
   note: 'Note for the supplier',
   requestedDate: 'Requested delivery date',
+  belowMinimum: 'Add {{missing}} more to reach the minimum order of {{minimum}}.',
   subtotal: 'Subtotal',
   discount: 'Discount',
   total: 'Total',

@@ -4,6 +4,12 @@ export const catalogue = {
   noSuppliers: 'Link a supplier to see products',
   noSuppliersHint: 'Ask your supplier for an invite code.',
   linkSupplier: 'Link a supplier',
+  percentOff: '{{percent, number}}% off',
+  promo: 'Promo',
+  programs: 'Programs',
+  discountApplies: 'You get {{percent, number}}% off in your cart',
+  discountBeaten: '{{percent, number}}% off. Only your best discount applies.',
+  discountOnApproval: '{{percent, number}}% off once you are registered and approved',
   empty: 'No products yet',
   emptyHint: '{{name}} has not published any. They appear here as soon as it does.',
 };
