@@ -11,6 +11,7 @@ export interface DemoSupplier {
   colour: string;
   owner: string;
   clerk: string;
+  minOrderTotal?: string;
   categories: Record<string, DemoProduct[]>;
 }
 
@@ -50,6 +51,7 @@ export const suppliers: DemoSupplier[] = [
     colour: '#B45309',
     owner: 'Elena Marsh',
     clerk: 'Minh Trần',
+    minOrderTotal: '20.00',
     categories: {
       Snacks: [
         ['Sea salt crisps 40 g', 'box of 32', '13.50', 'bag', '#2563EB'],

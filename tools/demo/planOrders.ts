@@ -1,12 +1,17 @@
 import type { NewOrder, StatusChange } from '@sro/domain/orders/schemas';
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { Member } from '../support/people';
+import { roll } from './roll';
 import type { SeededSupplier } from './seedSupplier';
 
 const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
 export const HISTORY_DAYS = 91;
 
+export const dateOf = (time: number): string => new Date(time).toISOString().slice(0, 10);
+
+/** A supplier's first products are on every order, which also keeps each one above the minimum. */
+const STAPLES = 2;
 const NOTES = ['Please use the side door.', 'We are closed from 1 to 2.', 'Ring ahead and we will clear the bay.'];
 
 /** Something that a person does at a time. */
@@ -15,16 +20,10 @@ export interface Step {
   run: () => Promise<unknown>;
 }
 
-/** A number below `bound` that looks random and is always the same for a key, so that every demo tells one story. */
-function roll(key: string, bound: number): number {
-  return createHash('sha256').update(key).digest().readUInt32BE() % bound;
-}
-
 function composeOrder({ owner, products }: SeededSupplier, outlet: Member, key: string, at: number): NewOrder {
   const scale = outlet.organization.kind === 'agent' ? 8 : 1;
-  const first = roll(`${key} first`, products.length);
   const lines = products
-    .filter(({ sku }, index) => index === first || roll(`${key} ${sku}`, 5) < 2)
+    .filter(({ sku }, index) => index < STAPLES || roll(`${key} ${sku}`, 5) < 2)
     .map(({ id, sku, orderMultiple }) => ({
       productId: id,
       qty: (1 + roll(`${key} ${sku} qty`, 4)) * orderMultiple * scale,
@@ -34,7 +33,7 @@ function composeOrder({ owner, products }: SeededSupplier, outlet: Member, key: 
     supplierId: owner.organization.id,
     lines,
     note: NOTES[roll(`${key} note`, NOTES.length * 3)],
-    requestedDate: roll(`${key} date`, 2) ? new Date(at + 3 * DAY).toISOString().slice(0, 10) : undefined,
+    requestedDate: roll(`${key} date`, 2) ? dateOf(at + 3 * DAY) : undefined,
   };
 }
 
@@ -46,7 +45,13 @@ function planOrder(supplier: SeededSupplier, outlet: Member, key: string, at: nu
     run: () => by.api.patch(`/orders/${order.id}/status`, change),
   });
 
-  switch (roll(`${key} fate`, 20)) {
+  const fate = roll(`${key} fate`, 20);
+  const oneShort = (reason: string): Partial<StatusChange> => ({
+    reason,
+    lines: order.lines.slice(0, 1).map(({ productId, qty }) => ({ productId, qty: qty - 1 })),
+  });
+
+  switch (fate) {
     case 0:
       return [place, move(outlet, 1, { status: 'cancelled' })];
     case 1:
@@ -54,9 +59,9 @@ function planOrder(supplier: SeededSupplier, outlet: Member, key: string, at: nu
     default:
       return [
         place,
-        move(supplier.clerk, 22, { status: 'confirmed' }),
+        move(supplier.clerk, 22, { status: 'confirmed', ...(fate === 2 && oneShort('We are short until next week.')) }),
         move(supplier.clerk, 47, { status: 'shipping' }),
-        move(supplier.clerk, 72, { status: 'delivered' }),
+        move(supplier.clerk, 72, { status: 'delivered', ...(fate === 3 && oneShort('One was damaged on the van.')) }),
       ];
   }
 }

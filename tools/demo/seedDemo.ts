@@ -1,6 +1,7 @@
 import { createOwner, link, randomWord, type Member } from '../support/people';
 import { outlets, suppliers } from './businesses';
 import { DAY, HISTORY_DAYS, planOrders, type Step } from './planOrders';
+import { seedPrograms } from './seedPrograms';
 import { seedSupplier, type SeededSupplier } from './seedSupplier';
 
 const signInLine = (label: string, { identifier, organization }: Member): string =>
@@ -19,12 +20,14 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
   ]);
 
   const steps: Step[] = [];
+  const enrolments = await Promise.all(sellers.map((seller) => seedPrograms(seller, now)));
   for (const [index, { name, kind, address, owner, suppliers: linked }] of outlets.entries()) {
     const identifier = `${/^\w+/.exec(name.toLowerCase())?.[0]}@example.com`;
     const outlet = await createOwner(url, { kind, name, address }, { name: owner, identifier, password });
     signIns.push(signInLine(kind === 'agent' ? 'Agent' : 'Outlet', outlet));
     for (const [rank, seller] of sellers.slice(0, linked).entries()) {
       await link(seller.owner, outlet);
+      steps.push(...(enrolments[rank]?.(outlet) ?? []));
       // The lags leave today's lists with orders in every open status.
       steps.push(...planOrders(seller, outlet, (index + rank) % 4, now));
     }

@@ -30,7 +30,7 @@ export class Wholesaler {
 
   async addOutlet({ CustomerID, Country }: Row): Promise<void> {
     const name = `Customer ${CustomerID}`;
-    const outlet = await createOwner(this.owner.api.url, { kind: 'outlet', name, address: Country }, { name });
+    const outlet = await createOwner(this.owner.api.url, { kind: 'outlet', name, address: Country }, { name: 'Buyer' });
     await link(this.owner, outlet);
     this.outlets.set(CustomerID, outlet);
   }
