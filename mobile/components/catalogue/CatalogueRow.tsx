@@ -22,7 +22,10 @@ export function CatalogueRow({ product, offers }: { product: Product; offers: Of
 
   return (
     <View>
-      <Touchable onPress={() => router.push(`/product/${product.id}`)} style={styles.row}>
+      <Touchable
+        onPress={() => router.push(`/product/${product.id}?supplierId=${product.supplierId}`)}
+        style={styles.row}
+      >
         <Thumbnail url={product.imageUrls[0]} />
         <View style={styles.words}>
           <View style={styles.heading}>

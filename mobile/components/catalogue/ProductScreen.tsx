@@ -5,25 +5,30 @@ import { AddToCart } from '@/components/cart/AddToCart';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/hooks/useSession';
+import { useSavedCatalogueQuery } from '@/services/api/catalogue';
 import { useProductQuery } from '@/services/api/products';
 import { ProductDetail } from './ProductDetail';
 
 export function ProductScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, supplierId } = useLocalSearchParams<{ id: string; supplierId?: string }>();
   const { side } = useSession();
-  const query = useProductQuery(id);
-  const product = query.currentData;
+  const catalogue = useSavedCatalogueQuery(supplierId ?? '', { skip: !supplierId });
+  const saved = catalogue.currentData?.products.find((one) => one.id === id);
+  const query = useProductQuery(id, { skip: saved !== undefined });
+  const product = saved ?? query.currentData;
 
   return (
     <Screen
       section="catalogue"
       title={t('products.product')}
       back
-      onRefresh={query.refetch}
+      onRefresh={saved ? catalogue.refetch : query.refetch}
       footer={side === 'outlet' && product && !product.archived && <AddToCart key={product.id} product={product} />}
     >
-      <QueryState query={query}>{(loaded) => <ProductDetail product={loaded} />}</QueryState>
+      <QueryState query={{ ...query, currentData: product }}>
+        {(loaded) => <ProductDetail product={loaded} />}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,13 +1,13 @@
 import type { Link } from '@sro/domain/links/schemas';
-import type { ReactElement } from 'react';
+import { findProducts } from '@sro/domain/products/savedCatalogue';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CART_PILL_CLEARANCE, CartPill } from '@/components/cart/CartPill';
 import { ProductCount } from '@/components/products/ProductCount';
 import { useProductFilters } from '@/components/products/useProductFilters';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
-import { useCatalogueInfiniteQuery } from '@/services/api/catalogue';
-import { itemsOf } from '@/services/api/pagedList';
+import { useSavedCatalogueQuery } from '@/services/api/catalogue';
 import { CatalogueRow } from './CatalogueRow';
 import { SupplierPicker } from './SupplierPicker';
 import { useOffers } from './useOffers';
@@ -16,9 +16,11 @@ export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }
   const { t } = useTranslation();
   const { supplierId, supplier } = link;
   const { filters, toolbar, listProps } = useProductFilters(supplierId);
-  const query = useCatalogueInfiniteQuery({ ...filters, supplierId });
+  const query = useSavedCatalogueQuery(supplierId);
   const offers = useOffers(supplierId);
-  const products = itemsOf(query.currentData);
+  const saved = query.currentData?.products;
+  const { q, categoryId } = filters;
+  const products = useMemo(() => findProducts(saved ?? [], { q, categoryId }), [saved, q, categoryId]);
 
   return (
     <Screen
@@ -31,8 +33,9 @@ export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }
         {...listProps}
         variant="rows"
         items={products}
-        query={query}
-        header={products.length > 0 && <ProductCount count={products.length} hasMore={query.hasNextPage} />}
+        // A saved catalogue answers for itself, however its refresh is going.
+        query={saved ? { isFetching: false, refetch: query.refetch } : query}
+        header={products.length > 0 && <ProductCount count={products.length} />}
         empty={{
           icon: 'cube-outline',
           title: t('catalogue.empty'),

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CatalogueKeeper } from '@/components/catalogue/CatalogueKeeper';
 import { sectionsAt } from '@/constants/sections';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
@@ -13,15 +14,18 @@ export function SectionTabs(): ReactElement {
   const offered = sectionsAt('tab', side);
 
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
-      tabBar={(props) => <TabBar {...props} tabs={offered} rail={wide} />}
-    >
-      {sectionsAt('tab').map((name) => (
-        <Tabs.Protected key={name} guard={offered.includes(name)}>
-          <Tabs.Screen name={tabRouteName(name)} options={{ title: t(`sections.${name}`) }} />
-        </Tabs.Protected>
-      ))}
-    </Tabs>
+    <>
+      {side === 'outlet' && <CatalogueKeeper />}
+      <Tabs
+        screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+        tabBar={(props) => <TabBar {...props} tabs={offered} rail={wide} />}
+      >
+        {sectionsAt('tab').map((name) => (
+          <Tabs.Protected key={name} guard={offered.includes(name)}>
+            <Tabs.Screen name={tabRouteName(name)} options={{ title: t(`sections.${name}`) }} />
+          </Tabs.Protected>
+        ))}
+      </Tabs>
+    </>
   );
 }

@@ -12,12 +12,13 @@ interface ProductFilters {
   listProps: { filtered: boolean; onClearFilters: () => void };
 }
 
-/** Narrows a list of products. An outlet names the supplier. */
+/** Narrows a list of products. An outlet names the supplier, and searches its saved catalogue at every letter. */
 export function useProductFilters(supplierId?: string): ProductFilters {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosenId, setChosenId] = useState('');
-  const q = useDebounced(search.trim());
+  const settled = useDebounced(search.trim());
+  const q = supplierId ? search.trim() : settled;
   const { currentData: categories = [] } = useCategoriesQuery({ supplierId });
   const categoryId = categories.some(({ id }) => id === chosenId) ? chosenId : '';
   const options = [

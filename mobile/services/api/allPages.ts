@@ -5,9 +5,12 @@ import type { ApiRequest } from './send';
 
 type Reply = { data?: unknown; error?: ApiError };
 
+/** What a `queryFn` is given to call the server with. */
+export type SendCall = (call: ApiRequest) => Reply | PromiseLike<Reply>;
+
 /** The body of a `queryFn` that reads a whole list, for pickers and chips. */
 export async function allPages<Item>(
-  fetchPage: (call: ApiRequest) => Reply | PromiseLike<Reply>,
+  fetchPage: SendCall,
   url: string,
   filters: object | void,
 ): Promise<{ data: Item[] } | { error: ApiError }> {
