@@ -127,7 +127,7 @@ test('an owner invites, promotes and removes staff, and changes their settings',
 
     await button(page, 'Change password').click();
     await page.getByLabel('Current password').fill('not my password');
-    await page.getByLabel('New password').fill('a longer password');
+    await page.getByLabel('Choose a password').fill('a longer password');
     await confirm(page, 'Save');
     await expect(page.getByRole('dialog').getByText('This is not your current password.')).toBeVisible();
     await page.getByLabel('Current password').fill(owner.password);
@@ -136,11 +136,13 @@ test('an owner invites, promotes and removes staff, and changes their settings',
 
     await page.getByRole('button', { name: /^Business details/ }).click();
     await field(page, 'Business name').fill('Harbour Wholesale');
+    await field(page, 'Minimum order').fill('25,5');
     await button(page, 'Back').click();
     await confirm(page, 'Keep editing');
     await button(page, 'Save').click();
     await expect(shown(page, 'Saved')).toBeVisible();
     await button(page, 'Back').click();
     await expect(shown(page, 'Harbour Wholesale')).toBeVisible();
+    expect((await owner.api.get<Me>('/me')).organization?.minOrderTotal).toBe('25.50');
   });
 });

@@ -20,6 +20,7 @@ export const sections = {
   orders: { route: '/orders', icon: 'receipt-outline', color: colors.orange, place: 'tab', sides: both },
   products: { route: '/products', icon: 'cube-outline', color: colors.green, place: 'tab', sides: ['supplier'] },
   menu: { route: '/menu', icon: 'menu-outline', color: colors.green, place: 'tab', sides: both },
+  programs: { route: '/programs', icon: 'gift-outline', color: colors.amber, place: 'business', sides: both },
   suppliers: {
     route: '/suppliers',
     icon: 'business-outline',

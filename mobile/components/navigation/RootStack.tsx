@@ -21,6 +21,8 @@ export function RootStack(): ReactElement | null {
       <Stack.Protected guard={status === 'ready' && !mayResetPassword}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="order/[id]" />
+        <Stack.Screen name="programs" />
+        <Stack.Screen name="program/[id]" />
         <Stack.Screen name="settings" />
         <Stack.Protected guard={isAdmin}>
           <Stack.Screen name="business" />
@@ -33,6 +35,7 @@ export function RootStack(): ReactElement | null {
         </Stack.Protected>
         <Stack.Protected guard={side === 'supplier'}>
           <Stack.Screen name="product-editor" />
+          <Stack.Screen name="program-editor" />
           <Stack.Screen name="categories" />
           <Stack.Screen name="outlets" />
           <Stack.Screen name="outlet/[id]" />

@@ -1,7 +1,8 @@
 import { PasswordChange } from '@sro/domain/accounts/schemas';
-import { limits } from '@sro/domain/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { fieldProps } from '@/components/auth/fieldProps';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormField } from '@/components/ui/FormField';
 import { useAction } from '@/hooks/useAction';
@@ -31,23 +32,12 @@ export function PasswordDialog({ onClose }: { onClose: () => void }): ReactEleme
           control={form.control}
           name="currentPassword"
           label={t('settings.password.current')}
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete="current-password"
-          returnKeyType="next"
+          {...fieldProps.password}
+          {...fieldProps.next}
           onSubmitEditing={() => form.setFocus('password')}
         />
       )}
-      <FormField
-        control={form.control}
-        name="password"
-        label={t('settings.password.new')}
-        hint={t('settings.password.hint', { min: limits.passwordMin })}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete="new-password"
-        onSubmitEditing={save}
-      />
+      <NewPasswordField control={form.control} name="password" onSubmit={save} />
     </Dialog>
   );
 }

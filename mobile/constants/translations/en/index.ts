@@ -14,6 +14,7 @@ import { phonedOrder } from './phonedOrder';
 import { photos } from './photos';
 import { products } from './products';
 import { reorder } from './reorder';
+import { programs } from './programs';
 import { sections } from './sections';
 import { settings } from './settings';
 import { staff } from './staff';
@@ -35,6 +36,7 @@ export const en = {
   photos,
   products,
   reorder,
+  programs,
   sections,
   settings,
   staff,

@@ -3,8 +3,8 @@ export const onboarding = {
   invited: 'Joining a business that is already here? Open the invitation link that they sent you.',
   signOut: 'Sign out',
   kinds: {
-    outlet: { label: 'Outlet', hint: 'A shop that orders from suppliers', title: 'Set up your outlet' },
-    agent: { label: 'Agent', hint: 'A distributor that buys to sell on', title: 'Set up your agency' },
+    outlet: { label: 'Outlet', hint: 'Orders for a shop', title: 'Set up your outlet' },
+    agent: { label: 'Agent', hint: 'Orders as a distributor', title: 'Set up your agency' },
     supplier: { label: 'Supplier', hint: 'Sells to outlets and agents', title: 'Set up your company' },
   },
   seenBy: { outlet: 'Your suppliers see your name and address.', supplier: 'Your outlets see your name and logo.' },

@@ -4,6 +4,7 @@ export const sections = {
   orders: 'Orders',
   products: 'Products',
   menu: 'Menu',
+  programs: 'Programs',
   suppliers: 'Suppliers',
   outlets: 'Outlets',
   categories: 'Categories',

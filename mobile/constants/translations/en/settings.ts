@@ -7,8 +7,6 @@ export const settings = {
     title: 'Change password',
     message: 'This signs you out on your other devices.',
     current: 'Current password',
-    new: 'New password',
-    hint: 'At least {{min}} characters.',
     done: 'Password changed',
   },
   business: 'Business',

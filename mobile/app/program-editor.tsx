@@ -1,0 +1,1 @@
+export { ProgramEditorScreen as default } from '@/components/programs/ProgramEditorScreen';

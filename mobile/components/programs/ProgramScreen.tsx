@@ -1,0 +1,63 @@
+import type { Program } from '@sro/domain/programs/schemas';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List } from '@/components/ui/List';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/hooks/useSession';
+import { itemsOf } from '@/services/api/pagedList';
+import { useProgramQuery, useRegistrationsInfiniteQuery } from '@/services/api/programs';
+import { OwnRegistration } from './OwnRegistration';
+import { ProgramTerms } from './ProgramTerms';
+import { RegistrationCard } from './RegistrationCard';
+
+export function ProgramScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { side } = useSession();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useProgramQuery(id);
+  const page = { section: 'programs', title: t('programs.one'), back: true } as const;
+
+  if (side === 'outlet') {
+    const footer = query.currentData && <OwnRegistration program={query.currentData} />;
+    return (
+      <Screen {...page} footer={footer} onRefresh={query.refetch}>
+        <QueryState query={query}>{(program) => <ProgramTerms program={program} />}</QueryState>
+      </Screen>
+    );
+  }
+
+  const edit = (): void => router.push({ pathname: '/program-editor', params: { id } });
+  return (
+    <Screen {...page} scroll={false} actions={[{ icon: 'create-outline', label: t('programs.edit'), onPress: edit }]}>
+      <QueryState query={query}>{(program) => <TermsAndRegistrations program={program} />}</QueryState>
+    </Screen>
+  );
+}
+
+function TermsAndRegistrations({ program }: { program: Program }): ReactElement {
+  const { t } = useTranslation();
+  const query = useRegistrationsInfiniteQuery(program.id);
+  return (
+    <List
+      query={query}
+      items={itemsOf(query.currentData)}
+      renderItem={(registration) => <RegistrationCard program={program} registration={registration} />}
+      header={
+        <>
+          <ProgramTerms program={program} />
+          <Text variant="title" role="heading" aria-level={2}>
+            {t('programs.registrations')}
+          </Text>
+        </>
+      }
+      empty={{
+        icon: 'people-outline',
+        title: t('programs.noRegistrations'),
+        message: t('programs.noRegistrationsHint'),
+      }}
+    />
+  );
+}
