@@ -1,13 +1,18 @@
 import { StatusChange } from '@sro/domain/orders/schemas';
-import type { ReactElement } from 'react';
+import { moves } from '@sro/domain/orders/statuses';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormField } from '@/components/ui/FormField';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useChangeOrderStatusMutation } from '@/services/api/orders';
 import { formatMoney } from '@/utils/format';
+import { DeliveryTimeField } from './DeliveryTimeField';
+import { LowerQuantitiesSheet } from './LowerQuantitiesSheet';
 import type { Move } from './MoveButtons';
 import { otherPartyName } from './otherPartyName';
 import { isSetback } from './statusLooks';
@@ -22,7 +27,8 @@ export function MoveDialog({ order, status, visible, onClose }: Props): ReactEle
   const { t } = useTranslation();
   const { id, number } = order;
   const needsReason = status === 'rejected';
-  const form = useZodForm(StatusChange, needsReason ? { status, reason: '' } : { status });
+  const [isLowering, setLowering] = useState(false);
+  const form = useZodForm(StatusChange, { status });
   const [changeStatus] = useChangeOrderStatusMutation();
   const { run, busy } = useAction(changeStatus, {
     form,
@@ -32,26 +38,58 @@ export function MoveDialog({ order, status, visible, onClose }: Props): ReactEle
       if (problem.code === 'status-conflict') onClose();
     },
   });
+  const send = (shorts?: Pick<StatusChange, 'lines' | 'reason'>): void =>
+    void form.handleSubmit((change) => run({ id, ...change, ...shorts }))();
+  useShortcuts(visible && !isLowering ? { Enter: send } : {}, 'dialog');
+
+  const confirmLabel = t(`orders.move.${status}.answer`);
   const summary = t('orders.move.summary', {
     name: otherPartyName(order, useSession().side),
     total: formatMoney(order.total, order.currency),
   });
 
   return (
-    <Dialog
-      visible={visible}
-      title={t(`orders.move.${status}.question`, { number })}
-      message={`${summary} ${t(`orders.move.${status}.effect`)}`}
-      confirmLabel={t(`orders.move.${status}.answer`)}
-      cancelLabel={t('orders.move.notNow')}
-      danger={isSetback(status)}
-      busy={busy}
-      onConfirm={() => void form.handleSubmit((change) => run({ id, ...change }))()}
-      onClose={onClose}
-    >
-      {needsReason && (
-        <FormField control={form.control} name="reason" label={t('orders.move.reason')} multiline autoFocus />
-      )}
-    </Dialog>
+    <>
+      <Dialog
+        visible={visible && !isLowering}
+        title={t(`orders.move.${status}.question`, { number })}
+        message={`${summary} ${t(`orders.move.${status}.effect`)}`}
+        confirmLabel={confirmLabel}
+        cancelLabel={t('orders.move.notNow')}
+        danger={isSetback(status)}
+        busy={busy}
+        onConfirm={send}
+        onClose={onClose}
+      >
+        {needsReason && (
+          <FormField control={form.control} name="reason" label={t('orders.move.reason')} multiline autoFocus />
+        )}
+        {status === 'delivered' && (
+          <DeliveryTimeField
+            control={form.control}
+            name="at"
+            earliest={order.createdAt}
+            placeholder={t('orders.delivery.now')}
+          />
+        )}
+        {moves[status]?.setsQuantities && (
+          <Button
+            variant="text"
+            icon="remove-circle-outline"
+            label={t('orders.short.lower')}
+            onPress={() => setLowering(true)}
+          />
+        )}
+      </Dialog>
+      <LowerQuantitiesSheet
+        visible={visible && isLowering}
+        orderId={id}
+        status={status}
+        confirmLabel={confirmLabel}
+        busy={busy}
+        onConfirm={send}
+        onClose={() => setLowering(false)}
+      />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
@@ -17,11 +18,13 @@ interface Props {
   onPress: () => void;
   /** Marks the order that is open beside the list. */
   selected?: boolean;
+  /** Makes the card a checkbox. */
+  ticked?: boolean;
   /** Buttons, which lie outside the card's own. */
   children?: ReactNode;
 }
 
-export function OrderCard({ order, onPress, selected, children }: Props): ReactElement {
+export function OrderCard({ order, onPress, selected, ticked, children }: Props): ReactElement {
   const { t } = useTranslation();
   const name = otherPartyName(order, useSession().side);
   const total = formatMoney(order.total, order.currency);
@@ -34,9 +37,23 @@ export function OrderCard({ order, onPress, selected, children }: Props): ReactE
 
   return (
     <Card style={[styles.card, selected && styles.selected]}>
-      <Touchable aria-label={label} aria-current={selected} onPress={() => onPress()} style={styles.summary}>
+      <Touchable
+        role={ticked === undefined ? 'button' : 'checkbox'}
+        aria-checked={ticked}
+        aria-label={label}
+        aria-current={selected}
+        onPress={() => onPress()}
+        style={styles.summary}
+      >
         <OrderHeadline order={order} />
         <View style={styles.line}>
+          {ticked !== undefined && (
+            <Icon
+              name={ticked ? 'checkbox' : 'square-outline'}
+              size={24}
+              color={ticked ? colors.orange : colors.outline}
+            />
+          )}
           <Text variant="title" numberOfLines={2} style={styles.name}>
             {name}
           </Text>

@@ -1,17 +1,19 @@
 import type { Order } from '@sro/domain/orders/schemas';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { mayCallOff } from '@sro/domain/orders/statuses';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { List } from '@/components/ui/List';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Text } from '@/components/ui/Text';
-import { useMatches } from '@/hooks/useMatches';
+import { useSession } from '@/hooks/useSession';
+import { CallOffButton } from './CallOffButton';
+import { CorrectDeliveryButton } from './CorrectDeliveryButton';
 import { OrderFacts } from './OrderFacts';
 import { OrderLineRow } from './OrderLineRow';
 import { OrderTimeline } from './OrderTimeline';
-
-const SEARCHABLE_FROM = 15;
-
-const wordsOf = ({ name, sku }: Order['lines'][number]): string => `${name} ${sku}`;
+import { PapersButtons } from './PapersButtons';
+import { useLineSearch } from './useLineSearch';
 
 interface Props {
   order: Order;
@@ -21,29 +23,38 @@ interface Props {
 /** The lines are the list and the rest is its header, so that only the lines in view are drawn. */
 export function OrderDetail({ order, query }: Props): ReactElement {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
-  const lines = useMatches(order.lines, wordsOf, search);
+  const { side, isAdmin } = useSession();
+  const mayAmend = side === 'supplier' && isAdmin;
+  const { lines, searchBox } = useLineSearch(order.lines);
 
   return (
     <List
       variant="rows"
       items={lines}
       keyOf={(line) => line.productId}
-      renderItem={(line) => <OrderLineRow line={line} currency={order.currency} />}
+      renderItem={(line) => <OrderLineRow line={line} order={order} />}
       query={query}
       empty={{ icon: 'search-outline', title: t('common.noMatch') }}
       header={
         <>
           <OrderFacts order={order} />
-          <OrderTimeline order={order} />
-          <Text variant="title" role="heading" aria-level={2}>
-            {t('orders.lineCount', { count: order.lineCount })}
-          </Text>
-          {order.lineCount >= SEARCHABLE_FROM && (
-            <SearchBox value={search} onChangeText={setSearch} placeholder={t('orders.detail.findLine')} />
-          )}
+          <OrderTimeline order={order}>
+            {mayAmend && mayCallOff(order.status) && <CallOffButton order={order} />}
+            {mayAmend && order.status === 'delivered' && <CorrectDeliveryButton order={order} />}
+          </OrderTimeline>
+          <View style={styles.heading}>
+            <Text variant="title" role="heading" aria-level={2}>
+              {t('orders.lineCount', { count: order.lineCount })}
+            </Text>
+            {side === 'supplier' && <PapersButtons orderIds={[order.id]} />}
+          </View>
+          {searchBox && <SearchBox {...searchBox} />}
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

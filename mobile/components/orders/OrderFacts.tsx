@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
@@ -49,7 +50,11 @@ export function OrderFacts({ order }: { order: Order }): ReactElement {
           <Text selectable>{order.note}</Text>
         </View>
       ) : null}
+      {order.enteredBySupplier && <Pill icon="call-outline" label={t('orders.detail.enteredBySupplier')} />}
       <Divider />
+      {order.orderedTotal !== order.total && (
+        <Fact label={t('orders.detail.orderedTotal')} value={money(order.orderedTotal)} />
+      )}
       {Number(order.discount) > 0 && (
         <>
           <Fact label={t('orders.detail.subtotal')} value={money(order.subtotal)} />

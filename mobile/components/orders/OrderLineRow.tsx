@@ -1,12 +1,14 @@
-import type { OrderLine } from '@sro/domain/orders/schemas';
+import { latestQty } from '@sro/domain/orders/lowerQuantities';
+import type { Order, OrderLine } from '@sro/domain/orders/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { formatMoney, formatNumber } from '@/utils/format';
+import { LineShorts } from './LineShorts';
 
-export function OrderLineRow({ line, currency }: { line: OrderLine; currency: string }): ReactElement {
+export function OrderLineRow({ line, order: { currency, events } }: { line: OrderLine; order: Order }): ReactElement {
   const { t } = useTranslation();
   const price = formatMoney(line.unitPrice, currency);
   return (
@@ -14,9 +16,15 @@ export function OrderLineRow({ line, currency }: { line: OrderLine; currency: st
       <View style={styles.words}>
         <Text variant="strong">{line.name}</Text>
         <Text variant="secondary" color={colors.text}>
-          {t('orders.detail.quantity', { qty: formatNumber(line.qty), price, unit: line.unit })}
+          {t('orders.detail.quantity', { qty: formatNumber(latestQty(line)), price, unit: line.unit })}
         </Text>
         <Text variant="caption">{t('orders.detail.sku', { sku: line.sku })}</Text>
+        {line.programTitle ? (
+          <Text variant="caption" color={colors.green}>
+            {t('orders.detail.program', { percent: line.discountPct, title: line.programTitle })}
+          </Text>
+        ) : null}
+        <LineShorts line={line} events={events} />
       </View>
       <View>
         <Text variant="strong" align="right" tabular>

@@ -1,5 +1,7 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { OrderSummary } from '@sro/domain/orders/schemas';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
@@ -9,10 +11,13 @@ import { useOrdersInfiniteQuery } from '@/services/api/orders';
 import { itemsOf } from '@/services/api/pagedList';
 import { MoveButtons, type Move } from './MoveButtons';
 import { OrderCard } from './OrderCard';
+import { useDeskKeys } from './useDeskKeys';
 import type { ListFilters, OrderView } from './useOrderFilters';
+import type { Selection } from './useSelection';
 
 interface Props {
   filters: ListFilters;
+  selection: Selection;
   selectedId?: string;
   onOpen: (id: string) => void;
   onMove: (move: Move) => void;
@@ -33,23 +38,42 @@ function useEmptyState(view: OrderView): EmptyStateProps {
   };
 }
 
-export function OrderList({ filters, selectedId, onOpen, onMove }: Props): ReactElement {
+export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Props): ReactElement {
   const { side } = useSession();
   const query = useOrdersInfiniteQuery(filters.request);
   const empty = useEmptyState(filters.view);
+  const orders = itemsOf(query.currentData);
+  const list = useRef<FlashListRef<OrderSummary>>(null);
+  const hasButtons = side === 'supplier' && !selection.isOn;
+  useDeskKeys({
+    orders,
+    openId: selectedId,
+    onMove,
+    onTick: side === 'supplier' ? selection.toggle : undefined,
+    onOpen: (id, index) => {
+      onOpen(id);
+      void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    },
+  });
 
   return (
     <List
       // Other filters start from the top.
       key={JSON.stringify(filters.request)}
-      items={itemsOf(query.currentData)}
+      ref={list}
+      items={orders}
       query={query}
       empty={empty}
       filtered={filters.isNarrowed || filters.status !== undefined}
       onClearFilters={filters.clear}
       renderItem={(order) => (
-        <OrderCard order={order} selected={order.id === selectedId} onPress={() => onOpen(order.id)}>
-          {side === 'supplier' && order.nextStatuses.length > 0 && <MoveButtons order={order} onMove={onMove} />}
+        <OrderCard
+          order={order}
+          selected={order.id === selectedId}
+          ticked={selection.isOn ? selection.has(order.id) : undefined}
+          onPress={() => (selection.isOn ? selection.toggle(order) : onOpen(order.id))}
+        >
+          {hasButtons && order.nextStatuses.length > 0 && <MoveButtons order={order} onMove={onMove} />}
         </OrderCard>
       )}
     />

@@ -1,6 +1,6 @@
 import type { Order, OrderEvent } from '@sro/domain/orders/schemas';
 import { openStatuses, type OrderStatus } from '@sro/domain/orders/statuses';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -30,7 +30,7 @@ function EventFacts({ order, event }: { order: Order; event: OrderEvent }): Reac
   );
 }
 
-export function OrderTimeline({ order }: { order: Order }): ReactElement {
+export function OrderTimeline({ order, children }: { order: Order; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const steps = stepsOf(order);
 
@@ -62,6 +62,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
           );
         })}
       </View>
+      {children}
     </Card>
   );
 }

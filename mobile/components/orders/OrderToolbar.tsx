@@ -12,9 +12,16 @@ import { useOrderCountsQuery } from '@/services/api/orders';
 import { formatDate, formatNumber } from '@/utils/format';
 import type { ListFilters } from './useOrderFilters';
 
+function spanOf(from?: string, to?: string): 'on' | 'between' | 'since' | 'until' {
+  if (!from) return 'until';
+  if (!to) return 'since';
+  return from === to ? 'on' : 'between';
+}
+
 export function OrderToolbar({ filters }: { filters: ListFilters }): ReactElement {
   const { t } = useTranslation();
   const { side } = useSession();
+  const { from, to } = filters;
   const counts: Partial<Record<OrderStatus, number>> | undefined = useOrderCountsQuery().data;
 
   function labelOf(status: OrderStatus): string {
@@ -40,10 +47,12 @@ export function OrderToolbar({ filters }: { filters: ListFilters }): ReactElemen
           ...filters.statuses.map((status) => ({ value: status, label: labelOf(status) })),
         ]}
       />
-      {filters.day ? (
+      {filters.hasDays ? (
         <View style={styles.day}>
-          <Text variant="label">{t('orders.filters.day', { date: formatDate(filters.day) })}</Text>
-          <Button variant="text" label={t('orders.filters.anyDay')} onPress={filters.clearDay} />
+          <Text variant="label">
+            {t(`orders.days.${spanOf(from, to)}`, { from: from && formatDate(from), to: to && formatDate(to) })}
+          </Text>
+          <Button variant="text" label={t('orders.days.any')} onPress={() => filters.setDays()} />
         </View>
       ) : null}
     </View>

@@ -4,14 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSession } from '@/hooks/useSession';
+import { hasKeyboard } from '@/hooks/useShortcuts';
+import { DaysSheet } from './DaysSheet';
+import { ExportButton } from './ExportButton';
 import { OrderList } from './OrderList';
 import { OrderPane } from './OrderPane';
 import { OrderToolbar } from './OrderToolbar';
 import { PartyFilter } from './PartyFilter';
+import { SelectionBar } from './SelectionBar';
 import { useMoveDialog } from './useMoveDialog';
 import { useOrderFilters } from './useOrderFilters';
+import { useSelection } from './useSelection';
 import { ViewTabs } from './ViewTabs';
 
 export function OrdersScreen(): ReactElement {
@@ -20,15 +27,29 @@ export function OrdersScreen(): ReactElement {
   const filters = useOrderFilters();
   const [selectedId, setSelectedId] = useState<string>();
   const { askToMove, moveDialog } = useMoveDialog();
+  const { side } = useSession();
+  const [isPickingDays, setPickingDays] = useState(false);
+  const selection = useSelection(JSON.stringify(filters.request));
+  const pickDays = {
+    icon: 'calendar-outline',
+    label: t('orders.days.title'),
+    onPress: () => setPickingDays(true),
+  } as const;
+  const select = selection.isOn
+    ? ({ icon: 'close', label: t('orders.batch.end'), onPress: selection.end } as const)
+    : ({ icon: 'checkbox-outline', label: t('orders.batch.start'), onPress: () => selection.set([]) } as const);
 
   return (
     <Screen
       section="orders"
       scroll={false}
       wide={wide}
+      moreActions={<ExportButton filters={filters.request} />}
+      actions={side === 'supplier' ? [pickDays, select] : [pickDays]}
+      footer={selection.isOn && <SelectionBar selection={selection} request={filters.request} />}
       headerContent={
         <View style={styles.choices}>
-          {!filters.day && <ViewTabs value={filters.view} onChange={filters.setView} />}
+          {!filters.hasDays && <ViewTabs value={filters.view} onChange={filters.setView} />}
           <PartyFilter value={filters.partyId} onChange={filters.setPartyId} />
         </View>
       }
@@ -38,10 +59,16 @@ export function OrdersScreen(): ReactElement {
           <OrderToolbar filters={filters} />
           <OrderList
             filters={filters}
+            selection={selection}
             selectedId={wide ? selectedId : undefined}
             onOpen={wide ? setSelectedId : (id) => router.push(`/order/${id}`)}
             onMove={askToMove}
           />
+          {wide && hasKeyboard && (
+            <Text variant="caption" style={styles.keys}>
+              {t(`orders.keys.${side}`)}
+            </Text>
+          )}
         </View>
         {wide && (
           <View style={styles.fill}>
@@ -58,6 +85,7 @@ export function OrdersScreen(): ReactElement {
         )}
       </View>
       {moveDialog}
+      <DaysSheet visible={isPickingDays} filters={filters} onClose={() => setPickingDays(false)} />
     </Screen>
   );
 }
@@ -66,5 +94,6 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', gap: spacing.sm },
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  keys: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   beside: { width: '45%', maxWidth: 480, borderRightWidth: 1, borderColor: colors.border },
 });

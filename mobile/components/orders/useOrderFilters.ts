@@ -7,14 +7,16 @@ import { useSession } from '@/hooks/useSession';
 import type { OrderFilters } from '@/services/api/orders';
 
 export type OrderView = 'open' | 'history';
-type Params = Partial<Record<'view' | 'status' | 'day' | 'outletId' | 'supplierId', string>>;
+type Params = Partial<Record<'view' | 'status' | 'day' | 'from' | 'to' | 'outletId' | 'supplierId', string>>;
 
 export interface ListFilters {
   view: OrderView;
-  /** Those of the view, or all of them when a day is chosen. */
+  /** Those of the view, or all of them when days are chosen. */
   statuses: readonly OrderStatus[];
   status?: OrderStatus;
-  day?: string;
+  from?: string;
+  to?: string;
+  hasDays: boolean;
   /** The outlet for a supplier, and the supplier for an outlet. */
   partyId?: string;
   search: string;
@@ -25,7 +27,7 @@ export interface ListFilters {
   setStatus: (status?: OrderStatus) => void;
   setPartyId: (partyId?: string) => void;
   setSearch: (search: string) => void;
-  clearDay: () => void;
+  setDays: (from?: string, to?: string) => void;
   clear: () => void;
 }
 
@@ -39,29 +41,33 @@ export function useOrderFilters(): ListFilters {
   const q = useDebounced(search).trim();
 
   const status = orderStatuses.find((known) => known === params.status);
-  const day = date.safeParse(params.day).data;
+  const from = date.safeParse(params.day ?? params.from).data;
+  const to = date.safeParse(params.day ?? params.to).data;
+  const hasDays = Boolean(from ?? to);
   const partyId = id.safeParse(params[partyKey]).data;
   const isHistory = status ? closedStatuses.includes(status) : params.view === 'history';
   const view = isHistory ? 'history' : 'open';
-  const statuses = day ? orderStatuses : { open: openStatuses, history: closedStatuses }[view];
+  const statuses = hasDays ? orderStatuses : { open: openStatuses, history: closedStatuses }[view];
 
   return {
     view,
     statuses,
     status,
-    day,
+    from,
+    to,
+    hasDays,
     partyId,
     search,
-    isNarrowed: Boolean(day || partyId || q),
-    request: { status: status ?? statuses.join(','), [partyKey]: partyId, from: day, to: day, q },
+    isNarrowed: hasDays || Boolean(partyId ?? q),
+    request: { status: status ?? statuses.join(','), [partyKey]: partyId, from, to, q: q || undefined },
     setView: (next) => change({ view: next, status: undefined }),
     setStatus: (next) => change({ view, status: next }),
     setPartyId: (next) => change({ [partyKey]: next }),
     setSearch,
-    clearDay: () => change({ day: undefined }),
+    setDays: (first, last) => change({ day: undefined, from: first, to: last }),
     clear: () => {
       setSearch('');
-      change({ view, status: undefined, day: undefined, [partyKey]: undefined });
+      change({ view, status: undefined, day: undefined, from: undefined, to: undefined, [partyKey]: undefined });
     },
   };
 }

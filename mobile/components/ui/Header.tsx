@@ -15,6 +15,8 @@ export interface HeaderProps {
   /** True goes back, or Home when the screen was opened from a link. A function takes over. */
   back?: boolean | (() => void);
   actions?: readonly { icon: IconName; label: string; onPress: () => void }[];
+  /** After the actions, for a button that brings its own sheet. */
+  moreActions?: ReactNode;
   /** More for the band, under the title, such as a HeaderPill. */
   headerContent?: ReactNode;
   /** Lifts the readable width, for a list beside its detail. */
@@ -26,7 +28,15 @@ function goBack(): void {
   else router.replace('/');
 }
 
-export function Header({ title, subtitle, back, actions, headerContent, wide }: HeaderProps): ReactElement {
+export function Header({
+  title,
+  subtitle,
+  back,
+  actions,
+  moreActions,
+  headerContent,
+  wide,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const accent = useAccent();
@@ -61,6 +71,7 @@ export function Header({ title, subtitle, back, actions, headerContent, wide }: 
           {actions?.map((action) => (
             <IconButton key={action.label} variant="header" {...action} />
           ))}
+          {moreActions}
         </View>
         {headerContent}
       </View>

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, spacing } from '@/constants/theme';
@@ -36,6 +36,7 @@ interface Props<Item> {
   footer?: ReactNode;
   /** Room at the end for something that floats over the list. */
   bottomInset?: number;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function idOf(item: unknown): string {
@@ -55,6 +56,7 @@ export function List<Item>({
   header,
   footer,
   bottomInset = 0,
+  ref,
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh(query?.refetch);
@@ -86,6 +88,7 @@ export function List<Item>({
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       renderItem={cell}
       keyExtractor={keyOf}

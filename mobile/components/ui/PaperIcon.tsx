@@ -8,7 +8,9 @@ const ionicons: Record<string, IconName> = {
   'chevron-left': 'chevron-back',
   'chevron-right': 'chevron-forward',
   'chevron-up': 'chevron-up',
+  'clock-outline': 'time-outline',
   close: 'close',
+  'keyboard-outline': 'keypad-outline',
   pencil: 'pencil',
   'pencil-outline': 'pencil-outline',
 };

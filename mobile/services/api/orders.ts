@@ -1,4 +1,16 @@
-import type { NewOrder, Order, OrderCounts, OrderQuery, OrderSummary, StatusChange } from '@sro/domain/orders/schemas';
+import type { BatchResult } from '@sro/domain/batches';
+import { limits } from '@sro/domain/limits';
+import type {
+  BatchStatusChange,
+  CallOff,
+  OrderPatch,
+  NewOrder,
+  Order,
+  OrderCounts,
+  OrderQuery,
+  OrderSummary,
+  StatusChange,
+} from '@sro/domain/orders/schemas';
 import { api } from './api';
 import { pagedList, type Cursor, type Page } from './pagedList';
 
@@ -15,10 +27,26 @@ const ordersApi = api.injectEndpoints({
       ...pagedList<OrderFilters>('/orders'),
       providesTags,
     }),
+    /** As many as one page can hold, for "Select all". */
+    newestOrders: build.query<Page<OrderSummary>, OrderFilters>({
+      query: (filters) => ({ url: '/orders', params: { ...filters, limit: limits.pageRows } }),
+    }),
     order: build.query<Order, string>({ query: (id) => `/orders/${encodeURIComponent(id)}`, providesTags }),
     orderCounts: build.query<OrderCounts, void>({ query: () => '/orders/counts', providesTags: ['order'] }),
     placeOrder: build.mutation<Order, NewOrder>({
       query: (data) => ({ url: '/orders', method: 'POST', data }),
+      invalidatesTags,
+    }),
+    changeOrderStatuses: build.mutation<BatchResult, BatchStatusChange[]>({
+      query: (items) => ({ url: '/orders/status/batch', method: 'POST', data: { items } }),
+      invalidatesTags,
+    }),
+    callOffOrder: build.mutation<Order, CallOff & { id: string }>({
+      query: ({ id, ...data }) => ({ url: `/orders/${id}/call-off`, method: 'POST', data }),
+      invalidatesTags,
+    }),
+    correctDeliveryTime: build.mutation<Order, OrderPatch & { id: string }>({
+      query: ({ id, ...data }) => ({ url: `/orders/${id}`, method: 'PATCH', data }),
       invalidatesTags,
     }),
     changeOrderStatus: build.mutation<Order, StatusChange & { id: string }>({
@@ -29,7 +57,11 @@ const ordersApi = api.injectEndpoints({
 });
 
 export const {
+  useCallOffOrderMutation,
+  useChangeOrderStatusesMutation,
   useChangeOrderStatusMutation,
+  useCorrectDeliveryTimeMutation,
+  useLazyNewestOrdersQuery,
   useOrderCountsQuery,
   useOrderQuery,
   useOrdersInfiniteQuery,

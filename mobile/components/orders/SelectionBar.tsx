@@ -1,0 +1,84 @@
+import type { OrderSummary } from '@sro/domain/orders/schemas';
+import { nextStatuses } from '@sro/domain/orders/statuses';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { useLazyNewestOrdersQuery, type OrderFilters } from '@/services/api/orders';
+import { toast } from '@/utils/toast';
+import { BatchDialog, type BatchMove } from './BatchDialog';
+import { BatchResults, type Outcome } from './BatchResults';
+import { PapersButtons } from './PapersButtons';
+import type { Selection } from './useSelection';
+
+const batchStatuses = ['confirmed', 'shipping', 'delivered'] as const;
+
+/** What can be done to the ticked orders. Each button takes those of them that are ready for it. */
+export function SelectionBar({ selection, request }: { selection: Selection; request: OrderFilters }): ReactElement {
+  const { t } = useTranslation();
+  const [asked, setAsked] = useState<BatchMove>();
+  const [outcomes, setOutcomes] = useState<Outcome[]>();
+  const [readNewest] = useLazyNewestOrdersQuery();
+  const selectAll = useAction((filters: OrderFilters) => readNewest(filters), {
+    onDone: ({ items, nextCursor }) => {
+      selection.set(items);
+      if (nextCursor) toast.info(t('orders.batch.capped', { total: items.length }));
+    },
+  });
+  const count = selection.orders.length;
+  const batches = batchStatuses
+    .map((status) => ({ status, orders: selection.orders.filter((order) => order.nextStatuses.includes(status)) }))
+    .filter(({ orders }) => orders.length > 0);
+
+  /** The moved orders stay ticked, ready for their papers and their next step. */
+  function finish({ status, orders }: BatchMove, results: Outcome[]): void {
+    const moved = results
+      .filter(({ error }) => !error)
+      .map(({ order }): OrderSummary => ({ ...order, status, nextStatuses: nextStatuses(status, 'supplier') }));
+    selection.set([...selection.orders.filter((order) => !orders.includes(order)), ...moved]);
+    setAsked(undefined);
+    setOutcomes(results);
+  }
+
+  return (
+    <>
+      <View style={styles.line}>
+        <Text variant="strong" role="status" style={styles.grow}>
+          {t('orders.batch.selected', { count })}
+        </Text>
+        {count > 0 && <Button variant="text" label={t('orders.batch.none')} onPress={() => selection.set([])} />}
+        <Button
+          variant="text"
+          label={t('orders.batch.all')}
+          busy={selectAll.busy}
+          onPress={() => void selectAll.run(request)}
+        />
+        {count > 0 && <PapersButtons orderIds={selection.orders.map(({ id }) => id)} />}
+      </View>
+      {batches.length > 0 && (
+        <View style={styles.line}>
+          {batches.map((batch) => (
+            <Button
+              key={batch.status}
+              label={t(`orders.batch.${batch.status}.action`, { count: batch.orders.length })}
+              onPress={() => setAsked(batch)}
+              style={styles.grow}
+            />
+          ))}
+        </View>
+      )}
+      {asked && (
+        <BatchDialog {...asked} onDone={(results) => finish(asked, results)} onClose={() => setAsked(undefined)} />
+      )}
+      {outcomes && <BatchResults outcomes={outcomes} onClose={() => setOutcomes(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  grow: { flexGrow: 1 },
+});
