@@ -1,5 +1,6 @@
 import { currencyDecimals, formatAmount } from '@sro/domain/money';
 import { parseISO } from 'date-fns/parseISO';
+import { getLocales } from 'expo-localization';
 import { i18n } from '@/constants/translations/i18n';
 
 // Making a formatter is slow on Hermes, and lists format on every row.
@@ -13,6 +14,12 @@ function perKey<Formatter>(make: (language: string, key: string) => Formatter): 
   };
 }
 
+/** The device's own variety of the app's language, which orders day and month as the person expects. */
+function withRegion(language: string): string {
+  const region = getLocales().find(({ languageCode }) => languageCode === language)?.regionCode;
+  return region && /^[A-Z]{2}$/.test(region) ? `${language}-${region}` : language;
+}
+
 const moneyFormat = perKey((language, currency) => {
   const digits = currencyDecimals(currency);
   return new Intl.NumberFormat(language, {
@@ -24,11 +31,11 @@ const moneyFormat = perKey((language, currency) => {
 });
 const numberFormat = perKey((language) => new Intl.NumberFormat(language));
 const dateFormat = perKey(
-  (language) => new Intl.DateTimeFormat(language, { day: 'numeric', month: 'short', year: 'numeric' }),
+  (language) => new Intl.DateTimeFormat(withRegion(language), { day: 'numeric', month: 'short', year: 'numeric' }),
 );
 const dateTimeFormat = perKey(
   (language) =>
-    new Intl.DateTimeFormat(language, {
+    new Intl.DateTimeFormat(withRegion(language), {
       day: 'numeric',
       month: 'short',
       year: 'numeric',

@@ -1,4 +1,5 @@
 import type { Link } from '@sro/domain/links/schemas';
+import { router } from 'expo-router';
 import { findProducts } from '@sro/domain/products/savedCatalogue';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,13 @@ export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }
   return (
     <Screen
       section="catalogue"
+      actions={[
+        {
+          icon: 'star-outline',
+          label: t('reorder.usual'),
+          onPress: () => router.push({ pathname: '/usual-items', params: { supplierId } }),
+        },
+      ]}
       scroll={false}
       toolbar={toolbar}
       headerContent={<SupplierPicker link={link} links={links} />}

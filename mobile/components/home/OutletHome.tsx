@@ -2,14 +2,14 @@ import { openStatuses } from '@sro/domain/orders/statuses';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { QueryState } from '@/components/ui/QueryState';
-import { Row } from '@/components/ui/Row';
 import { useAllLinksQuery } from '@/services/api/links';
 import { LatestOrders } from './LatestOrders';
+import { SupplierCard } from './SupplierCard';
 
 const SUPPLIERS_SHOWN = 4;
 
@@ -32,25 +32,12 @@ export function OutletHome(): ReactElement {
         ) : (
           <>
             <Group title={t('home.suppliers')}>
-              <Card rows>
-                {links.slice(0, SUPPLIERS_SHOWN).map(({ supplierId, supplier }) => (
-                  <Row
-                    key={supplierId}
-                    title={supplier.name}
-                    subtitle={t('home.browse')}
-                    left={<Avatar name={supplier.name} url={supplier.logoUrl} />}
-                    accessibilityLabel={t('home.orderFrom', { name: supplier.name })}
-                    onPress={() => router.navigate({ pathname: '/catalogue', params: { supplierId } })}
-                  />
-                ))}
-                {links.length > SUPPLIERS_SHOWN && (
-                  <Row
-                    icon="business-outline"
-                    title={t('home.allSuppliers')}
-                    onPress={() => router.push('/suppliers')}
-                  />
-                )}
-              </Card>
+              {links.slice(0, SUPPLIERS_SHOWN).map((link) => (
+                <SupplierCard key={link.id} link={link} />
+              ))}
+              {links.length > SUPPLIERS_SHOWN && (
+                <Button variant="text" label={t('home.allSuppliers')} onPress={() => router.push('/suppliers')} />
+              )}
             </Group>
             <LatestOrders
               title={t('home.openOrders')}

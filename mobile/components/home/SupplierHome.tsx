@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
+import { Row } from '@/components/ui/Row';
 import { useOrderCountsQuery } from '@/services/api/orders';
 import { FirstSteps } from './FirstSteps';
 import { LatestOrders } from './LatestOrders';
@@ -16,6 +19,14 @@ export function SupplierHome(): ReactElement {
         <>
           <FirstSteps />
           <OrderFigures counts={counts} />
+          <Card rows>
+            <Row
+              icon="call-outline"
+              title={t('phonedOrder.title')}
+              subtitle={t('phonedOrder.hint')}
+              onPress={() => router.push('/phoned-order')}
+            />
+          </Card>
           <LatestOrders
             title={t('home.waiting')}
             statuses={['submitted']}

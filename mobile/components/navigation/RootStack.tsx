@@ -31,6 +31,7 @@ export function RootStack(): ReactElement | null {
         <Stack.Protected guard={side === 'outlet'}>
           <Stack.Screen name="product/[id]" />
           <Stack.Screen name="suppliers" />
+          <Stack.Screen name="usual-items" />
           <Stack.Screen name="first-supplier" />
         </Stack.Protected>
         <Stack.Protected guard={side === 'supplier'}>
@@ -40,6 +41,7 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="outlets" />
           <Stack.Screen name="outlet/[id]" />
           <Stack.Screen name="staff" />
+          <Stack.Screen name="phoned-order" />
         </Stack.Protected>
       </Stack.Protected>
       <Stack.Protected guard={status === 'onboarding' && !mayResetPassword}>

@@ -2,13 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QueryState } from '@/components/ui/QueryState';
 import { colors, readable, spacing } from '@/constants/theme';
+import { useSession } from '@/hooks/useSession';
 import { useOrderQuery } from '@/services/api/orders';
-import { MoveButtons, type Move } from './MoveButtons';
+import type { Move } from './MoveButtons';
+import { hasButtons, OrderButtons } from './OrderButtons';
 import { OrderDetail } from './OrderDetail';
 
 /** One order, beside the list on a wide screen. */
 export function OrderPane({ id, onMove }: { id: string; onMove: (move: Move) => void }): ReactElement {
   const query = useOrderQuery(id);
+  const { side } = useSession();
   return (
     <QueryState query={query}>
       {(order) => (
@@ -16,10 +19,10 @@ export function OrderPane({ id, onMove }: { id: string; onMove: (move: Move) => 
           <View style={[styles.fill, readable]}>
             <OrderDetail key={id} order={order} query={query} />
           </View>
-          {order.nextStatuses.length > 0 && (
+          {hasButtons(order, side) && (
             <View style={styles.footer}>
               <View style={[styles.buttons, readable]}>
-                <MoveButtons order={order} onMove={onMove} />
+                <OrderButtons order={order} onMove={onMove} />
               </View>
             </View>
           )}
@@ -32,5 +35,5 @@ export function OrderPane({ id, onMove }: { id: string; onMove: (move: Move) => 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
-  buttons: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  buttons: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/hooks/useSession';
 import { useOrderQuery } from '@/services/api/orders';
-import { MoveButtons } from './MoveButtons';
+import { hasButtons, OrderButtons } from './OrderButtons';
 import { OrderDetail } from './OrderDetail';
 import { useMoveDialog } from './useMoveDialog';
 
@@ -12,6 +13,7 @@ export function OrderScreen({ id }: { id: string }): ReactElement {
   const query = useOrderQuery(id);
   const order = query.currentData;
   const { askToMove, moveDialog } = useMoveDialog();
+  const { side } = useSession();
 
   return (
     <Screen
@@ -19,7 +21,7 @@ export function OrderScreen({ id }: { id: string }): ReactElement {
       title={order ? t('orders.numbered', { number: order.number }) : t('orders.title')}
       back
       scroll={false}
-      footer={order?.nextStatuses.length ? <MoveButtons order={order} onMove={askToMove} /> : null}
+      footer={order && hasButtons(order, side) && <OrderButtons order={order} onMove={askToMove} />}
     >
       <QueryState query={query}>{(loaded) => <OrderDetail key={id} order={loaded} query={query} />}</QueryState>
       {moveDialog}

@@ -13,6 +13,8 @@ const ionicons: Record<string, IconName> = {
   'keyboard-outline': 'keypad-outline',
   pencil: 'pencil',
   'pencil-outline': 'pencil-outline',
+  'menu-down': 'caret-down',
+  'menu-up': 'caret-up',
 };
 
 /** Stands in for the Material icon set inside Paper and its date picker (see metro.config.js). */

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, fonts, radius, sizes, spacing, typography } from '@/constants/theme';
+import { useAccent } from './accent';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -18,6 +19,7 @@ interface Props {
 
 export function Stepper({ value, onChange, label, min = 0, max = 9999, step = 1, disabled }: Props): ReactElement {
   const { t } = useTranslation();
+  const accent = useAccent();
   const [draft, setDraft] = useState<string | null>(null);
   const highest = max - (max % step);
 
@@ -55,7 +57,7 @@ export function Stepper({ value, onChange, label, min = 0, max = 9999, step = 1,
         maxLength={String(max).length}
         maxFontSizeMultiplier={1.2}
         selectTextOnFocus
-        style={styles.field}
+        style={[styles.field, { outlineColor: accent }]}
       />
       <IconButton
         icon="add"

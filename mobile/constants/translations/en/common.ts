@@ -10,6 +10,7 @@ export const common = {
   choose: 'Choose',
   chooseDate: 'Choose a date',
   continue: 'Continue',
+  crashed: 'Something went wrong in the app',
   decrease: 'Decrease {{name}}',
   delete: 'Delete',
   discard: 'Discard',

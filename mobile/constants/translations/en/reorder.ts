@@ -3,8 +3,6 @@ export const reorder = {
   againFrom: 'Order again from {{name}}',
   lastOrder: 'Last order: {{total}} on {{date}}',
   merged: 'Added to what was already in your cart.',
-  gone_one: '{{count}} product is no longer sold, and is left out.',
-  gone_other: '{{count}} products are no longer sold, and are left out.',
   usual: 'Usual items',
   usualFrom: 'Usual items from {{name}}',
   usualHint: 'What you ordered in the last 90 days.',

@@ -1,0 +1,1 @@
+export { PhonedOrderScreen as default } from '@/components/phonedOrder/PhonedOrderScreen';

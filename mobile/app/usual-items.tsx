@@ -1,0 +1,1 @@
+export { UsualItemsScreen as default } from '@/components/reorder/UsualItemsScreen';

@@ -1,0 +1,53 @@
+import type { Link } from '@sro/domain/links/schemas';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OrderAgainButton } from '@/components/reorder/OrderAgainButton';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { spacing } from '@/constants/theme';
+import { useOrdersInfiniteQuery } from '@/services/api/orders';
+import { formatDate, formatMoney } from '@/utils/format';
+
+/** The ways to start an order with one supplier: its catalogue, the last order, or the usual items. */
+export function SupplierCard({ link: { supplierId, supplier } }: { link: Link }): ReactElement {
+  const { t } = useTranslation();
+  const { name, logoUrl } = supplier;
+  const last = useOrdersInfiniteQuery({ supplierId }).currentData?.pages[0]?.items[0];
+  const subtitle = last
+    ? t('reorder.lastOrder', { total: formatMoney(last.total, last.currency), date: formatDate(last.orderDate) })
+    : t('home.browse');
+
+  return (
+    <Card rows>
+      <Row
+        title={name}
+        subtitle={subtitle}
+        left={<Avatar name={name} url={logoUrl} />}
+        accessibilityLabel={t('home.orderFrom', { name })}
+        onPress={() => router.navigate({ pathname: '/catalogue', params: { supplierId } })}
+      />
+      {last && (
+        <View style={styles.buttons}>
+          <OrderAgainButton order={last} variant="text" style={styles.button} />
+          <Button
+            variant="text"
+            icon="star-outline"
+            label={t('reorder.usual')}
+            accessibilityLabel={t('reorder.usualFrom', { name })}
+            onPress={() => router.push({ pathname: '/usual-items', params: { supplierId } })}
+            style={styles.button}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1 },
+});

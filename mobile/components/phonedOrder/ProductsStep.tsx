@@ -1,0 +1,74 @@
+import type { Product } from '@sro/domain/products/schemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QuantityStepper } from '@/components/cart/QuantityStepper';
+import { useProductFilters } from '@/components/products/useProductFilters';
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/List';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { itemsOf } from '@/services/api/pagedList';
+import { useProductsInfiniteQuery } from '@/services/api/products';
+import { cartLineOf } from '@/store/carts';
+import { formatMoney } from '@/utils/format';
+import type { PhonedOrder } from './usePhonedOrder';
+
+interface Props {
+  order: PhonedOrder;
+  onBack: () => void;
+  onReview: () => void;
+}
+
+export function ProductsStep({ order: { draft, currency, subtotal, setLine }, onBack, onReview }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { filters, toolbar, listProps } = useProductFilters();
+  const query = useProductsInfiniteQuery({ ...filters, archived: false });
+  const quantities = new Map(draft.lines.map((line) => [line.productId, line.qty]));
+  const count = draft.lines.length;
+
+  function row(product: Product): ReactElement {
+    const price = t('products.pricePer', { price: formatMoney(product.price, currency), unit: product.unit });
+    return (
+      <Row
+        title={product.name}
+        subtitle={`${price}\n${product.sku}`}
+        right={
+          <QuantityStepper
+            key={product.id}
+            product={product}
+            value={quantities.get(product.id) ?? 0}
+            onChange={(qty) => setLine(cartLineOf(product, qty))}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      section="orders"
+      title={t('phonedOrder.title')}
+      subtitle={draft.outlet?.name}
+      back={onBack}
+      scroll={false}
+      toolbar={toolbar}
+      footer={
+        count > 0 && (
+          <Button
+            label={t('phonedOrder.review', { count, total: formatMoney(subtotal, currency) })}
+            onPress={onReview}
+          />
+        )
+      }
+    >
+      <List
+        {...listProps}
+        variant="rows"
+        items={itemsOf(query.currentData)}
+        query={query}
+        empty={{ icon: 'cube-outline', title: t('phonedOrder.noProducts'), message: t('phonedOrder.noProductsHint') }}
+        renderItem={row}
+      />
+    </Screen>
+  );
+}
