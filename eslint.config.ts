@@ -45,6 +45,7 @@ export default defineConfig(
     },
   },
   { files: ['mobile/**'], settings: resolveWith('mobile/tsconfig.json') },
+  { files: ['mobile/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -69,7 +70,14 @@ export default defineConfig(
     plugins: { local: { rules: { 'no-feature-cycle': noFeatureCycle } } },
     rules: { 'local/no-feature-cycle': 'error' },
   },
-  { ignores: ['mobile/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' } },
+  {
+    ignores: ['mobile/**'],
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
+    },
+  },
   // Playwright reads a fixture's needs from its object pattern, even an empty one.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 );
