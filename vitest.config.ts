@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 // An embedded database takes seconds to create on a busy machine; the limits only end a test that hangs.
@@ -9,7 +10,10 @@ export default defineConfig({
       { test: { name: 'domain', include: ['domain/**/*.test.ts'] } },
       // These run on the PostgreSQL server at TEST_DATABASE_URL when it is set, and otherwise on the embedded database.
       { test: { name: 'server', include: ['server/**/*.test.ts'], ...patience } },
-      { test: { name: 'tools', include: ['tools/**/*.test.ts'], ...patience } },
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
+        test: { name: 'tools', include: ['tools/**/*.test.ts'], ...patience },
+      },
     ],
   },
 });

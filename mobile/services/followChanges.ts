@@ -2,6 +2,7 @@ import type { ChangeEvent, ServerEvents } from '@sro/domain/changes';
 import { AppState } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
 import { renewAccessToken, unexpiredAccessToken, type Credentials } from './api/credentials';
+import { serverAnswers } from './api/serverAnswers';
 import { serverAddress } from './serverAddress';
 
 const FIRST_DELAY_MS = 500;
@@ -56,7 +57,9 @@ export function followChanges(credentials: Credentials, { onChanges, onGap }: Li
     onGap();
   });
   socket.on('connect_error', () => {
-    if (!socket.active) refusedToken = credentials.tokens.accessToken;
+    // A socket that is still active was not refused but unreachable. The question raises the offline banner.
+    if (socket.active) void serverAnswers();
+    else refusedToken = credentials.tokens.accessToken;
     connectLater();
   });
   socket.on('disconnect', connectLater);

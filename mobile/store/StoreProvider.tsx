@@ -2,6 +2,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { followServer } from './followServer';
 import { useAppDispatch, useAppSelector } from './hooks';
+import { keepSending } from './outbox/keepSending';
+import { selectWaitingCount } from './outbox/outboxSlice';
 import { restoreSession } from './session';
 import { store } from './store';
 
@@ -18,9 +20,11 @@ function SessionKeeper(): null {
   const dispatch = useAppDispatch();
   const personId = useAppSelector((state) => state.session.profile?.user.id);
   const organizationId = useAppSelector((state) => state.session.profile?.organization?.id);
+  const hasWaiting = useAppSelector((state) => selectWaitingCount(state) > 0);
 
   useEffect(() => void dispatch(restoreSession()), [dispatch]);
   // A socket hears one organisation's changes, so joining or leaving one needs a new socket.
   useEffect(() => (personId ? dispatch(followServer()) : undefined), [dispatch, personId, organizationId]);
+  useEffect(() => (hasWaiting ? dispatch(keepSending()) : undefined), [dispatch, hasWaiting]);
   return null;
 }

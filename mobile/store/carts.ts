@@ -66,6 +66,15 @@ export function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
   });
 }
 
+function joined(earlier: Cart, later: Cart): Cart {
+  const lines = new Map(earlier.lines.map((line) => [line.productId, line]));
+  for (const line of later.lines) {
+    lines.set(line.productId, { ...line, qty: line.qty + (lines.get(line.productId)?.qty ?? 0) });
+  }
+  const note = [earlier.note, later.note].filter(Boolean).join('\n');
+  return { lines: [...lines.values()], note, requestedDate: later.requestedDate ?? earlier.requestedDate };
+}
+
 export const carts = createSlice({
   name: 'carts',
   initialState,
@@ -95,6 +104,14 @@ export const carts = createSlice({
     orderPlaced(state, { payload }: CartAction<{ orderId: string }>) {
       if (state.bySupplier[payload.supplierId]?.orderId === payload.orderId)
         delete state.bySupplier[payload.supplierId];
+    },
+    /** An order comes back from the outbox, and joins whatever the cart has gathered since. */
+    orderReturned(
+      state,
+      { payload: { supplierId, orderId, cart: returned } }: CartAction<{ orderId: string; cart: Cart }>,
+    ) {
+      const neverLeft = state.bySupplier[supplierId]?.orderId === orderId;
+      revise(state, supplierId, (cart) => (neverLeft ? cart : joined(returned, cart)));
     },
     orderRequoted(state, { payload }: CartAction<{ requote: Requote; previousTotal: string }>) {
       const { supplierId, requote, previousTotal } = payload;

@@ -1,4 +1,5 @@
 import { carts } from './carts';
+import { outboxSlice } from './outbox/outboxSlice';
 
 /** Slices that belong to one person. They are saved on the device, outlast a sign-out, and are hidden from others. */
-export const personalReducers = { carts: carts.reducer };
+export const personalReducers = { carts: carts.reducer, outbox: outboxSlice.reducer };

@@ -1,4 +1,5 @@
 import type { Me } from '@sro/domain/accounts/schemas';
+import { dropAnswers } from '@/services/savedAnswers';
 import { readStored, removeStored, writeStored } from '@/services/storage';
 import { personalReducers } from './personal';
 
@@ -22,7 +23,9 @@ async function load(key: string, name: string): Promise<unknown> {
 }
 
 function save(key: string, value: unknown): Promise<void> {
-  return writeStored(key, { version: migrations.length, value } satisfies Envelope);
+  const envelope: Envelope = { version: migrations.length, value };
+  // When storage is short, what can be fetched again makes room for what cannot.
+  return writeStored(key, envelope).catch(() => dropAnswers().then(() => writeStored(key, envelope)));
 }
 
 /** Whoever was signed in when the app last ran. */
@@ -34,8 +37,12 @@ export function saveProfile(profile: Me | null): Promise<void> {
   return profile ? save(PROFILE, profile) : removeStored(PROFILE);
 }
 
+export function loadPersonalSlice(personId: string, name: string): Promise<unknown> {
+  return load(sliceKey(personId, name), name);
+}
+
 export async function loadPersonalSlices(personId: string): Promise<Record<string, unknown>> {
-  const entries = personalSliceNames.map(async (name) => [name, await load(sliceKey(personId, name), name)] as const);
+  const entries = personalSliceNames.map(async (name) => [name, await loadPersonalSlice(personId, name)] as const);
   return Object.fromEntries(await Promise.all(entries));
 }
 

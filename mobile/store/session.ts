@@ -9,7 +9,7 @@ import {
 } from '@/services/api/credentials';
 import { send } from '@/services/api/send';
 import { loadServerAddress } from '@/services/serverAddress';
-import { loadPersonalSlices, loadProfile } from './savedState';
+import { loadPersonalSlices, loadProfile, saveProfile } from './savedState';
 import { sessionClosed, sessionOpened } from './sessionSlice';
 import type { AppThunk } from './store';
 
@@ -43,6 +43,8 @@ export function signIn(tokens: Tokens, { byCode = false } = {}): AppThunk<Promis
     const profile = await send<Me>({ url: '/me' }, tokens.accessToken);
     const saved = await loadPersonalSlices(profile.user.id);
     await adoptTokens(tokens);
+    // On disk before the screen changes, so that closing the app at once keeps the sign-in.
+    await saveProfile(profile);
     dispatch(api.util.resetApiState());
     dispatch(sessionOpened({ profile, saved, byCode }));
   };

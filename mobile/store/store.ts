@@ -8,7 +8,9 @@ import {
 import { i18n } from '@/constants/translations/i18n';
 import { api } from '@/services/api/api';
 import { toast } from '@/utils/toast';
+import { outboxSaved } from './outbox/outboxSlice';
 import { personalReducers } from './personal';
+import { answerLoaded, savedCache, withAnswer } from './savedCache';
 import { personalSliceNames, savePersonalSlice, saveProfile } from './savedState';
 import { sessionClosed, sessionOpened, sessionSlice } from './sessionSlice';
 
@@ -20,6 +22,7 @@ export type RootState = ReturnType<typeof slices>;
 function reducer(state: RootState | undefined, action: UnknownAction): RootState {
   if (sessionOpened.match(action)) return slices({ ...action.payload.saved, api: state?.api }, action);
   if (sessionClosed.match(action)) return slices({ api: state?.api }, action);
+  if (state && answerLoaded.match(action)) return withAnswer(state, action);
   return slices(state, action);
 }
 
@@ -30,7 +33,7 @@ const saveChanges: Middleware<object, RootState> = (store) => (next) => (action)
   const { profile } = after.session;
 
   const writes = profile === before.session.profile ? [] : [saveProfile(profile)];
-  if (profile && !sessionOpened.match(action)) {
+  if (profile && !sessionOpened.match(action) && !outboxSaved.match(action)) {
     const changed = personalSliceNames.filter((name) => after[name] !== before[name]);
     writes.push(...changed.map((name) => savePersonalSlice(profile.user.id, name, after[name])));
   }
@@ -42,7 +45,7 @@ export const store = configureStore({
   reducer,
   // The development checks walk the whole state on each action, which stalls on a long catalogue.
   middleware: (defaults) =>
-    defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware, saveChanges),
+    defaults({ immutableCheck: false, serializableCheck: false }).concat(api.middleware, saveChanges, savedCache),
   // Actions carry passwords and tokens.
   devTools: false,
 });

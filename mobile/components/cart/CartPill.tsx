@@ -32,9 +32,9 @@ export function CartPill({ link }: { link: Link }): ReactElement {
   const priced = priceCart(cart, useOffers(link.supplierId).discountOf, currency);
   const total = formatMoney(priced.total, currency);
   const close = (): void => setOpen(false);
-  const { place, busy } = usePlaceOrder(link, (order) => {
+  const { place, busy } = usePlaceOrder(link, (orderId) => {
     close();
-    router.push(`/order/${order.id}`);
+    if (orderId) router.push(`/order/${orderId}`);
   });
 
   return (

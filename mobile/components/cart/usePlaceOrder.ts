@@ -1,72 +1,54 @@
-import type { Problem } from '@sro/domain/errors';
 import type { Link } from '@sro/domain/links/schemas';
-import type { Order, Requote } from '@sro/domain/orders/schemas';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useOffers } from '@/components/catalogue/useOffers';
 import { useAction } from '@/hooks/useAction';
-import { usePlaceOrderMutation } from '@/services/api/orders';
-import { cartActions, orderableLines, selectCart, type Cart, type CartLine } from '@/store/carts';
+import { cartActions, orderableLines, selectCart } from '@/store/carts';
+import { useAppDispatch } from '@/store/hooks';
+import { queue } from '@/store/outbox/changeOutbox';
+import { orderWork } from '@/store/outbox/orderWork';
+import { isRequote, returnToCart } from '@/store/outbox/returnToCart';
+import { sendOutbox } from '@/store/outbox/sendOutbox';
 import type { RootState } from '@/store/store';
 import { newId } from '@/utils/newId';
 import { toast } from '@/utils/toast';
 import { priceCart } from './priceCart';
 
-function multiplesIn(problem: Problem, sent: CartLine[]): Record<string, number> {
-  const named = (problem.errors ?? []).flatMap(({ pointer, rule, params }) => {
-    const line = sent[Number(pointer.split('/')[2])];
-    return line && rule === 'order-multiple' ? [[line.productId, Number(params?.multiple)] as const] : [];
-  });
-  return Object.fromEntries(named);
-}
-
-/** Sends a supplier's cart as an order. A refusal is written into the cart, for the buyer to accept or edit. */
+/**
+ * Puts a supplier's cart in the outbox and waits for the first try. A refusal goes back into the cart, for the buyer
+ * to accept or edit. Otherwise `onGone` gets the order's id, or nothing while it waits to send.
+ */
 export function usePlaceOrder(
-  { supplierId, supplier }: Link,
-  onPlaced: (order: Order) => void,
+  { supplierId, supplier: { name: supplierName, currency } }: Link,
+  onGone: (orderId?: string) => void,
 ): { place: () => void; busy: boolean } {
   const { t } = useTranslation();
   const store = useStore<RootState>();
-  const [placeOrder] = usePlaceOrderMutation();
+  const dispatch = useAppDispatch();
   const { discountOf } = useOffers(supplierId);
-  // Read when needed, since the retry toast can be tapped after the cart has been edited.
-  const currentCart = (): Cart => selectCart(store.getState(), supplierId);
-  const currentTotal = (): string =>
-    currentCart().sentTotal ?? priceCart(currentCart(), discountOf, supplier.currency).total;
 
   async function send(): Promise<void> {
-    const cart = currentCart();
-    const lines = orderableLines(cart).map(({ productId, qty }) => ({ productId, qty }));
-    if (lines.length === 0) return;
-    const { note, requestedDate, orderId = newId() } = cart;
-    store.dispatch(cartActions.orderSent({ supplierId, orderId, sentTotal: currentTotal() }));
-    const order = await placeOrder({
-      id: orderId,
-      supplierId,
-      lines,
-      note,
-      requestedDate,
-      expectedTotal: currentTotal(),
-    }).unwrap();
-    store.dispatch(cartActions.orderPlaced({ supplierId, orderId }));
-    toast.success(t('cart.placed', { number: order.number }));
-    onPlaced(order);
+    // Read now, since a retry toast can be tapped after the cart has been edited.
+    const cart = selectCart(store.getState(), supplierId);
+    if (orderableLines(cart).length === 0) return;
+    const { orderId = newId(), sentTotal: total = priceCart(cart, discountOf, currency).total } = cart;
+    dispatch(cartActions.orderSent({ supplierId, orderId, sentTotal: total }));
+    await dispatch(queue(orderWork(orderId, { supplierId, supplierName, currency, total, cart })));
+    await dispatch(sendOutbox());
+
+    const { outbox, session } = store.getState();
+    if (!session.profile) return;
+    const item = outbox.find(({ id }) => id === orderId);
+    if (!item) return onGone(orderId);
+    if (item.problem) {
+      await dispatch(returnToCart(item));
+      throw item.problem;
+    }
+    dispatch(cartActions.orderPlaced({ supplierId, orderId }));
+    toast.info(t('outbox.queued'));
+    onGone();
   }
 
-  function onRefused(problem: Problem): boolean {
-    if (problem.code === 'price-changed' || problem.code === 'product-archived') {
-      const requote = problem as Problem & Requote;
-      store.dispatch(cartActions.orderRequoted({ supplierId, requote, previousTotal: currentTotal() }));
-      return true;
-    }
-    // Other refusals, such as a rate limit, come before the id is looked up and say nothing of an earlier try.
-    if (problem.status === 409 || problem.status === 422) {
-      const multiples = multiplesIn(problem, orderableLines(currentCart()));
-      store.dispatch(cartActions.orderRefused({ supplierId, multiples }));
-    }
-    return false;
-  }
-
-  const { run, busy } = useAction<void, void>(send, { onRefused });
+  const { run, busy } = useAction<void, void>(send, { onRefused: isRequote });
   return { place: () => void run(), busy };
 }

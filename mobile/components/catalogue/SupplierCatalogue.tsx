@@ -42,7 +42,7 @@ export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }
         variant="rows"
         items={products}
         // A saved catalogue answers for itself, however its refresh is going.
-        query={saved ? { isFetching: false, refetch: query.refetch } : query}
+        query={saved ? { ...query, isFetching: false } : query}
         header={products.length > 0 && <ProductCount count={products.length} />}
         empty={{
           icon: 'cube-outline',

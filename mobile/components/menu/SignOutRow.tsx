@@ -2,12 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Row';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { signOut } from '@/store/session';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const unsent = useAppSelector((state) => state.outbox.length);
   const [asking, setAsking] = useState(false);
   return (
     <>
@@ -16,7 +17,7 @@ export function SignOutRow(): ReactElement {
         danger
         visible={asking}
         title={t('menu.signOutTitle')}
-        message={t('menu.signOutMessage')}
+        message={unsent > 0 ? t('outbox.signOutWarning', { count: unsent }) : t('menu.signOutMessage')}
         confirmLabel={t('menu.signOut')}
         onConfirm={() => void dispatch(signOut())}
         onClose={() => setAsking(false)}

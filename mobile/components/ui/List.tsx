@@ -2,6 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SavedAt } from '@/components/outbox/SavedAt';
+import { isNetworkError } from '@/services/api/ApiError';
 import { colors, radius, spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { Divider } from './Divider';
@@ -12,6 +14,7 @@ import { Loading } from './Loading';
 /** The result of an RTK Query hook, paged or not. */
 interface ListQuery {
   error?: unknown;
+  fulfilledTimeStamp?: number;
   isFetching: boolean;
   refetch: () => unknown;
   hasNextPage?: boolean;
@@ -92,12 +95,17 @@ export function List<Item>({
       data={items}
       renderItem={cell}
       keyExtractor={keyOf}
-      ListHeaderComponent={<View style={header ? styles.header : styles.top}>{header}</View>}
+      ListHeaderComponent={
+        <>
+          <SavedAt query={query} />
+          <View style={header ? styles.header : styles.top}>{header}</View>
+        </>
+      }
       ListEmptyComponent={placeholder()}
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: spacing.lg + bottomInset }]}>
           {query?.isFetchingNextPage && <Loading />}
-          {items.length > 0 && failure}
+          {items.length > 0 && !isNetworkError(query?.error) && failure}
           {footer}
         </View>
       }

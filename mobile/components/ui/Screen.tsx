@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConnectionBars } from '@/components/outbox/ConnectionBars';
 import { sections, type SectionName } from '@/constants/sections';
 import { colors, readable, spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -42,6 +43,7 @@ export function Screen({
     <AccentContext value={sections[section].color}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <Header {...header} title={title ?? t(`sections.${section}`)} />
+        <ConnectionBars />
         <View style={[styles.fill, { paddingLeft: left, paddingRight: right, paddingBottom: footer ? 0 : clearance }]}>
           {toolbar ? <View style={[styles.toolbar, width]}>{toolbar}</View> : null}
           {scroll ? (

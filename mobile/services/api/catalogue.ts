@@ -1,5 +1,6 @@
 import { applyChanges } from '@sro/domain/products/savedCatalogue';
 import type { CatalogueChanges, Product } from '@sro/domain/products/schemas';
+import { lastAnswer } from '@/store/savedCache';
 import { api } from './api';
 import type { ApiError } from './ApiError';
 import type { SendCall } from './allPages';
@@ -30,17 +31,12 @@ async function catchUp(send: SendCall, supplierId: string, saved: SavedCatalogue
   return { data: { products: applyChanges(saved?.products ?? [], changes), cursor: page.nextCursor } };
 }
 
-function savedCatalogue(state: unknown, supplierId: string): SavedCatalogue | undefined {
-  const select = catalogueApi.endpoints.savedCatalogue.select(supplierId);
-  return select(state as Parameters<typeof select>[0]).data;
-}
-
 const catalogueApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** A supplier's whole catalogue. After the first download, a refresh fetches only what changed. */
     savedCatalogue: build.query<SavedCatalogue, string>({
-      queryFn: (supplierId, { getState }, _options, send): Promise<Outcome> =>
-        catchUp(send, supplierId, savedCatalogue(getState(), supplierId)),
+      queryFn: async (supplierId, query, _options, send): Promise<Outcome> =>
+        catchUp(send, supplierId, await lastAnswer<SavedCatalogue>(query)),
       // `applyChanges` already keeps each unchanged product, without walking thousands of them field by field.
       structuralSharing: false,
       providesTags: ['product', 'category', 'link'],

@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { noteReachable } from '../reachability';
 import { serverAddress } from '../serverAddress';
 import { vaultHeaders } from '../tokenVault';
 import { isProblem, networkError } from './ApiError';
@@ -28,13 +29,19 @@ export async function send<Result>(request: ApiRequest, accessToken?: string): P
       paramsSerializer: { indexes: null },
       validateStatus: null,
     })
-    .catch(() => Promise.reject(networkError));
+    .catch(unanswered);
 
   const { status } = response;
   const data = request.responseType === 'arraybuffer' ? fileOf(response) : response.data;
-  if (isProblem(data)) throw data;
   // A Wi-Fi portal or a proxy answers in the server's place with a page of its own, even with a 200.
   const isOurs = typeof data === 'object' || ((status === 202 || status === 204) && !data);
-  if (status >= 300 || !isOurs) throw networkError;
+  if (!isProblem(data) && (status >= 300 || !isOurs)) unanswered();
+  noteReachable(true);
+  if (isProblem(data)) throw data;
   return data as Result;
+}
+
+function unanswered(): never {
+  noteReachable(false);
+  throw networkError;
 }

@@ -11,6 +11,7 @@ import { onboarding } from './onboarding';
 import { orders } from './orders';
 import { papers } from './papers';
 import { phonedOrder } from './phonedOrder';
+import { outbox } from './outbox';
 import { photos } from './photos';
 import { products } from './products';
 import { reorder } from './reorder';
@@ -33,6 +34,7 @@ export const en = {
   orders,
   papers,
   phonedOrder,
+  outbox,
   photos,
   products,
   reorder,

@@ -1,0 +1,108 @@
+import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { loadAnswer, saveAnswer } from '@/services/savedAnswers';
+import { fakeServer, ok, profileOf, refusal, tokensOf, type Reply } from '@/test/fakeServer';
+import { restoreSession, signIn, signOut } from '../session';
+import { store } from '../store';
+import { queue, withdraw } from './changeOutbox';
+import { keepSending } from './keepSending';
+import { orderWork } from './orderWork';
+import { outboxSaved } from './outboxSlice';
+import { sendOutbox } from './sendOutbox';
+
+const cart = { lines: [], note: '', requestedDate: null };
+const draft = { supplierId: 'harbour', supplierName: 'Harbour', currency: 'GBP', total: '1.00', cart };
+const place = (id: string) => store.dispatch(queue(orderWork(id, draft)));
+const states = () => store.getState().outbox.map(({ id, state }) => `${id} ${state}`);
+
+async function signInAs(personId: string) {
+  fakeServer(() => ok(profileOf(personId)));
+  await store.dispatch(signIn(tokensOf(personId)));
+}
+
+async function restart() {
+  store.dispatch(outboxSaved([]));
+  await store.dispatch(restoreSession());
+}
+
+/** Returns the ids of the orders that it is sent. */
+function serveOrders(answer: (id: string) => Reply = (id) => ok({ id })) {
+  const sent: string[] = [];
+  fakeServer(({ url, body }) => {
+    if (url !== '/orders') return ok(url === '/health' ? { status: 'ok' } : tokensOf('ana', 2));
+    const { id } = body as { id: string };
+    sent.push(id);
+    return answer(id);
+  });
+  return sent;
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await store.dispatch(restoreSession());
+  await signInAs('ana');
+});
+
+afterEach(() => void jest.useRealTimers());
+
+it('sends after a restart with no network event, and a refused order holds up no other', async () => {
+  jest.useFakeTimers();
+  fakeServer(() => 'no-signal');
+  for (const id of ['A', 'B', 'C']) await place(id);
+  await restart();
+  const stop = store.dispatch(keepSending());
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(states()).toEqual(['A waiting', 'B waiting', 'C waiting']);
+
+  const sent = serveOrders((id) => (id === 'B' ? refusal('product-archived') : ok({ id })));
+  await jest.advanceTimersByTimeAsync(60_000);
+  stop();
+  expect(sent).toEqual(['A', 'B', 'C']);
+  expect(store.getState().outbox).toMatchObject([{ id: 'B', state: 'refused', problem: { code: 'product-archived' } }]);
+});
+
+it('keeps an order through a 500, a Wi-Fi portal and an ended sign-in, and no longer lets it be withdrawn', async () => {
+  await place('A');
+  for (const reply of [refusal('server-error'), ok('<html>Log in</html>'), ok({}), refusal('not-signed-in')]) {
+    serveOrders(() => reply);
+    await store.dispatch(sendOutbox());
+    await signInAs('ana');
+    expect(states()).toEqual(['A sent']);
+  }
+  expect(await store.dispatch(withdraw('A'))).toBe(false);
+});
+
+it('neither shows nor sends one person’s orders for the next', async () => {
+  await place('A');
+  await store.dispatch(signOut());
+  await signInAs('ben');
+  const sent = serveOrders();
+  await store.dispatch(sendOutbox());
+  expect([states(), sent]).toEqual([[], []]);
+
+  await signInAs('ana');
+  expect(states()).toEqual(['A waiting']);
+});
+
+it('keeps 12,000 saved products and a queued order in values under 2 MB', async () => {
+  const data = Array.from({ length: 12_000 }, (_, sku) => ({ sku, description: 'Đường 🍬 '.repeat(30) }));
+  await saveAnswer('catalogue', { data, fulfilledTimeStamp: 1 });
+  await saveAnswer('catalogue', { data, fulfilledTimeStamp: 2 });
+  await place('A');
+  await restart();
+
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  const sizes = stored.map(([, value]) => new TextEncoder().encode(value ?? '').length);
+  expect(Math.max(...sizes)).toBeLessThan(2_000_000);
+  expect(await loadAnswer('catalogue')).toEqual({ data, fulfilledTimeStamp: 2 });
+  expect(states()).toEqual(['A waiting']);
+});
+
+it('drops saved answers to make room for an order', async () => {
+  await saveAnswer('orders', { data: [], fulfilledTimeStamp: 1 });
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  await place('A');
+  await restart();
+  expect(states()).toEqual(['A waiting']);
+  expect(await loadAnswer('orders')).toBeUndefined();
+});
