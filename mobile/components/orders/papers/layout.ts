@@ -12,7 +12,8 @@ const STYLE = new Markup(`
   table { width: 100%; border-collapse: collapse; margin: 6pt 0 10pt; }
   tr, footer { break-inside: avoid; }
   th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; border-bottom: 1px solid ${colors.outline}; }
-  td { overflow-wrap: anywhere; }
+  td:not(.figure) { min-width: 5em; overflow-wrap: anywhere; }
+  td small { max-width: 50mm; }
   .figure { text-align: right; white-space: nowrap; }
   .across { display: flex; gap: 18pt; }
   .across > * { flex: 1; }

@@ -83,3 +83,33 @@ test('an export past the limit is refused, and says what to do', async () => {
   await server.services.db.update(orders).set({ lineCount: 50_001 }).where(eq(orders.id, rivalOrder.id));
   expect(await rival.call('GET /exports/orders')).toMatchObject({ status: 413, body: { code: 'export-too-large' } });
 });
+
+test("discounts are the order's own, and the net amounts add up to its total", async () => {
+  const seller = await newSupplier(server);
+  await link(seller, outlet);
+  const lines = [];
+  for (const [price, qty, discountPct] of [
+    ['0.35', 1000, 10],
+    ['19.99', 1, 25],
+  ]) {
+    const { id } = await newProduct(seller, { price });
+    const dates = { start: '2020-01-01', end: '2999-12-31' };
+    const program = await seller.ok('POST /programs', {
+      type: 'promotion',
+      title: 'Offer',
+      body: '',
+      status: 'active',
+      productIds: [id],
+      discountPct,
+      ...dates,
+    });
+    const registration = await outlet.ok(`POST /programs/${program.id}/registrations`, {});
+    await seller.ok(`PATCH /registrations/${registration.id}`, { status: 'approved' });
+    lines.push({ productId: id, qty });
+  }
+  expect((await outlet.ok('POST /orders', { supplierId: seller.id, lines })).total).toBe('329.99');
+  expect(await csvOf(seller)).toMatchObject([
+    { Discount: '35.00', Net: '315.00' },
+    { Discount: '5.00', Net: '14.99' },
+  ]);
+});
