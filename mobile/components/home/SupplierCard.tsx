@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
 import { useOrdersInfiniteQuery } from '@/services/api/orders';
-import { formatDate, formatMoney } from '@/utils/format';
+import { formatMoney } from '@/utils/format';
 
 /** The ways to start an order with one supplier: its catalogue, the last order, or the usual items. */
 export function SupplierCard({ link: { supplierId, supplier } }: { link: Link }): ReactElement {
@@ -18,7 +18,7 @@ export function SupplierCard({ link: { supplierId, supplier } }: { link: Link })
   const { name, logoUrl } = supplier;
   const last = useOrdersInfiniteQuery({ supplierId }).currentData?.pages[0]?.items[0];
   const subtitle = last
-    ? t('reorder.lastOrder', { total: formatMoney(last.total, last.currency), date: formatDate(last.orderDate) })
+    ? t('reorder.lastOrder', { total: formatMoney(last.total, last.currency), number: last.number })
     : t('home.browse');
 
   return (

@@ -1,11 +1,11 @@
 import type { Product } from '@sro/domain/products/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QuantityRow } from '@/components/cart/QuantityRow';
 import { QuantityStepper } from '@/components/cart/QuantityStepper';
 import { useProductFilters } from '@/components/products/useProductFilters';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { itemsOf } from '@/services/api/pagedList';
 import { useProductsInfiniteQuery } from '@/services/api/products';
@@ -27,20 +27,15 @@ export function ProductsStep({ order: { draft, currency, subtotal, setLine }, on
   const count = draft.lines.length;
 
   function row(product: Product): ReactElement {
-    const price = t('products.pricePer', { price: formatMoney(product.price, currency), unit: product.unit });
     return (
-      <Row
-        title={product.name}
-        subtitle={`${price}\n${product.sku}`}
-        right={
-          <QuantityStepper
-            key={product.id}
-            product={product}
-            value={quantities.get(product.id) ?? 0}
-            onChange={(qty) => setLine(cartLineOf(product, qty))}
-          />
-        }
-      />
+      <QuantityRow product={product} detail={product.sku}>
+        <QuantityStepper
+          key={product.id}
+          product={product}
+          value={quantities.get(product.id) ?? 0}
+          onChange={(qty) => setLine(cartLineOf(product, qty))}
+        />
+      </QuantityRow>
     );
   }
 

@@ -22,7 +22,7 @@ export function FigureCard({ icon, label, value, color, onPress }: Props): React
         <IconDisc icon={icon} color={color} />
         <Icon name="chevron-forward" size={18} />
       </View>
-      <View>
+      <View style={styles.words}>
         <Text variant="secondary">{label}</Text>
         <Text variant="total" color={color} tabular>
           {value}
@@ -34,5 +34,6 @@ export function FigureCard({ icon, label, value, color, onPress }: Props): React
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm },
+  words: { flexGrow: 1, justifyContent: 'space-between' },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,6 +1,6 @@
 export const phonedOrder = {
   title: 'Enter an order',
-  hint: 'For an outlet that phoned or wrote.',
+  hint: 'For an outlet that phoned.',
   whose: 'Whose order is it?',
   findOutlet: 'Find an outlet',
   noOutlets: 'No linked outlets',

@@ -1,7 +1,7 @@
 export const reorder = {
   again: 'Order again',
   againFrom: 'Order again from {{name}}',
-  lastOrder: 'Last order: {{total}} on {{date}}',
+  lastOrder: 'Last order {{number}}: {{total}}',
   merged: 'Added to what was already in your cart.',
   usual: 'Usual items',
   usualFrom: 'Usual items from {{name}}',
