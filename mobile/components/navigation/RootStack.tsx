@@ -24,6 +24,7 @@ export function RootStack(): ReactElement | null {
         <Stack.Screen name="programs" />
         <Stack.Screen name="program/[id]" />
         <Stack.Screen name="settings" />
+        <Stack.Screen name="outbox" />
         <Stack.Protected guard={isAdmin}>
           <Stack.Screen name="business" />
         </Stack.Protected>
