@@ -54,7 +54,7 @@ export function CategoriesScreen(): ReactElement {
                   onPress={() => moveUp(category, index)}
                 />
                 <IconButton
-                  icon="pencil-outline"
+                  icon="create-outline"
                   label={t('products.categories.renameNamed', { name: category.name })}
                   onPress={() => setTask({ kind: 'name', category })}
                 />
