@@ -38,7 +38,11 @@ export const newOutlet = (server, fields = {}) => newOwner(server, { kind: 'outl
 export async function newColleague(server, owner, role = 'staff') {
   const identifier = newEmail();
   const { token } = await owner.ok('POST /invites', { identifier, role });
-  const tokens = await server.ok(null, 'POST /auth/invite/accept', { token, name: 'Test Colleague', password: PASSWORD });
+  const tokens = await server.ok(null, 'POST /auth/invite/accept', {
+    token,
+    name: 'Test Colleague',
+    password: PASSWORD,
+  });
   return actor(server, { identifier, id: owner.id, ...tokens });
 }
 

@@ -14,7 +14,9 @@ export interface Creation<T> {
 
 /** `scope` names the kind of record and its maker, so that nobody else's request counts as a retry. */
 export function fingerprintOf(scope: string, input: object): string {
-  return createHash('sha256').update(`${scope} ${stringify(input)}`).digest('base64url');
+  return createHash('sha256')
+    .update(`${scope} ${stringify(input)}`)
+    .digest('base64url');
 }
 
 export function assertRetry(stored: string | undefined, fingerprint: string): void {

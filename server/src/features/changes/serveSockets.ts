@@ -44,7 +44,8 @@ export async function serveSockets(services: Services, http: HttpServer, identif
   }
 
   async function announce(changes: LoggedChange[]): Promise<void> {
-    for (const { kind, recordId } of changes) if (kind === 'member' || kind === 'session') await dropIfChanged(recordId);
+    for (const { kind, recordId } of changes)
+      if (kind === 'member' || kind === 'session') await dropIfChanged(recordId);
     const { rooms } = io.sockets.adapter;
     if (rooms.size === 0) return;
     const events = await eventsByOrganization(services.db, changes, (orgId) => rooms.has(`org:${orgId}`));

@@ -33,7 +33,9 @@ async function migrateOnce(pool: Pool): Promise<void> {
 
 /** The embedded database has no background workers, so its log and dead rows would grow without end. */
 async function upkeep(pool: Pool): Promise<void> {
-  const { rows } = await pool.query<{ name: string }>("select tablename as name from pg_tables where schemaname = 'public'");
+  const { rows } = await pool.query<{ name: string }>(
+    "select tablename as name from pg_tables where schemaname = 'public'",
+  );
   for (const { name } of rows) await pool.query(`vacuum analyze ${pg.escapeIdentifier(name)}`);
   await pool.query('checkpoint');
 }
@@ -41,7 +43,9 @@ async function upkeep(pool: Pool): Promise<void> {
 /** Opens PostgreSQL, or else the embedded database, and brings its tables up to date. */
 export async function openDatabase(config: Config, onError: (error: unknown) => void): Promise<Database> {
   const embedded = config.DATABASE_URL ? null : await (await import('./openEmbedded')).openEmbedded(config.DATA_DIR);
-  const pool = new pg.Pool(embedded?.config ?? { connectionString: config.DATABASE_URL, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool(
+    embedded?.config ?? { connectionString: config.DATABASE_URL, connectionTimeoutMillis: 10_000 },
+  );
   // A connection that breaks, idle or in use, must not end the process. Its query fails, and the pool replaces it.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
   const chores = embedded && repeat(UPKEEP_MS, () => upkeep(pool), onError);

@@ -35,7 +35,9 @@ export async function paginate<Row, Item>(
   { limit, cursor }: PageQuery,
   { where, by, key, direction, view }: Listing<Row, Item>,
 ): Promise<Page<Item>> {
-  const after = cursor ? sql`${by} ${sql.raw(direction === 'asc' ? '>' : '<')} ${readCursor(cursor, by.length)}` : undefined;
+  const after = cursor
+    ? sql`${by} ${sql.raw(direction === 'asc' ? '>' : '<')} ${readCursor(cursor, by.length)}`
+    : undefined;
   const rows = await select
     .where(and(where, after))
     .orderBy(...by.map((column) => (direction === 'asc' ? asc(column) : desc(column))))

@@ -7,6 +7,10 @@ import DataLoader from 'dataloader';
 export function together<Input, Output>(
   run: (inputs: readonly Input[]) => Promise<(Output | Error)[]>,
 ): (input: Input) => Promise<Output> {
-  const loader = new DataLoader(run, { cache: false, maxBatchSize: 32, batchScheduleFn: (send) => void setImmediate(send) });
+  const loader = new DataLoader(run, {
+    cache: false,
+    maxBatchSize: 32,
+    batchScheduleFn: (send) => void setImmediate(send),
+  });
   return (input) => loader.load(input);
 }

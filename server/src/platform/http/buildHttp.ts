@@ -67,7 +67,8 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
         timeWindow: 60_000,
         keyGenerator: (request) => request.person?.userId ?? request.ip,
         max: (request) => (request.person ? REQUESTS_A_MINUTE.person : REQUESTS_A_MINUTE.address),
-        errorResponseBuilder: (_request, { ttl }) => new Refusal('too-many-requests', { seconds: Math.ceil(ttl / 1000) }),
+        errorResponseBuilder: (_request, { ttl }) =>
+          new Refusal('too-many-requests', { seconds: Math.ceil(ttl / 1000) }),
       });
     }
     for (const route of routes) addRoute(api, services, route);
