@@ -43,6 +43,9 @@ test('orders placed with no signal outlast a restart, arrive once, and a refused
   await expect(text(page, /^Last updated/)).toBeVisible();
   await expect(text(page, /^No connection/)).toBeVisible();
   await page.getByRole('tab', { name: 'Catalogue' }).click();
+  await page.getByRole('searchbox', { name: /SKU/ }).fill('coffee');
+  await expect(text(page, 'Nothing matches')).toBeVisible();
+  await page.getByRole('searchbox', { name: /SKU/ }).clear();
   for (const product of ['Salt', 'Tea', 'Rice', 'Salt']) await order(page, product);
 
   await page.reload();

@@ -63,7 +63,11 @@ export function List<Item>({
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const refreshControl = usePullToRefresh(query?.refetch);
-  const failure = query?.error && !query.isFetching ? <LoadError error={query.error} onRetry={query.refetch} /> : null;
+  const showsSavedData = query?.fulfilledTimeStamp !== undefined && isNetworkError(query.error);
+  const failure =
+    query?.error && !query.isFetching && !showsSavedData ? (
+      <LoadError error={query.error} onRetry={query.refetch} />
+    ) : null;
 
   function placeholder(): ReactElement {
     if (query?.isFetching) return <Loading />;
@@ -105,7 +109,7 @@ export function List<Item>({
       ListFooterComponent={
         <View style={[styles.footer, { paddingBottom: spacing.lg + bottomInset }]}>
           {query?.isFetchingNextPage && <Loading />}
-          {items.length > 0 && !isNetworkError(query?.error) && failure}
+          {items.length > 0 && failure}
           {footer}
         </View>
       }
