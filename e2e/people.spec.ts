@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Me } from '@sro/domain/accounts/schemas';
 import type { Link } from '@sro/domain/links/schemas';
+import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
 
 const button = (within: Page | Locator, name: string): Locator => within.getByRole('button', { name, exact: true });
@@ -18,6 +19,11 @@ test('a new supplier and a new outlet set up, link by code, end the link and rev
     await button(desk, 'Create business').click();
     await expect(desk.getByText('This field is required.')).toBeVisible();
     await field(desk, 'Business name').fill('Harbour Drinks');
+    const chooser = desk.waitForEvent('filechooser');
+    await button(desk, 'Choose from gallery').click();
+    const logo = sharp({ create: { width: 40, height: 40, channels: 3, background: 'navy' } }).png();
+    await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: await logo.toBuffer() });
+    await expect(button(desk, 'Remove photo 1')).toBeVisible();
     await desk.getByText('Pound Sterling (GBP)').click();
     await desk.getByRole('searchbox').fill('eur');
     await desk.getByRole('radio', { name: 'Euro (EUR)', exact: true }).click();
@@ -25,6 +31,7 @@ test('a new supplier and a new outlet set up, link by code, end the link and rev
     await desk.waitForURL(/\/app\/?$/);
     const { organization } = await seller.api.get<Me>('/me');
     expect(organization).toMatchObject({ kind: 'supplier', currency: 'EUR', timeZone: 'Europe/London' });
+    expect(organization?.logoUrl).toMatch(/^\/uploads\//);
   });
 
   await test.step('a renewed code replaces the first', async () => {
@@ -143,6 +150,7 @@ test('an owner invites, promotes and removes staff, and changes their settings',
     await expect(shown(page, 'Saved')).toBeVisible();
     await button(page, 'Back').click();
     await expect(shown(page, 'Harbour Wholesale')).toBeVisible();
+    await owner.api.authenticate('/auth/login', { identifier: owner.identifier, password: 'a longer password' });
     expect((await owner.api.get<Me>('/me')).organization?.minOrderTotal).toBe('25.50');
   });
 });

@@ -3,6 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The web build serves its own copy of the barcode decoder.
+config.resolver.assetExts.push('wasm');
+
 const materialIcons = /(vector-icons\/MaterialCommunityIcons|vector-icons\/material-design-icons)$/;
 const zodFolder = `${path.sep}zod${path.sep}`;
 

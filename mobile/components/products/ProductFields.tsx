@@ -4,6 +4,7 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CategoryField } from '@/components/categories/CategoryField';
 import { PhotoField } from '@/components/photos/PhotoField';
+import { ScanButton } from '@/components/scanning/ScanButton';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import type { TypedProduct } from './productForm';
@@ -14,7 +15,7 @@ interface Props {
   onUploading: (uploading: boolean) => void;
 }
 
-export function ProductFields({ form: { control, setFocus }, currency, onUploading }: Props): ReactElement {
+export function ProductFields({ form: { control, setFocus, setValue }, currency, onUploading }: Props): ReactElement {
   const { t } = useTranslation();
   const thenTo = (next: keyof TypedProduct): { returnKeyType: 'next'; onSubmitEditing: () => void } => ({
     returnKeyType: 'next',
@@ -86,6 +87,7 @@ export function ProductFields({ form: { control, setFocus }, currency, onUploadi
           autoCorrect={false}
           {...thenTo('description')}
         />
+        <ScanButton onScanned={(barcode) => setValue('barcode', barcode, { shouldDirty: true })} />
         <FormField control={control} name="description" label={t('products.fields.description')} multiline />
       </Card>
     </>

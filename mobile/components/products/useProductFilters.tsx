@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScanSearchBox } from '@/components/scanning/ScanSearchBox';
 import { Chips } from '@/components/ui/Chips';
-import { SearchBox } from '@/components/ui/SearchBox';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useCategoriesQuery } from '@/services/api/categories';
 
@@ -26,11 +26,21 @@ export function useProductFilters(supplierId?: string): ProductFilters {
     ...categories.map(({ id, name }) => ({ value: id, label: name })),
   ];
 
+  function findBarcode(barcode: string): void {
+    setSearch(barcode);
+    setChosenId('');
+  }
+
   return {
     filters: { q, categoryId },
     toolbar: (
       <>
-        <SearchBox value={search} onChangeText={setSearch} placeholder={t('products.search')} />
+        <ScanSearchBox
+          onScanned={findBarcode}
+          value={search}
+          onChangeText={setSearch}
+          placeholder={t('products.search')}
+        />
         {categories.length > 0 && (
           <Chips label={t('products.fields.category')} options={options} value={categoryId} onChange={setChosenId} />
         )}

@@ -16,6 +16,7 @@ import { photos } from './photos';
 import { products } from './products';
 import { reorder } from './reorder';
 import { programs } from './programs';
+import { scanning } from './scanning';
 import { sections } from './sections';
 import { settings } from './settings';
 import { staff } from './staff';
@@ -39,6 +40,7 @@ export const en = {
   products,
   reorder,
   programs,
+  scanning,
   sections,
   settings,
   staff,

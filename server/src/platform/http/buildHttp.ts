@@ -37,6 +37,8 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
         imgSrc: ["'self'", 'data:', 'blob:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
         fontSrc: ["'self'"],
+        // The barcode decoder is WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         // Plain HTTP must work on a local network.
         upgradeInsecureRequests: null,
