@@ -26,6 +26,9 @@ test('the outlet sees a short confirmation and a short delivery on the line', as
 
   await move(desk, 'Confirm', 'Lower quantities');
   await answer(desk, 'Decrease Quantity of Sparkling water');
+  await answer(desk, 'Close');
+  await answer(desk, 'Confirm order');
+  await expect(desk.getByText('New total: £20.00')).toBeVisible();
   await answer(desk, 'Confirm order');
   await expect(desk.getByText('This field is required.')).toBeVisible();
   await desk.getByRole('textbox', { name: 'Reason' }).fill('Low stock');
@@ -42,6 +45,13 @@ test('the outlet sees a short confirmation and a short delivery on the line', as
   await answer(desk, 'Yes, delivered');
   await expect(shop.getByText('1 of 2 delivered: Broken')).toBeVisible();
   expect(await outlet.api.get(`/orders/${order.id}`)).toMatchObject({ total: '10.00', orderedTotal: '30.00' });
+
+  await desk.getByRole('button', { name: 'Correct the delivery time' }).click();
+  await expect(desk.getByText('Time of delivery')).toBeVisible();
+  await answer(desk, 'Clear Day of delivery');
+  await expect(desk.getByText('Time of delivery')).toBeHidden();
+  await answer(desk, 'Save');
+  await expect(desk.getByText('This field is required.')).toBeVisible();
 });
 
 test('a desk works by keyboard, calls an order off and filters by date', async ({ given, openApp }) => {

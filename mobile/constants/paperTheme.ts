@@ -11,6 +11,8 @@ export const paperTheme: MD3Theme = {
     ...MD3LightTheme.colors,
     primary: colors.primary,
     primaryContainer: tones.info.fill,
+    tertiaryContainer: tones.info.fill,
+    onTertiaryContainer: colors.text,
     onPrimaryContainer: tones.info.text,
     secondary: colors.grey,
     secondaryContainer: tones.neutral.fill,

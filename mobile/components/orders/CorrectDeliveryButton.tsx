@@ -16,7 +16,8 @@ export function CorrectDeliveryButton({ order }: { order: OrderSummary }): React
   const { run, busy } = useAction(correct, { form, success: t('common.saved'), onDone: () => setOpen(false) });
 
   function start(): void {
-    form.reset({ deliveredAt: order.deliveredAt ?? undefined });
+    form.clearErrors();
+    if (order.deliveredAt) form.setValue('deliveredAt', order.deliveredAt);
     setOpen(true);
   }
 

@@ -24,6 +24,7 @@ interface Props {
   confirmLabel: string;
   busy: boolean;
   onConfirm: (shorts: Pick<StatusChange, 'lines' | 'reason'>) => void;
+  onEdit: () => void;
   onClose: () => void;
 }
 
@@ -34,6 +35,7 @@ export function LowerQuantitiesSheet({
   confirmLabel,
   busy,
   onConfirm,
+  onEdit,
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -89,7 +91,7 @@ export function LowerQuantitiesSheet({
         renderItem={(line) => (
           <Row
             title={line.name}
-            subtitle={t('orders.short.outOf', { qty: formatNumber(latestQty(line)), unit: line.unit })}
+            subtitle={t('orders.short.outOf', { qty: formatNumber(latestQty(line)), unit: line.unit, sku: line.sku })}
             right={
               <Stepper
                 key={line.productId}
@@ -97,7 +99,10 @@ export function LowerQuantitiesSheet({
                 value={qtyOf(line)}
                 max={latestQty(line)}
                 disabled={latestQty(line) === 0}
-                onChange={(qty) => setLowered((now) => ({ ...now, [line.productId]: qty }))}
+                onChange={(qty) => {
+                  setLowered((now) => ({ ...now, [line.productId]: qty }));
+                  onEdit();
+                }}
               />
             }
           />

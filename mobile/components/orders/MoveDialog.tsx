@@ -28,6 +28,7 @@ export function MoveDialog({ order, status, visible, onClose }: Props): ReactEle
   const { id, number } = order;
   const needsReason = status === 'rejected';
   const [isLowering, setLowering] = useState(false);
+  const [wasLowered, setWasLowered] = useState(false);
   const form = useZodForm(StatusChange, { status });
   const [changeStatus] = useChangeOrderStatusMutation();
   const { run, busy } = useAction(changeStatus, {
@@ -36,11 +37,14 @@ export function MoveDialog({ order, status, visible, onClose }: Props): ReactEle
     onDone: onClose,
     onRefused: (problem) => {
       if (problem.code === 'status-conflict') onClose();
+      if (problem.errors?.some(({ pointer }) => pointer === '/at')) setLowering(false);
     },
   });
   const send = (shorts?: Pick<StatusChange, 'lines' | 'reason'>): void =>
     void form.handleSubmit((change) => run({ id, ...change, ...shorts }))();
-  useShortcuts(visible && !isLowering ? { Enter: send } : {}, 'dialog');
+  // Quantities that were lowered are shown again, never dropped in silence.
+  const confirm = (): void => (wasLowered ? setLowering(true) : send());
+  useShortcuts(visible && !isLowering ? { Enter: confirm } : {}, 'dialog');
 
   const confirmLabel = t(`orders.move.${status}.answer`);
   const summary = t('orders.move.summary', {
@@ -58,7 +62,7 @@ export function MoveDialog({ order, status, visible, onClose }: Props): ReactEle
         cancelLabel={t('orders.move.notNow')}
         danger={isSetback(status)}
         busy={busy}
-        onConfirm={send}
+        onConfirm={confirm}
         onClose={onClose}
       >
         {needsReason && (
@@ -88,6 +92,7 @@ export function MoveDialog({ order, status, visible, onClose }: Props): ReactEle
         confirmLabel={confirmLabel}
         busy={busy}
         onConfirm={send}
+        onEdit={() => setWasLowered(true)}
         onClose={() => setLowering(false)}
       />
     </>

@@ -27,8 +27,18 @@ export function OrderDetail({ order, query }: Props): ReactElement {
   const mayAmend = side === 'supplier' && isAdmin;
   const { lines, searchBox } = useLineSearch(order.lines);
 
+  // The desk decides by the lines, but a long order would bury its timeline.
+  const linesFirst = side === 'supplier' && !searchBox;
+  const timeline = (
+    <OrderTimeline order={order}>
+      {mayAmend && mayCallOff(order.status) && <CallOffButton order={order} />}
+      {mayAmend && order.status === 'delivered' && <CorrectDeliveryButton order={order} />}
+    </OrderTimeline>
+  );
+
   return (
     <List
+      footer={linesFirst && timeline}
       variant="rows"
       items={lines}
       keyOf={(line) => line.productId}
@@ -38,10 +48,7 @@ export function OrderDetail({ order, query }: Props): ReactElement {
       header={
         <>
           <OrderFacts order={order} />
-          <OrderTimeline order={order}>
-            {mayAmend && mayCallOff(order.status) && <CallOffButton order={order} />}
-            {mayAmend && order.status === 'delivered' && <CorrectDeliveryButton order={order} />}
-          </OrderTimeline>
+          {!linesFirst && timeline}
           <View style={styles.heading}>
             <Text variant="title" role="heading" aria-level={2}>
               {t('orders.lineCount', { count: order.lineCount })}

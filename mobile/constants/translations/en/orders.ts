@@ -76,7 +76,7 @@ export const orders = {
   },
   short: {
     lower: 'Lower quantities',
-    outOf: 'of {{qty}} ({{unit}})',
+    outOf: 'of {{qty}} ({{unit}}) · SKU {{sku}}',
     quantityOf: 'Quantity of {{name}}',
     newTotal: 'New total: {{total}}',
     confirmed: '{{qty}} of {{before}} confirmed: {{reason}}',
@@ -130,7 +130,7 @@ export const orders = {
     confirmed: {
       action: 'Confirm',
       question: 'Confirm order {{number}}?',
-      effect: 'After this it cannot be cancelled or rejected.',
+      effect: 'The outlet can then no longer cancel it.',
       answer: 'Confirm order',
       done: 'Order {{number}} is confirmed',
     },
