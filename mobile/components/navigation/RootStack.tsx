@@ -28,7 +28,6 @@ export function RootStack(): ReactElement | null {
         <Stack.Protected guard={isAdmin}>
           <Stack.Screen name="business" />
         </Stack.Protected>
-        <Stack.Screen name="business" />
         <Stack.Protected guard={side === 'outlet'}>
           <Stack.Screen name="product/[id]" />
           <Stack.Screen name="suppliers" />
