@@ -3,6 +3,7 @@ import type { Me } from '@sro/domain/accounts/schemas';
 import type { Link } from '@sro/domain/links/schemas';
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures';
+import { cards } from './support/orderScreens';
 
 const button = (within: Page | Locator, name: string): Locator => within.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
@@ -153,4 +154,28 @@ test('an owner invites, promotes and removes staff, and changes their settings',
     await owner.api.authenticate('/auth/login', { identifier: owner.identifier, password: 'a longer password' });
     expect((await owner.api.get<Me>('/me')).organization?.minOrderTotal).toBe('25.50');
   });
+});
+
+test('an agent sets up, links later, and filters its orders by supplier', async ({ given, openApp }) => {
+  const person = await given.person();
+  const shop = await openApp(person);
+  await shop.getByRole('button', { name: /^Agent/ }).click();
+  await field(shop, 'Business name').fill('Valley Agency');
+  await field(shop, 'Address').fill('3 Depot Road');
+  await button(shop, 'Create business').click();
+  await button(shop, 'Skip for now').click();
+  await expect(shown(shop, 'Link a supplier to see news')).toBeVisible();
+
+  const agent = { ...person, organization: (await person.api.get<Me>('/me')).organization };
+  expect(agent.organization).toMatchObject({ kind: 'agent' });
+  for (const name of ['North Mill', 'South Dairy']) {
+    const supplier = await given.supplier({ name });
+    await given.link(supplier, agent);
+    await given.order(agent, supplier, [{ productId: (await given.product(supplier)).id, qty: 1 }]);
+  }
+  await shop.goto('/app/orders');
+  await expect(cards(shop)).toHaveCount(2);
+  await button(shop, 'Filter by supplier: All suppliers').click();
+  await shop.getByRole('radio', { name: /North Mill/ }).click();
+  await expect(cards(shop)).toHaveText([/North Mill/]);
 });

@@ -27,17 +27,26 @@ function decode(file: string, bytes: Buffer): string {
   }
 }
 
+const columns = Object.keys(Row.shape);
+
+const columnFor = (heading: string): string =>
+  columns.find((column) => column.toLowerCase() === heading.replace(/[\s_-]/g, '').toLowerCase()) ?? heading;
+
 function parseFile(file: string, bytes: Buffer): Row[] {
-  const content = decode(file, bytes).replace(/\r\n?/g, '\n');
-  const { data, errors, meta } = Papa.parse(content, {
+  const lines = decode(file, bytes).split(/\r\n?|\n/);
+  const titleLines = Math.max(
+    0,
+    lines.findIndex((line) => /invoice.?no/i.test(line)),
+  );
+  const { data, errors, meta } = Papa.parse(lines.slice(titleLines).join('\n'), {
     header: true,
     skipEmptyLines: 'greedy',
-    transformHeader: (heading) => heading.trim(),
+    transformHeader: columnFor,
   });
-  const missing = Object.keys(Row.shape).filter((column) => !meta.fields?.includes(column));
+  const missing = columns.filter((column) => !meta.fields?.includes(column));
   if (missing.length > 0) throw new Error(`${file} lacks the columns ${missing.join(', ')}.`);
 
-  const place = (index: number): string => `${file}, row ${index + 2}`;
+  const place = (index: number): string => `${file}, row ${titleLines + index + 2}`;
   const [fault] = errors;
   // The parser counts the heading among the rows for a fault in quotes, and not for any other.
   if (fault) throw new Error(`${place((fault.row ?? 0) - (fault.type === 'Quotes' ? 1 : 0))}: ${fault.message}.`);

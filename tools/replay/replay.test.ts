@@ -77,3 +77,9 @@ test.each([
 ])('names the fault in a bad file (%#)', async (content, message) => {
   await expect(readRows(await folderWith(content))).rejects.toThrow(message);
 });
+
+test('reads headings in any case, below a title', async () => {
+  const row = '1,10A,Mug,2,2.5,7.0,France\n';
+  const untidy = await readRows(await folderWith(`Sales, December\n\n${HEADING.toUpperCase()}${row}`));
+  expect(untidy).toEqual(await readRows(await folderWith(HEADING + row)));
+});
