@@ -16,6 +16,9 @@ export const amount = z.string().regex(/^\d{1,20}(\.\d+)?$/, 'amount');
 export const price = z.string().regex(/^\d{1,10}(\.\d{1,20})?$/, 'amount');
 export const uploadUrl = z.string().regex(/^\/uploads\/[0-9a-f-]{36}$/, 'upload');
 
+/** Rises with each change of a record. Sent back as `If-Match`, it keeps an update from overwriting a newer one. */
+export const version = z.int();
+
 export const IdParams = z.object({ id });
 
 export const PageQuery = z.object({

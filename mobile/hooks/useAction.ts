@@ -44,7 +44,7 @@ export function useAction<Arg, Result, Values extends FieldValues = FieldValues>
   function report(error: unknown, retry: () => void): void {
     if (!isProblem(error) || error.status >= 500) return toast.retry(errorText(error), retry);
     // What is on screen was out of date, and the refusal does not say which record.
-    if (error.status === 404 || error.status === 409 || error.status === 422) dispatch(markAllStale);
+    if ([404, 409, 412, 422].includes(error.status)) dispatch(markAllStale);
     const { form, onRefused } = latest.current;
     if (onRefused?.(error)) return;
     const isInForm = form && showFieldErrors(form, error);

@@ -25,6 +25,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 CREATE TABLE "categories" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"supplier_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"sort" integer DEFAULT 0 NOT NULL,
@@ -53,6 +54,7 @@ CREATE TABLE "installation" (
 --> statement-breakpoint
 CREATE TABLE "links" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"supplier_id" uuid NOT NULL,
 	"outlet_id" uuid,
 	"status" text NOT NULL,
@@ -91,6 +93,7 @@ CREATE TABLE "members" (
 --> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"supplier_id" uuid NOT NULL,
 	"outlet_id" uuid NOT NULL,
 	"number" bigint NOT NULL,
@@ -133,6 +136,7 @@ CREATE TABLE "organizations" (
 --> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"supplier_id" uuid NOT NULL,
 	"category_id" uuid,
 	"sku" text NOT NULL,
@@ -155,6 +159,7 @@ CREATE TABLE "products" (
 --> statement-breakpoint
 CREATE TABLE "programs" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"supplier_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"title" text NOT NULL,
@@ -174,6 +179,7 @@ CREATE TABLE "programs" (
 --> statement-breakpoint
 CREATE TABLE "registrations" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"supplier_id" uuid NOT NULL,
 	"program_id" uuid NOT NULL,
 	"outlet_id" uuid NOT NULL,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { id, name, PageQuery } from '../fields';
+import { id, name, PageQuery, version } from '../fields';
 
-export const Category = z.object({ id, supplierId: id, name: z.string(), sort: z.number() });
+export const Category = z.object({ id, version, supplierId: id, name: z.string(), sort: z.number() });
 export type Category = z.infer<typeof Category>;
 
 export const CategoryPatch = z.strictObject({ name, sort: z.int().min(0).max(1_000_000) }).partial();

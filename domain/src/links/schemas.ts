@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, id, name, PageQuery, shortText, time } from '../fields';
+import { amount, id, name, PageQuery, shortText, time, version } from '../fields';
 
 export const linkStatuses = ['pending', 'active', 'ended'] as const;
 export type LinkStatus = (typeof linkStatuses)[number];
@@ -8,6 +8,7 @@ const Party = z.object({ name: z.string(), address: z.string(), logoUrl: z.strin
 
 export const Link = z.object({
   id,
+  version,
   supplierId: id,
   outletId: id.nullable(),
   status: z.enum(linkStatuses),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, date, id, longText, PageQuery, shortText, time } from '../fields';
+import { amount, date, id, longText, PageQuery, shortText, time, version } from '../fields';
 import { limits } from '../limits';
 import { moves, orderStatuses } from './statuses';
 
@@ -36,6 +36,7 @@ export type OrderEvent = z.infer<typeof OrderEvent>;
 
 export const OrderSummary = z.object({
   id,
+  version,
   number: z.string(),
   supplierId: id,
   supplierName: z.string(),

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { amount, id, longText, name, PageQuery, price, shortText, time, uploadUrl } from '../fields';
+import { amount, id, longText, name, PageQuery, price, shortText, time, uploadUrl, version } from '../fields';
 import { limits } from '../limits';
 
 export const Product = z.object({
   id,
+  version,
   supplierId: id,
   categoryId: id.nullable(),
   sku: z.string(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { date, id, longText, name, PageQuery, time, uploadUrl } from '../fields';
+import { date, id, longText, name, PageQuery, time, uploadUrl, version } from '../fields';
 import { limits } from '../limits';
 
 export const programTypes = ['promotion', 'reward', 'accumulation', 'display'] as const;
@@ -8,6 +8,7 @@ export const registrationStatuses = ['pending', 'approved', 'rejected'] as const
 
 export const ProgramRegistration = z.object({
   id,
+  version,
   programId: id,
   outletId: id,
   outletName: z.string(),
@@ -20,6 +21,7 @@ export type ProgramRegistration = z.infer<typeof ProgramRegistration>;
 
 export const Program = z.object({
   id,
+  version,
   supplierId: id,
   supplierName: z.string(),
   /** The supplier's, in which `start` and `end` are read. Both days count. */

@@ -9,7 +9,10 @@ const TIMEOUT_MS = 20_000;
 export type ApiRequest = Pick<
   AxiosRequestConfig,
   'url' | 'method' | 'params' | 'data' | 'baseURL' | 'timeout' | 'responseType'
->;
+> & {
+  /** The version of the record that an update was made from. The server refuses it with `stale` if there is a newer one. */
+  ifMatch?: number;
+};
 
 /** A call for a file gets bytes whatever the answer is: our file, our refusal, or someone else's page. */
 function fileOf<Result>({ headers, data }: AxiosResponse<Result>): Result | undefined {
@@ -19,13 +22,17 @@ function fileOf<Result>({ headers, data }: AxiosResponse<Result>): Result | unde
 }
 
 /** One HTTP exchange. Rejects with an `ApiError`. */
-export async function send<Result>(request: ApiRequest, accessToken?: string): Promise<Result> {
+export async function send<Result>({ ifMatch, ...request }: ApiRequest, accessToken?: string): Promise<Result> {
   const response = await axios
     .request<Result>({
       baseURL: serverAddress(),
       timeout: TIMEOUT_MS,
       ...request,
-      headers: { ...vaultHeaders, Authorization: accessToken && `Bearer ${accessToken}` },
+      headers: {
+        ...vaultHeaders,
+        Authorization: accessToken && `Bearer ${accessToken}`,
+        'If-Match': ifMatch && `"${ifMatch}"`,
+      },
       paramsSerializer: { indexes: null },
       validateStatus: null,
     })

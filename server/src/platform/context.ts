@@ -1,3 +1,4 @@
+import type { Scope } from '@sro/domain/apiKeys/scopes';
 import type { Role } from '@sro/domain/members/schemas';
 import type { Organization, Side } from '@sro/domain/organizations/schemas';
 import type { FastifyBaseLogger } from 'fastify';
@@ -23,6 +24,8 @@ export interface Person {
   sessionId: string;
   organization: Organization | null;
   role: Role | null;
+  /** Set for an API key, which acts as its supplier's staff under its own id and name. */
+  scopes?: readonly Scope[];
 }
 
 export interface Member extends Person {

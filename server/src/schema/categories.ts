@@ -1,10 +1,12 @@
 import { integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { version } from './columns';
 import { organizations } from './organizations';
 
 export const categories = pgTable(
   'categories',
   {
     id: uuid().primaryKey(),
+    version: version(),
     supplierId: uuid()
       .notNull()
       .references(() => organizations.id),

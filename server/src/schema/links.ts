@@ -1,13 +1,14 @@
 import { linkStatuses } from '@sro/domain/links/schemas';
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant, isOneOf } from './columns';
+import { instant, isOneOf, version } from './columns';
 import { organizations } from './organizations';
 
 export const links = pgTable(
   'links',
   {
     id: uuid().primaryKey(),
+    version: version(),
     supplierId: uuid()
       .notNull()
       .references(() => organizations.id),

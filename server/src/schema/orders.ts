@@ -16,7 +16,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { instant, isOneOf } from './columns';
+import { instant, isOneOf, version } from './columns';
 import { organizations } from './organizations';
 
 const TOTAL = { precision: 20, scale: 2 };
@@ -26,6 +26,7 @@ export const orders = pgTable(
   'orders',
   {
     id: uuid().primaryKey(),
+    version: version(),
     supplierId: uuid()
       .notNull()
       .references(() => organizations.id),

@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { categories } from './categories';
-import { instant } from './columns';
+import { instant, version } from './columns';
 import { organizations } from './organizations';
 
 export const products = pgTable(
   'products',
   {
     id: uuid().primaryKey(),
+    version: version(),
     supplierId: uuid()
       .notNull()
       .references(() => organizations.id),

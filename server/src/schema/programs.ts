@@ -1,13 +1,14 @@
 import { programStatuses, programTypes, registrationStatuses } from '@sro/domain/programs/schemas';
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant, isOneOf } from './columns';
+import { instant, isOneOf, version } from './columns';
 import { organizations } from './organizations';
 
 export const programs = pgTable(
   'programs',
   {
     id: uuid().primaryKey(),
+    version: version(),
     supplierId: uuid()
       .notNull()
       .references(() => organizations.id),
@@ -35,6 +36,7 @@ export const registrations = pgTable(
   'registrations',
   {
     id: uuid().primaryKey(),
+    version: version(),
     supplierId: uuid().notNull(),
     programId: uuid()
       .notNull()

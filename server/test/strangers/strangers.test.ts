@@ -1,8 +1,20 @@
 import { beforeAll, expect, test } from 'vitest';
 import { routes } from '../../src/routes';
 import { useServer } from '../useServer';
-import { samples } from './samples';
 import { setScene } from './scene';
+
+/**
+ * For each route, the requests to try on it, gathered from the files in samples/.
+ * - `id`, `query` and `body` make the request.
+ * - `may` names the strangers who get an answer, and `sees` what it holds for those from outside.
+ * - `refusals` are codes that the rest may meet, beside those for access.
+ * - `by` (the supplier's owner if left out) then sends it with success, which proves it valid. Null where nobody can.
+ * - `signsOut` has each caller sign in again afterwards.
+ */
+const samples = Object.assign(
+  {},
+  ...Object.values(import.meta.glob('./samples/*.ts', { eager: true, import: 'samples' })),
+);
 
 const server = useServer();
 const calls = routes.map(({ method, url }) => `${method} ${url}`);

@@ -2,9 +2,10 @@ import { Category, CategoryPatch, CategoryQuery, NewCategory } from '@sro/domain
 import { IdParams, pageOf } from '@sro/domain/fields';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
+import { categories } from '../../schema/categories';
 import { createCategory, deleteCategory, listCategories, readCategory, updateCategory } from './service';
 
-const supplier = member({ side: 'supplier' });
+const supplier = member({ area: 'products', side: 'supplier' });
 const conflicts = { categories_name: 'category-taken' } as const;
 
 export const categoryRoutes: Route[] = [
@@ -21,7 +22,7 @@ export const categoryRoutes: Route[] = [
     method: 'GET',
     url: '/categories',
     summary: "List your own or a linked supplier's categories, by sort and then name",
-    access: member(),
+    access: member({ area: 'products' }),
     query: CategoryQuery,
     response: pageOf(Category),
     errors: ['not-found', 'link-inactive'],
@@ -31,7 +32,7 @@ export const categoryRoutes: Route[] = [
     method: 'GET',
     url: '/categories/:id',
     summary: 'Get a category',
-    access: member(),
+    access: member({ area: 'products' }),
     params: IdParams,
     response: Category,
     errors: ['link-inactive'],
@@ -45,6 +46,7 @@ export const categoryRoutes: Route[] = [
     params: IdParams,
     body: CategoryPatch,
     response: Category,
+    versioned: categories,
     conflicts,
     handle: (ctx, { params, body }) => updateCategory(ctx, params.id, body),
   }),

@@ -46,8 +46,13 @@ export function createCategory(outer: Context, input: NewCategory): Promise<Crea
 
 export function updateCategory(outer: Context, id: string, patch: CategoryPatch): Promise<Category> {
   return inTransaction(outer, async (ctx) => {
-    const category = { ...found(await ctx.db.select().from(categories).where(isOwn(ctx, id)).for('update')), ...patch };
-    await ctx.db.update(categories).set(category).where(isOwn(ctx, id));
+    const category = found(
+      await ctx.db
+        .update(categories)
+        .set({ id, ...patch })
+        .where(isOwn(ctx, id))
+        .returning(),
+    );
     await logCatalogueChange(ctx, 'category', 'updated', [id]);
     return category;
   });

@@ -9,7 +9,7 @@ export const exportRoutes: Route[] = [
     method: 'GET',
     url: '/exports/orders',
     summary: 'Download your orders as CSV or XLSX, one row for each order line',
-    access: member(),
+    access: member({ area: 'orders' }),
     query: OrderExportQuery,
     status: 200,
     errors: ['export-too-large'],

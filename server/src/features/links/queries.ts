@@ -1,3 +1,4 @@
+import { grants } from '@sro/domain/apiKeys/scopes';
 import type { Page } from '@sro/domain/fields';
 import type { Link, LinkQuery } from '@sro/domain/links/schemas';
 import { isAdmin } from '@sro/domain/members/schemas';
@@ -18,11 +19,15 @@ const outlet = alias(organizations, 'outlet');
 export const isOwnLink = ({ side, orgId }: Member): SQL =>
   eq(side === 'supplier' ? links.supplierId : links.outletId, orgId);
 
+export const managesLinks = ({ role, scopes }: Member): boolean =>
+  scopes ? grants(scopes, 'links:write') : isAdmin(role);
+
 function viewOf({ link, ...parties }: { link: LinkRow } & Pick<Link, 'supplier' | 'outlet'>, caller: Member): Link {
   const isSupplier = caller.side === 'supplier';
-  const showsCode = isSupplier && isAdmin(caller.role) && link.inviteExpiresAt !== null;
+  const showsCode = isSupplier && managesLinks(caller) && link.inviteExpiresAt !== null;
   return {
     id: link.id,
+    version: link.version,
     supplierId: link.supplierId,
     outletId: link.outletId,
     status: link.status,

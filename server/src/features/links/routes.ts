@@ -3,11 +3,12 @@ import { Link, LinkPatch, LinkQuery, NewLink, Redemption } from '@sro/domain/lin
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { throttle } from '../../platform/throttle';
+import { links } from '../../schema/links';
 import { listLinks, readLink } from './queries';
 import { redeemCode } from './redeemCode';
 import { createLink, releaseLink, renewCode, updateLink } from './service';
 
-const supplierAdmin = member({ side: 'supplier', adminOnly: true });
+const supplierAdmin = member({ area: 'links', side: 'supplier', adminOnly: true, keysToo: true });
 const conflicts = { links_external_id: 'external-id-taken' } as const;
 
 export const linkRoutes: Route[] = [
@@ -38,7 +39,7 @@ export const linkRoutes: Route[] = [
     method: 'GET',
     url: '/links',
     summary: 'List your links, newest first',
-    access: member(),
+    access: member({ area: 'links' }),
     query: LinkQuery,
     response: pageOf(Link),
     handle: (ctx, { query }) => listLinks(ctx, query),
@@ -47,7 +48,7 @@ export const linkRoutes: Route[] = [
     method: 'GET',
     url: '/links/:id',
     summary: 'Get a link',
-    access: member(),
+    access: member({ area: 'links' }),
     params: IdParams,
     response: Link,
     handle: (ctx, { params }) => readLink(ctx, params.id),
@@ -56,10 +57,11 @@ export const linkRoutes: Route[] = [
     method: 'PATCH',
     url: '/links/:id',
     summary: "End a link from either side, or as the supplier's admin rename it",
-    access: member(),
+    access: member({ area: 'links' }),
     params: IdParams,
     body: LinkPatch,
     response: Link,
+    versioned: links,
     errors: ['forbidden'],
     conflicts,
     handle: (ctx, { params, body }) => updateLink(ctx, params.id, body),

@@ -1,5 +1,4 @@
 import type { Link, LinkPatch, NewLink } from '@sro/domain/links/schemas';
-import { isAdmin } from '@sro/domain/members/schemas';
 import { searchText } from '@sro/domain/search';
 import { and, eq } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
@@ -8,7 +7,7 @@ import { logChange } from '../../platform/logChange';
 import { found, Refusal } from '../../platform/Refusal';
 import { links } from '../../schema/links';
 import { freshCode } from './inviteCodes';
-import { isOwnLink, readLink, type LinkRow } from './queries';
+import { isOwnLink, managesLinks, readLink, type LinkRow } from './queries';
 
 export function createLink(outer: Context, input: NewLink): Promise<Creation<Link>> {
   const supplierId = outer.caller.orgId;
@@ -50,8 +49,9 @@ function changeLink(outer: Context, id: string, decide: (link: LinkRow) => Parti
 
 /** Anyone at the outlet may end a link. All else is for the supplier's admins. */
 export function updateLink(ctx: Context, id: string, patch: LinkPatch): Promise<Link> {
-  const { side, role } = ctx.caller;
-  const isAllowed = side === 'supplier' ? isAdmin(role) : patch.name === undefined && patch.externalId === undefined;
+  const { side } = ctx.caller;
+  const isAllowed =
+    side === 'supplier' ? managesLinks(ctx.caller) : patch.name === undefined && patch.externalId === undefined;
   if (!isAllowed) throw new Refusal('forbidden');
   return changeLink(ctx, id, (link) => {
     const { name, externalId } = { ...link, ...patch };

@@ -13,6 +13,7 @@ export function summaryView(row: SummaryRow, side: Side): OrderSummary {
   const money = (stored: string): string => formatAmount(parseAmount(stored), row.currency);
   return {
     id: row.id,
+    version: row.version,
     number: String(row.number),
     supplierId: row.supplierId,
     supplierName: row.supplierName,

@@ -48,6 +48,7 @@ async function tryToPlace(ctx: Context, input: NewOrder): Promise<Creation<Order
   const event = orderEvent(ctx, 'submitted');
   const draft: OrderDraft = {
     id,
+    version: 1,
     ...parties,
     ...quote,
     status: event.status,

@@ -12,6 +12,7 @@ import {
 } from '@sro/domain/orders/schemas';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
+import { orders } from '../../schema/orders';
 import { countOrders } from './countOrders';
 import { callOffOrder, correctDeliveryTime, moveOrder, moveOrders } from './moveOrder';
 import { placeOrder } from './placeOrder';
@@ -21,7 +22,7 @@ export const orderRoutes: Route[] = [
   creationRoute({
     url: '/orders',
     summary: 'Place an order with a linked supplier, or enter one for a linked outlet',
-    access: member(),
+    access: member({ area: 'orders' }),
     body: NewOrder,
     response: Order,
     errors: ['not-found', 'link-inactive', 'price-changed', 'product-archived', 'below-minimum'],
@@ -31,7 +32,7 @@ export const orderRoutes: Route[] = [
     method: 'GET',
     url: '/orders',
     summary: 'List your orders, newest first',
-    access: member(),
+    access: member({ area: 'orders' }),
     query: OrderQuery,
     response: pageOf(OrderSummary),
     handle: (ctx, { query }) => listOrders(ctx, query),
@@ -40,7 +41,7 @@ export const orderRoutes: Route[] = [
     method: 'GET',
     url: '/orders/counts',
     summary: "Count your open orders by status, and today's",
-    access: member(),
+    access: member({ area: 'orders' }),
     response: OrderCounts,
     handle: countOrders,
   }),
@@ -48,7 +49,7 @@ export const orderRoutes: Route[] = [
     method: 'GET',
     url: '/orders/:id',
     summary: 'Read an order with its lines and timeline',
-    access: member(),
+    access: member({ area: 'orders' }),
     params: IdParams,
     response: Order,
     handle: (ctx, { params }) => readOrder(ctx, params.id),
@@ -57,10 +58,11 @@ export const orderRoutes: Route[] = [
     method: 'PATCH',
     url: '/orders/:id/status',
     summary: 'Move an order to one of its next statuses',
-    access: member(),
+    access: member({ area: 'orders' }),
     params: IdParams,
     body: StatusChange,
     response: Order,
+    versioned: orders,
     errors: ['forbidden', 'status-conflict'],
     handle: (ctx, { params, body }) => moveOrder(ctx, params.id, body),
   }),
@@ -68,7 +70,7 @@ export const orderRoutes: Route[] = [
     method: 'POST',
     url: '/orders/status/batch',
     summary: "Move many orders. Each item is an order's id beside the fields of a status change",
-    access: member({ side: 'supplier' }),
+    access: member({ area: 'orders', side: 'supplier' }),
     body: Batch,
     response: BatchResult,
     handle: (ctx, { body }) => moveOrders(ctx, body),
@@ -77,7 +79,7 @@ export const orderRoutes: Route[] = [
     method: 'POST',
     url: '/orders/:id/call-off',
     summary: 'Cancel a confirmed or shipping order that will never arrive',
-    access: member({ side: 'supplier', adminOnly: true }),
+    access: member({ area: 'orders', side: 'supplier', adminOnly: true }),
     params: IdParams,
     body: CallOff,
     response: Order,
@@ -88,10 +90,11 @@ export const orderRoutes: Route[] = [
     method: 'PATCH',
     url: '/orders/:id',
     summary: 'Correct the time of a delivery',
-    access: member({ side: 'supplier', adminOnly: true }),
+    access: member({ area: 'orders', side: 'supplier', adminOnly: true }),
     params: IdParams,
     body: OrderPatch,
     response: Order,
+    versioned: orders,
     errors: ['status-conflict'],
     handle: (ctx, { params, body }) => correctDeliveryTime(ctx, params.id, body.deliveredAt),
   }),

@@ -1,12 +1,12 @@
 import { dateIn } from '@sro/domain/dates';
 import type { Order } from '@sro/domain/orders/schemas';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { logChange } from '../../platform/logChange';
 import { orders } from '../../schema/orders';
 import { sellIn } from '../../schema/sellIn';
 import { orderView, type OrderRow } from './orderViews';
-import { ownOrders, readOrderRow, type FullRow } from './readOrders';
+import { readOrderRow, type FullRow } from './readOrders';
 
 async function recordSellIn({ db }: Context, row: FullRow, deliveredAt: string): Promise<void> {
   const { id: orderId, supplierId, outletId } = row;
@@ -32,12 +32,9 @@ export function updateOrder(
     const decided = decide(before);
     if (!decided) return { order: orderView(before, caller.side), changed: false };
 
-    const update = { ...decided, updatedAt: now.toISOString() };
+    const update = { ...decided, version: before.version + 1, updatedAt: now.toISOString() };
     const row = { ...before, ...update };
-    await db
-      .update(orders)
-      .set(update)
-      .where(and(eq(orders.id, id), ownOrders(caller)));
+    await db.update(orders).set(update).where(eq(orders.id, id));
     if (update.deliveredAt) await recordSellIn(ctx, row, update.deliveredAt);
 
     const { supplierId, outletId, status } = row;

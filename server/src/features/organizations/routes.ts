@@ -24,7 +24,7 @@ export const organizationRoutes: Route[] = [
     method: 'GET',
     url: '/organizations/:id',
     summary: 'Read your organisation, or one that it is linked with',
-    access: member(),
+    access: member({ area: 'any' }),
     params: IdParams,
     response: Organization,
     handle: (ctx, { params }) => readOrganization(ctx, params.id),

@@ -62,7 +62,7 @@ describe('products', () => {
   test('an edit changes only what it sends, and search follows it', async () => {
     const product = await newProduct(supplier, { ...rice, barcode: '8934', orderMultiple: 24, externalId: 'P-1' });
     const edited = await supplier.ok(`PATCH /products/${product.id}`, { name: 'Noodles', barcode: null });
-    expect(edited).toEqual({ ...product, name: 'Noodles', barcode: null, updatedAt: edited.updatedAt });
+    expect(edited).toEqual({ ...product, version: 2, name: 'Noodles', barcode: null, updatedAt: edited.updatedAt });
     expect(await namesOf(supplier, '/products?q=noodles+0017&externalId=P-1')).toEqual(['Noodles']);
     for (const filter of ['q=rice', 'q=8934', 'externalId=P-2']) {
       expect(await namesOf(supplier, `/products?${filter}`)).toEqual([]);

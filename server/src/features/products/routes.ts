@@ -12,12 +12,13 @@ import {
 } from '@sro/domain/products/schemas';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
+import { products } from '../../schema/products';
 import { listCatalogueChanges } from './catalogueChanges';
 import { listCatalogue, listProducts, readProduct } from './queries';
 import { createProduct, updateProduct } from './service';
 import { listUsualItems } from './usualItems';
 
-const supplier = member({ side: 'supplier' });
+const supplier = member({ area: 'products', side: 'supplier' });
 const conflicts = { products_sku: 'sku-taken', products_external_id: 'external-id-taken' } as const;
 
 export const productRoutes: Route[] = [
@@ -43,7 +44,7 @@ export const productRoutes: Route[] = [
     method: 'GET',
     url: '/products/:id',
     summary: "Get your own or a linked supplier's product",
-    access: member(),
+    access: member({ area: 'products' }),
     params: IdParams,
     response: Product,
     errors: ['link-inactive'],
@@ -57,6 +58,7 @@ export const productRoutes: Route[] = [
     params: IdParams,
     body: ProductPatch,
     response: Product,
+    versioned: products,
     conflicts,
     handle: (ctx, { params, body }) => updateProduct(ctx, params.id, body),
   }),
@@ -64,7 +66,7 @@ export const productRoutes: Route[] = [
     method: 'GET',
     url: '/catalogue',
     summary: 'List what a linked supplier sells, by name',
-    access: member(),
+    access: member({ area: 'products' }),
     query: CatalogueQuery,
     response: pageOf(Product),
     errors: ['not-found', 'link-inactive'],
@@ -74,7 +76,7 @@ export const productRoutes: Route[] = [
     method: 'GET',
     url: '/catalogue/changes',
     summary: "Download a linked supplier's products, and from then on only those that changed",
-    access: member(),
+    access: member({ area: 'products' }),
     query: CatalogueChangesQuery,
     response: CatalogueChanges,
     errors: ['not-found', 'link-inactive'],

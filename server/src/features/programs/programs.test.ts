@@ -46,7 +46,7 @@ test('the rules across fields hold on creation and after an edit', async () => {
   const edit = (patch) => supplier.call(`PATCH /programs/${program.id}`, patch);
   expect(await edit({ start: '3000-01-01' })).toMatchObject(fieldRefusal('/end', 'before-start'));
   expect(await edit({ productIds: [] })).toMatchObject(fieldRefusal('/productIds', 'needs-product'));
-  expect((await edit({ title: 'Spring' })).body).toEqual({ ...program, title: 'Spring' });
+  expect((await edit({ title: 'Spring' })).body).toEqual({ ...program, version: 2, title: 'Spring' });
 });
 
 test('an outlet sees no draft, and after its link ends only what it registered for', async () => {

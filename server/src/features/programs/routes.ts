@@ -10,11 +10,12 @@ import {
 } from '@sro/domain/programs/schemas';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
+import { programs, registrations } from '../../schema/programs';
 import { listPrograms, readProgram } from './readPrograms';
 import { decideRegistration, listRegistrations, readRegistration, register } from './registrations';
 import { createProgram, updateProgram } from './writePrograms';
 
-const supplier = member({ side: 'supplier' });
+const supplier = member({ area: 'programs', side: 'supplier' });
 
 export const programRoutes: Route[] = [
   creationRoute({
@@ -29,7 +30,7 @@ export const programRoutes: Route[] = [
     method: 'GET',
     url: '/programs',
     summary: "List your own or your suppliers' programs, newest first",
-    access: member(),
+    access: member({ area: 'programs' }),
     query: ProgramQuery,
     response: pageOf(Program),
     handle: (ctx, { query }) => listPrograms(ctx, query),
@@ -38,7 +39,7 @@ export const programRoutes: Route[] = [
     method: 'GET',
     url: '/programs/:id',
     summary: 'Get a program',
-    access: member(),
+    access: member({ area: 'programs' }),
     params: IdParams,
     response: Program,
     handle: (ctx, { params }) => readProgram(ctx, params.id),
@@ -51,6 +52,7 @@ export const programRoutes: Route[] = [
     params: IdParams,
     body: ProgramPatch,
     response: Program,
+    versioned: programs,
     handle: (ctx, { params, body }) => updateProgram(ctx, params.id, body),
   }),
   creationRoute({
@@ -68,7 +70,7 @@ export const programRoutes: Route[] = [
     method: 'GET',
     url: '/programs/:id/registrations',
     summary: "List a program's registrations with their progress. An outlet gets only its own",
-    access: member(),
+    access: member({ area: 'programs' }),
     params: IdParams,
     query: PageQuery,
     response: pageOf(ProgramRegistration),
@@ -78,7 +80,7 @@ export const programRoutes: Route[] = [
     method: 'GET',
     url: '/registrations/:id',
     summary: 'Get a registration',
-    access: member(),
+    access: member({ area: 'programs' }),
     params: IdParams,
     response: ProgramRegistration,
     handle: (ctx, { params }) => readRegistration(ctx, params.id),
@@ -91,6 +93,7 @@ export const programRoutes: Route[] = [
     params: IdParams,
     body: RegistrationPatch,
     response: ProgramRegistration,
+    versioned: registrations,
     handle: (ctx, { params, body }) => decideRegistration(ctx, params.id, body),
   }),
 ];

@@ -43,7 +43,7 @@ export function updateProgram(outer: Context, id: string, patch: ProgramPatch): 
   return inTransaction(outer, async (ctx) => {
     const isOwn = and(eq(programs.id, id), eq(programs.supplierId, ctx.caller.orgId));
     const row = found(await ctx.db.select().from(programs).where(isOwn).for('no key update'));
-    const { supplierId, createdAt: _createdAt, ...before } = row;
+    const { supplierId, createdAt: _createdAt, version: _version, ...before } = row;
     const after = readInput(NewProgram, { ...before, ...patch });
     await checkReferences(ctx, patch);
     await ctx.db.update(programs).set(columnsOf(after)).where(isOwn);

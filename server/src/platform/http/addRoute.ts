@@ -1,10 +1,12 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
-import type { Person, Services } from '../context';
+import type { Context, Person, Services } from '../context';
 import type { Creation } from '../createOnce';
 import { brokenUnique } from '../database/failures';
 import { readInput, Refusal } from '../Refusal';
+import { admit } from './access';
 import { describeRoute, statusOf } from './describeRoute';
+import { ifMatch } from './ifMatch';
 import type { Route } from './route';
 
 declare module 'fastify' {
@@ -28,8 +30,16 @@ function explain(route: Route, error: unknown): unknown {
   return code ? new Refusal(code) : error;
 }
 
+function handle(route: Route, ctx: Context<unknown>, input: Parameters<Route['handle']>[1]): Promise<unknown> {
+  const header = input.request.headers['if-match'];
+  if (!route.versioned || !header) return route.handle(ctx, input);
+  const { id } = input.params as { id: string };
+  return ifMatch(ctx, { table: route.versioned, id, header }, (inner) => route.handle(inner, input));
+}
+
 export function addRoute(app: FastifyInstance, services: Services, route: Route): void {
   if (!('access' in route)) throw new Error('A route must declare who may call it.');
+  const callerOf = (request: FastifyRequest): unknown => admit(route.access, route.method, request.person);
   app.route({
     method: route.method,
     url: route.url,
@@ -37,9 +47,9 @@ export function addRoute(app: FastifyInstance, services: Services, route: Route)
     // The schemas above are for the document: input is checked below, in the words that the app's forms use.
     validatorCompiler: () => () => true,
     serializerCompiler: () => JSON.stringify,
-    preParsing: async (request) => void route.access.admit(request.person),
+    preParsing: async (request) => void callerOf(request),
     async handler(request, reply) {
-      const ctx = { services, db: services.db, now: services.clock(), caller: route.access.admit(request.person) };
+      const ctx = { services, db: services.db, now: services.clock(), caller: callerOf(request) };
       const params = readParams(route, request);
       const input = {
         params,
@@ -50,10 +60,11 @@ export function addRoute(app: FastifyInstance, services: Services, route: Route)
       };
       void reply.code(statusOf(route)).header('cache-control', 'no-store');
       try {
-        const result = await route.handle(ctx, input);
-        if (!route.creates) return result;
-        const { created, record } = result as Creation<unknown>;
-        void reply.code(created ? 201 : 200);
+        const result = await handle(route, ctx, input);
+        const { created, record } = route.creates ? (result as Creation<unknown>) : { created: false, record: result };
+        if (created) void reply.code(201);
+        const { version } = (record ?? {}) as { version?: number };
+        if (version) void reply.header('etag', `"${version}"`);
         return record;
       } catch (error) {
         throw explain(route, error);

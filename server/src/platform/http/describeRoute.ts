@@ -5,11 +5,13 @@ import type { Route } from './route';
 
 export const statusOf = (route: Route): number => route.status ?? (route.response ? 200 : 204);
 
-function refusalsOf({ access, params, query, body, errors: own = [], conflicts = {} }: Route): ErrorCode[] {
+function refusalsOf({ access, params, query, body, versioned, errors: own = [], conflicts = {} }: Route): ErrorCode[] {
   const codes: ErrorCode[] = [...own, ...Object.values(conflicts), 'too-many-requests'];
   if (access.who !== 'anyone') codes.push('not-signed-in');
   if (access.who === 'member') codes.push('no-organization');
   if (access.side ?? access.adminOnly) codes.push('forbidden');
+  if (access.area && access.area !== 'any') codes.push('missing-scope');
+  if (versioned) codes.push('stale');
   if (params) codes.push('not-found');
   if (body) codes.push('bad-request', 'too-large');
   if (query ?? body) codes.push('invalid');

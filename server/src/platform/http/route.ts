@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Creation } from '../createOnce';
 import type { Access } from './access';
+import type { VersionedTable } from './ifMatch';
 
 interface Input<Params, Query, Body> {
   params: Params;
@@ -31,6 +32,8 @@ interface Declaration<Caller, Params, Query, Body, Answer, Result> {
   errors?: ErrorCode[];
   /** Unique constraints that this call may break, and the refusal that each stands for. */
   conflicts?: Record<string, ErrorCode>;
+  /** The table of the record that `:id` names, for an update that honours `If-Match`. */
+  versioned?: VersionedTable;
   handle(ctx: Context<Caller>, input: Input<Params, Query, Body>): Promise<Result>;
 }
 
