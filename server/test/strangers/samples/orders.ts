@@ -1,4 +1,4 @@
-import { members, staff } from '../sampleParts';
+import { members, staff, repeated } from '../sampleParts';
 
 async function orderAfter({ supplier, outlet, orderInput }, ...statuses) {
   const { id } = await outlet.ok('POST /orders', orderInput);

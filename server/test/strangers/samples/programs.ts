@@ -1,5 +1,5 @@
 import { newProgram, programInput } from '../../programs';
-import { browsers, repeated, staff } from '../sampleParts';
+import { members, browsers, repeated, staff } from '../sampleParts';
 
 export const samples = {
   'POST /programs': async ({ supplierStaff: by, product }) => [
