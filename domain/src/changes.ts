@@ -9,6 +9,10 @@ export const changeKinds = [
   'order',
   'program',
   'registration',
+  'stockReport',
+  'countRequest',
+  'stockSettings',
+  'delivery',
 ] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 export type ChangeAction = 'created' | 'updated' | 'deleted';

@@ -25,3 +25,11 @@ export function isTimeZone(timeZone: string): boolean {
     return false;
   }
 }
+
+const DAY_MS = 86_400_000;
+
+/** Calendar days from one `YYYY-MM-DD` date to another. */
+export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const addDays = (date: string, days: number): string =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);

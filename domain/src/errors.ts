@@ -29,6 +29,8 @@ export const errors = {
   'program-closed': { status: 409, text: 'This program is not open for registration.' },
   'already-registered': { status: 409, text: 'You have already registered for this program.' },
   stale: { status: 412, text: 'Someone else changed this meanwhile. Look at it again before you save.' },
+  'nothing-to-review': { status: 409, text: 'This report has no photos to review.' },
+  'delivery-is-order': { status: 409, text: 'Order {{number}} has this back-office id, and would count twice.' },
   'too-large': { status: 413, text: 'This is larger than the limit of {{limit}}.' },
   'export-too-large': { status: 413, text: 'An export holds at most {{limit}} rows. Choose fewer days.' },
   invalid: { status: 422, text: 'Some fields need correcting.' },

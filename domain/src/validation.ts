@@ -37,6 +37,13 @@ export const fieldRules = {
   'all-zero': 'At least one line must keep a quantity.',
   'before-start': 'The end cannot be before the start.',
   'needs-product': 'A discount or a target needs at least one product.',
+  'needs-photo': 'A display report needs at least one photo.',
+  'empty-report': 'Count at least one product, or add a photo.',
+  'counted-twice': 'This product is counted twice.',
+  'count-too-old': 'A count can be at most {{days}} days old.',
+  'not-approved': 'This is not a display program that you are approved for.',
+  'outside-program': 'The program runs from {{start}} to {{end}}, and this report lies outside it.',
+  'in-future': 'This time is in the future.',
   'not-allowed': 'This field does not apply here.',
 } as const;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from '../fields';
 
-export const uploadPurposes = ['product', 'program', 'logo'] as const;
+export const uploadPurposes = ['product', 'post', 'program', 'logo', 'shelf', 'survey', 'chat'] as const;
 export type UploadPurpose = (typeof uploadPurposes)[number];
 
 export const UploadQuery = z.object({ purpose: z.enum(uploadPurposes), id: id.optional() });
