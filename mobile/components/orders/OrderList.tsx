@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { sections } from '@/constants/sections';
+import type { Selection } from '@/hooks/useSelection';
 import { useSession } from '@/hooks/useSession';
 import { useOrdersInfiniteQuery } from '@/services/api/orders';
 import { itemsOf } from '@/services/api/pagedList';
@@ -13,11 +14,10 @@ import { MoveButtons, type Move } from './MoveButtons';
 import { OrderCard } from './OrderCard';
 import { useDeskKeys } from './useDeskKeys';
 import type { ListFilters, OrderView } from './useOrderFilters';
-import type { Selection } from './useSelection';
 
 interface Props {
   filters: ListFilters;
-  selection: Selection;
+  selection: Selection<OrderSummary>;
   selectedId?: string;
   onOpen: (id: string) => void;
   onMove: (move: Move) => void;

@@ -1,16 +1,18 @@
+import type { OrderSummary } from '@sro/domain/orders/schemas';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ExportButton } from '@/components/ui/ExportButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSelection } from '@/hooks/useSelection';
 import { useSession } from '@/hooks/useSession';
 import { hasKeyboard } from '@/hooks/useShortcuts';
 import { DaysSheet } from './DaysSheet';
-import { ExportButton } from './ExportButton';
 import { OrderList } from './OrderList';
 import { OrderPane } from './OrderPane';
 import { OrderToolbar } from './OrderToolbar';
@@ -18,7 +20,6 @@ import { PartyFilter } from './PartyFilter';
 import { SelectionBar } from './SelectionBar';
 import { useMoveDialog } from './useMoveDialog';
 import { useOrderFilters } from './useOrderFilters';
-import { useSelection } from './useSelection';
 import { ViewTabs } from './ViewTabs';
 
 export function OrdersScreen(): ReactElement {
@@ -29,7 +30,7 @@ export function OrdersScreen(): ReactElement {
   const { askToMove, moveDialog } = useMoveDialog();
   const { side } = useSession();
   const [isPickingDays, setPickingDays] = useState(false);
-  const selection = useSelection(JSON.stringify(filters.request));
+  const selection = useSelection<OrderSummary>(JSON.stringify(filters.request));
   const pickDays = {
     icon: 'calendar-outline',
     label: t('orders.days.title'),
@@ -44,7 +45,15 @@ export function OrdersScreen(): ReactElement {
       section="orders"
       scroll={false}
       wide={wide}
-      moreActions={<ExportButton filters={filters.request} />}
+      moreActions={
+        <ExportButton
+          title={t('papers.export.title')}
+          hint={t('papers.export.hint')}
+          name="orders"
+          url="/exports/orders"
+          params={filters.request}
+        />
+      }
       actions={side === 'supplier' ? [pickDays, select] : [pickDays]}
       footer={selection.isOn && <SelectionBar selection={selection} request={filters.request} />}
       headerContent={

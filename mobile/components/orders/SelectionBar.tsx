@@ -7,17 +7,23 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
+import type { Selection } from '@/hooks/useSelection';
 import { useLazyNewestOrdersQuery, type OrderFilters } from '@/services/api/orders';
 import { toast } from '@/utils/toast';
 import { BatchDialog, type BatchMove } from './BatchDialog';
 import { BatchResults, type Outcome } from './BatchResults';
 import { PapersButtons } from './PapersButtons';
-import type { Selection } from './useSelection';
 
 const batchStatuses = ['confirmed', 'shipping', 'delivered'] as const;
 
 /** What can be done to the ticked orders. Each button takes those of them that are ready for it. */
-export function SelectionBar({ selection, request }: { selection: Selection; request: OrderFilters }): ReactElement {
+export function SelectionBar({
+  selection,
+  request,
+}: {
+  selection: Selection<OrderSummary>;
+  request: OrderFilters;
+}): ReactElement {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<BatchMove>();
   const [outcomes, setOutcomes] = useState<Outcome[]>();
@@ -28,9 +34,9 @@ export function SelectionBar({ selection, request }: { selection: Selection; req
       if (nextCursor) toast.info(t('orders.batch.capped', { total: items.length }));
     },
   });
-  const count = selection.orders.length;
+  const count = selection.items.length;
   const batches = batchStatuses
-    .map((status) => ({ status, orders: selection.orders.filter((order) => order.nextStatuses.includes(status)) }))
+    .map((status) => ({ status, orders: selection.items.filter((order) => order.nextStatuses.includes(status)) }))
     .filter(({ orders }) => orders.length > 0);
 
   /** The moved orders stay ticked, ready for their papers and their next step. */
@@ -38,7 +44,7 @@ export function SelectionBar({ selection, request }: { selection: Selection; req
     const moved = results
       .filter(({ error }) => !error)
       .map(({ order }): OrderSummary => ({ ...order, status, nextStatuses: nextStatuses(status, 'supplier') }));
-    selection.set([...selection.orders.filter((order) => !orders.includes(order)), ...moved]);
+    selection.set([...selection.items.filter((order) => !orders.includes(order)), ...moved]);
     setAsked(undefined);
     setOutcomes(results);
   }
@@ -56,7 +62,7 @@ export function SelectionBar({ selection, request }: { selection: Selection; req
           busy={selectAll.busy}
           onPress={() => void selectAll.run(request)}
         />
-        {count > 0 && <PapersButtons orderIds={selection.orders.map(({ id }) => id)} />}
+        {count > 0 && <PapersButtons orderIds={selection.items.map(({ id }) => id)} />}
       </View>
       {batches.length > 0 && (
         <View style={styles.line}>

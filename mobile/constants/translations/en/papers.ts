@@ -2,8 +2,6 @@ export const papers = {
   export: {
     title: 'Export orders',
     hint: 'The orders that match your filters, one row for each product.',
-    xlsx: 'Excel workbook (XLSX)',
-    csv: 'Text file (CSV)',
   },
   title: 'Pick list and delivery notes',
   print: 'Print: {{paper}}',
