@@ -11,6 +11,7 @@ import { createOwner, link } from './support/people';
 const { disk } = vi.hoisted(() => ({ disk: new Map<string, string>() }));
 vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 vi.mock('@/utils/toast', () => ({ toast: { success: vi.fn(), error: vi.fn() } }));
+vi.mock('@/services/photos/heldPhotos', () => ({ releasePhotos: vi.fn() }));
 vi.mock('@react-native-async-storage/async-storage', () => ({
   default: { getItem: async (key: string) => disk.get(key) ?? null, setItem: disk.set.bind(disk) },
 }));

@@ -18,6 +18,7 @@ export const sections = {
   home: { route: '/', icon: 'home-outline', color: colors.primary, place: 'tab', sides: both },
   catalogue: { route: '/catalogue', icon: 'grid-outline', color: colors.green, place: 'tab', sides: ['outlet'] },
   orders: { route: '/orders', icon: 'receipt-outline', color: colors.orange, place: 'tab', sides: both },
+  stock: { route: '/stock', icon: 'clipboard-outline', color: colors.indigo, place: 'tab', sides: both },
   products: { route: '/products', icon: 'cube-outline', color: colors.green, place: 'tab', sides: ['supplier'] },
   menu: { route: '/menu', icon: 'menu-outline', color: colors.green, place: 'tab', sides: both },
   programs: { route: '/programs', icon: 'gift-outline', color: colors.amber, place: 'business', sides: both },

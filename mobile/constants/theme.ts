@@ -5,6 +5,7 @@ export const colors = {
   primary: '#2563EB',
   green: '#047857',
   orange: '#C2410C',
+  indigo: '#4F46E5',
   amber: '#B45309',
   violet: '#7C3AED',
   grey: '#4B5563',

@@ -4,6 +4,7 @@ import { followServer } from './followServer';
 import { useAppDispatch, useAppSelector } from './hooks';
 import { keepSending } from './outbox/keepSending';
 import { selectWaitingCount } from './outbox/outboxSlice';
+import { sweepHeldPhotos } from './outbox/sweepHeldPhotos';
 import { restoreSession } from './session';
 import { store } from './store';
 
@@ -25,6 +26,7 @@ function SessionKeeper(): null {
   useEffect(() => void dispatch(restoreSession()), [dispatch]);
   // A socket hears one organisation's changes, so joining or leaving one needs a new socket.
   useEffect(() => (personId ? dispatch(followServer()) : undefined), [dispatch, personId, organizationId]);
+  useEffect(() => void (personId && dispatch(sweepHeldPhotos(personId))), [dispatch, personId]);
   useEffect(() => (hasWaiting ? dispatch(keepSending()) : undefined), [dispatch, hasWaiting]);
   return null;
 }

@@ -9,12 +9,18 @@ import { i18n } from '@/constants/translations/i18n';
 import { api } from '@/services/api/api';
 import { toast } from '@/utils/toast';
 import { outboxSaved } from './outbox/outboxSlice';
+import { uploadProgress } from './outbox/uploadProgress';
 import { personalReducers } from './personal';
 import { answerLoaded, savedCache, withAnswer } from './savedCache';
 import { personalSliceNames, savePersonalSlice, saveProfile } from './savedState';
 import { sessionClosed, sessionOpened, sessionSlice } from './sessionSlice';
 
-const slices = combineReducers({ ...personalReducers, session: sessionSlice.reducer, [api.reducerPath]: api.reducer });
+const slices = combineReducers({
+  ...personalReducers,
+  uploadProgress: uploadProgress.reducer,
+  session: sessionSlice.reducer,
+  [api.reducerPath]: api.reducer,
+});
 
 export type RootState = ReturnType<typeof slices>;
 

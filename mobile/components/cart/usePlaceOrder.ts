@@ -40,7 +40,7 @@ export function usePlaceOrder(
     if (!session.profile) return;
     const item = outbox.find(({ id }) => id === orderId);
     if (!item) return onGone(orderId);
-    if (item.problem) {
+    if (item.kind === 'order' && item.problem) {
       await dispatch(returnToCart(item));
       throw item.problem;
     }

@@ -11,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { isReachable, watchReachability } from '@/services/reachability';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectWaitingCount } from '@/store/outbox/outboxSlice';
-import { sendOutbox } from '@/store/outbox/sendOutbox';
+import { sendEverything } from '@/store/outbox/sendOutbox';
 import { toast } from '@/utils/toast';
 
 /** Under every screen's band: red with no connection, amber while work is unsent. */
@@ -21,7 +21,7 @@ export function ConnectionBars(): ReactElement {
   const reachable = useSyncExternalStore(watchReachability, isReachable);
   const waiting = useAppSelector(selectWaitingCount);
   const refused = useAppSelector((state) => state.outbox.length) - waiting;
-  const { run, busy } = useAction<void, void>(() => dispatch(sendOutbox()), {
+  const { run, busy } = useAction<void, unknown>(() => dispatch(sendEverything()), {
     onDone: () => isReachable() || toast.info(t('outbox.stillOffline')),
   });
   const { text: ink, fill } = tones[refused > 0 ? 'danger' : 'warning'];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { useAppSelector } from '@/store/hooks';
-import { QueuedOrderCard } from './QueuedOrderCard';
+import { QueuedItem } from './QueuedItem';
 
 export function OutboxScreen(): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function OutboxScreen(): ReactElement {
     <Screen section="orders" title={t('outbox.title')} back scroll={false}>
       <List
         items={items}
-        renderItem={(item) => <QueuedOrderCard key={item.id} item={item} />}
+        renderItem={(item) => <QueuedItem key={item.id} item={item} />}
         empty={{
           icon: 'checkmark-done-outline',
           title: t('outbox.empty'),

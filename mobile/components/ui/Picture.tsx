@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius } from '@/constants/theme';
 import { absoluteUrl } from '@/services/serverAddress';
 import { Icon, type IconName } from './Icon';
+import { PrivateImage } from './PrivateImage';
 
 interface Props {
   /** As the API gives it. Without one, the icon shows. */
@@ -14,23 +15,26 @@ interface Props {
   label?: string;
   icon?: IconName;
   fit?: 'cover' | 'contain';
+  /** For shelf, survey and chat photos, which need the bearer token or are still held on the device. */
+  isPrivate?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Picture({ url, size, label = '', icon = 'image-outline', fit = 'cover', style }: Props): ReactElement {
+export function Picture({
+  url,
+  size,
+  label = '',
+  icon = 'image-outline',
+  fit = 'cover',
+  isPrivate,
+  style,
+}: Props): ReactElement {
+  const image = { alt: label, accessibilityLabel: label, contentFit: fit, style: StyleSheet.absoluteFill };
   return (
     <View style={[styles.frame, size !== undefined && { width: size, height: size }, style]}>
       {!url && <Icon name={icon} size={size ? size * 0.45 : 48} color={colors.outline} />}
-      {url ? (
-        <Image
-          source={absoluteUrl(url)}
-          recyclingKey={url}
-          alt={label}
-          accessibilityLabel={label}
-          contentFit={fit}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {url && isPrivate ? <PrivateImage key={url} url={url} {...image} /> : null}
+      {url && !isPrivate ? <Image source={absoluteUrl(url)} recyclingKey={url} {...image} /> : null}
     </View>
   );
 }

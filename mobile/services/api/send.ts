@@ -1,6 +1,7 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { noteReachable } from '../reachability';
 import { serverAddress } from '../serverAddress';
+import { noteServerTime } from '../serverClock';
 import { vaultHeaders } from '../tokenVault';
 import { isProblem, networkError } from './ApiError';
 
@@ -8,7 +9,7 @@ const TIMEOUT_MS = 20_000;
 
 export type ApiRequest = Pick<
   AxiosRequestConfig,
-  'url' | 'method' | 'params' | 'data' | 'baseURL' | 'timeout' | 'responseType'
+  'url' | 'method' | 'params' | 'data' | 'baseURL' | 'timeout' | 'responseType' | 'onUploadProgress'
 > & {
   /** The version of the record that an update was made from. The server refuses it with `stale` if there is a newer one. */
   ifMatch?: number;
@@ -44,6 +45,7 @@ export async function send<Result>({ ifMatch, ...request }: ApiRequest, accessTo
   const isOurs = typeof data === 'object' || ((status === 202 || status === 204) && !data);
   if (!isProblem(data) && (status >= 300 || !isOurs)) unanswered();
   noteReachable(true);
+  noteServerTime(response.headers.date);
   if (isProblem(data)) throw data;
   return data as Result;
 }

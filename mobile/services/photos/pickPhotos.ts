@@ -1,9 +1,14 @@
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-/** The chosen photos' addresses on the device: none if the person backed out. */
-export async function pickPhotos(source: PhotoSource, most: number): Promise<string[] | 'camera-denied'> {
+/** The chosen photos: none if the person backed out. */
+export async function pickPhotos(source: PhotoSource, most: number): Promise<ImagePickerAsset[] | 'camera-denied'> {
   // The system's gallery picker hands over only what is chosen, so it needs no permission.
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'camera-denied';
   const { assets } =
@@ -15,5 +20,5 @@ export async function pickPhotos(source: PhotoSource, most: number): Promise<str
           selectionLimit: most,
         });
   // A browser's file dialog ignores the limit.
-  return (assets ?? []).slice(0, most).map(({ uri }) => uri);
+  return (assets ?? []).slice(0, most);
 }

@@ -1,3 +1,4 @@
+import { releasePhotos } from '@/services/photos/heldPhotos';
 import { oneAtATime } from '@/utils/oneAtATime';
 import { loadPersonalSlice, savePersonalSlice } from '../savedState';
 import type { AppThunk } from '../store';
@@ -23,7 +24,13 @@ export function changeOutbox(
 
 /** Resolves once the work is on disk. It replaces a refused item of the same id, and leaves any other as it is. */
 export function queue(work: Work): AppThunk<Promise<unknown>> {
-  const item: OutboxItem = { ...work, state: 'waiting', queuedAt: new Date().toISOString() };
+  const item: OutboxItem = {
+    ...work,
+    state: 'waiting',
+    problem: undefined,
+    uploaded: [],
+    queuedAt: new Date().toISOString(),
+  };
   return (dispatch, getState) =>
     dispatch(
       changeOutbox(getState().session.profile?.user.id, (items) => {
@@ -33,12 +40,21 @@ export function queue(work: Work): AppThunk<Promise<unknown>> {
     );
 }
 
-/** Takes an item out. False if it may have reached the server meanwhile. */
+/** Takes an item out to be edited, and leaves its photos held. False if it may have reached the server meanwhile. */
 export function withdraw(id: string): AppThunk<Promise<boolean>> {
   const isFree = (item: OutboxItem): boolean => item.id === id && item.state !== 'sent';
   return async (dispatch, getState) => {
     const personId = getState().session.profile?.user.id;
     const { before } = await dispatch(changeOutbox(personId, (items) => items.filter((item) => !isFree(item))));
     return before.some(isFree);
+  };
+}
+
+/** Takes an item out for good, with its photos. False if it may have reached the server meanwhile. */
+export function discard({ id, photos }: Work): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const isGone = await dispatch(withdraw(id));
+    if (isGone) await releasePhotos(photos?.urls ?? []);
+    return isGone;
   };
 }

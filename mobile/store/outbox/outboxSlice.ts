@@ -1,24 +1,32 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '@sro/domain/errors';
 import type { NewOrder } from '@sro/domain/orders/schemas';
+import type { UploadPurpose } from '@sro/domain/uploads/schemas';
 import type { Cart } from '../carts';
 
-/** `id` is also the record's id at the server, which is what makes sending it twice harmless. */
-export interface OrderWork {
-  kind: 'order';
+interface WorkOf<Kind, Body, Draft> {
+  kind: Kind;
+  /** Also the record's id at the server, which is what makes sending it twice harmless. */
   id: string;
-  body: NewOrder;
-  /** What the buyer saw, to show while it waits and to put back in the cart. */
-  draft: { supplierId: string; supplierName: string; currency: string; total: string; cart: Cart };
+  body: Body;
+  /** What the person saw, to show while it waits and to edit. */
+  draft: Draft & { supplierId: string; supplierName: string };
+  /** The held photos whose addresses the body names. They are uploaded first. */
+  photos?: { purpose: UploadPurpose; urls: string[] };
 }
 
+export type OrderWork = WorkOf<'order', NewOrder, { currency: string; total: string; cart: Cart }>;
+
+/** A new kind also joins `workKinds` and `QueuedItem`. */
 export type Work = OrderWork;
 
-export type OutboxItem = Work & {
+export type OutboxItem<Kind extends Work = Work> = Kind & {
   queuedAt: string;
   /** `sent` may have arrived, so it can be neither edited nor withdrawn. */
   state: 'waiting' | 'sent' | 'refused';
   problem?: Problem;
+  /** The photos that the server has, which a retry skips. */
+  uploaded?: string[];
 };
 
 /** A mirror of what is on disk. Change it through `changeOutbox`. */

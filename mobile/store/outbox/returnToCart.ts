@@ -3,7 +3,7 @@ import type { Requote } from '@sro/domain/orders/schemas';
 import { cartActions, orderableLines, type CartLine } from '../carts';
 import type { AppThunk } from '../store';
 import { withdraw } from './changeOutbox';
-import type { OutboxItem } from './outboxSlice';
+import type { OrderWork, OutboxItem } from './outboxSlice';
 
 export function isRequote(problem: Problem): problem is Problem & Requote {
   return problem.code === 'price-changed' || problem.code === 'product-archived';
@@ -18,7 +18,7 @@ function multiplesIn(problem: Problem, sent: CartLine[]): Record<string, number>
 }
 
 /** Moves an order back into its cart, with what a refusal said written in. False if it may have been sent. */
-export function returnToCart({ id, draft, problem }: OutboxItem): AppThunk<Promise<boolean>> {
+export function returnToCart({ id, draft, problem }: OutboxItem<OrderWork>): AppThunk<Promise<boolean>> {
   const { supplierId, cart, total } = draft;
   return async (dispatch) => {
     if (!(await dispatch(withdraw(id)))) return false;

@@ -2,6 +2,7 @@ export const sections = {
   home: 'Home',
   catalogue: 'Catalogue',
   orders: 'Orders',
+  stock: 'Stock',
   products: 'Products',
   menu: 'Menu',
   programs: 'Programs',

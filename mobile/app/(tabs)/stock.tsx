@@ -1,0 +1,1 @@
+export { StockTab as default } from '@/components/stock/StockTab';

@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import type { OutboxItem } from '@/store/outbox/outboxSlice';
+import { QueuedOrderCard } from './QueuedOrderCard';
+
+export function QueuedItem({ item }: { item: OutboxItem }): ReactElement {
+  switch (item.kind) {
+    case 'order':
+      return <QueuedOrderCard item={item} />;
+  }
+}

@@ -1,0 +1,25 @@
+import type { Order } from '@sro/domain/orders/schemas';
+import { i18n } from '@/constants/translations/i18n';
+import { api } from '@/services/api/api';
+import { toast } from '@/utils/toast';
+import { cartActions } from '../carts';
+import type { AppThunk } from '../store';
+import type { Work } from './outboxSlice';
+
+interface WorkKind {
+  /** Where the body is posted. */
+  url: string;
+  /** Runs once the server has returned the record. */
+  onSent(record: { id: string }): AppThunk;
+}
+
+export const workKinds: Record<Work['kind'], WorkKind> = {
+  order: {
+    url: '/orders',
+    onSent: (order: Order) => (dispatch) => {
+      dispatch(cartActions.orderPlaced({ supplierId: order.supplierId, orderId: order.id }));
+      dispatch(api.util.invalidateTags(['order']));
+      toast.success(i18n.t('cart.placed', { number: order.number }));
+    },
+  },
+};
