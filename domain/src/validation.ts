@@ -44,6 +44,8 @@ export const fieldRules = {
   'not-approved': 'This is not a display program that you are approved for.',
   'outside-program': 'The program runs from {{start}} to {{end}}, and this report lies outside it.',
   'in-future': 'This time is in the future.',
+  'repeated-key': 'An earlier row has the same value. Keep one of them.',
+  'several-outlets': 'Several outlets have this name. Give the back-office id of the one you mean.',
   'not-allowed': 'This field does not apply here.',
 } as const;
 

@@ -27,6 +27,10 @@ export type Link = z.infer<typeof Link>;
 export const NewLink = z.strictObject({ id: id.optional(), name, externalId: name.optional() });
 export type NewLink = z.infer<typeof NewLink>;
 
+/** A row of a file, where `id` names a link that exists. An item of a batch has just the back-office id and the name. */
+export type LinkItem = NewLink;
+export const LinkBatchItem = z.strictObject({ externalId: name, name });
+
 export const LinkPatch = z.strictObject({ status: z.literal('ended'), name, externalId: name.nullable() }).partial();
 export type LinkPatch = z.infer<typeof LinkPatch>;
 

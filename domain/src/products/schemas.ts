@@ -42,6 +42,10 @@ export type NewProduct = z.infer<typeof NewProduct>;
 export const ProductPatch = NewProduct.omit({ id: true }).partial();
 export type ProductPatch = z.infer<typeof ProductPatch>;
 
+/** An item of a batch. A new product needs `sku`, `name` and `price`. `category` is a name, and is created if new. */
+export const ProductItem = NewProduct.partial().extend({ category: name.nullish() });
+export type ProductItem = z.infer<typeof ProductItem>;
+
 const ProductSearch = PageQuery.extend({ categoryId: id.optional(), q: shortText.optional() });
 
 /** A supplier's own products. */

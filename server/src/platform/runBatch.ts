@@ -1,39 +1,21 @@
 import type { Batch, BatchResult } from '@sro/domain/batches';
-import { TransactionRollbackError } from 'drizzle-orm';
 import type { z } from 'zod';
+import { failure, inBatch, tally, type ItemResult } from './batchResults';
 import { inTransaction, type Context } from './context';
-import { readInput, Refusal } from './Refusal';
-
-type Result = BatchResult['results'][number];
+import { readInput } from './Refusal';
 
 /** Applies each item under a savepoint, so that good ones go in and bad ones say why. A dry run undoes it all. */
 export async function runBatch<Item>(
   outer: Context,
   { items, dryRun }: Batch,
   schema: z.ZodType<Item>,
-  apply: (ctx: Context, item: Item) => Promise<Result>,
+  apply: (ctx: Context, item: Item) => Promise<ItemResult>,
 ): Promise<BatchResult> {
-  const results: Result[] = [];
-  await inTransaction(outer, async (batch) => {
+  const results: ItemResult[] = [];
+  await inBatch(outer, dryRun, async (batch) => {
     for (const item of items) {
-      const result = await inTransaction(batch, (ctx) => apply(ctx, readInput(schema, item))).catch(
-        (error: unknown): Result => {
-          if (error instanceof Refusal) return { outcome: 'failed', error: error.problem };
-          throw error;
-        },
-      );
-      results.push(result);
+      results.push(await inTransaction(batch, (ctx) => apply(ctx, readInput(schema, item))).catch(failure));
     }
-    if (dryRun) throw new TransactionRollbackError();
-  }).catch((error: unknown) => {
-    if (!(error instanceof TransactionRollbackError)) throw error;
   });
-  const count = (outcome: Result['outcome']): number => results.filter((result) => result.outcome === outcome).length;
-  return {
-    created: count('created'),
-    updated: count('updated'),
-    unchanged: count('unchanged'),
-    failed: count('failed'),
-    results,
-  };
+  return tally(results);
 }

@@ -1,9 +1,12 @@
+import { Batch, BatchResult } from '@sro/domain/batches';
 import { IdParams, pageOf } from '@sro/domain/fields';
-import { Link, LinkPatch, LinkQuery, NewLink, Redemption } from '@sro/domain/links/schemas';
+import { Link, LinkBatchItem, LinkPatch, LinkQuery, NewLink, Redemption } from '@sro/domain/links/schemas';
+import { tally } from '../../platform/batchResults';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { throttle } from '../../platform/throttle';
 import { links } from '../../schema/links';
+import { linkWriter } from './linkWriter';
 import { listLinks, readLink } from './queries';
 import { redeemCode } from './redeemCode';
 import { createLink, releaseLink, renewCode, updateLink } from './service';
@@ -20,6 +23,16 @@ export const linkRoutes: Route[] = [
     response: Link,
     conflicts,
     handle: (ctx, { body }) => createLink(ctx, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/links/batch',
+    summary: 'Make or rename up to 1,000 links, matched by externalId',
+    access: supplierAdmin,
+    body: Batch,
+    response: BatchResult,
+    conflicts,
+    handle: async (ctx, { body }) => tally(await linkWriter(ctx, LinkBatchItem, body.dryRun)(body.items)),
   }),
   route({
     method: 'POST',

@@ -1,3 +1,4 @@
+import { Batch, BatchResult } from '@sro/domain/batches';
 import { IdParams, pageOf } from '@sro/domain/fields';
 import {
   CatalogueChanges,
@@ -10,10 +11,12 @@ import {
   UsualItems,
   UsualItemsQuery,
 } from '@sro/domain/products/schemas';
+import { tally } from '../../platform/batchResults';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { products } from '../../schema/products';
 import { listCatalogueChanges } from './catalogueChanges';
+import { productWriter } from './productWriter';
 import { listCatalogue, listProducts, readProduct } from './queries';
 import { createProduct, updateProduct } from './service';
 import { listUsualItems } from './usualItems';
@@ -30,6 +33,16 @@ export const productRoutes: Route[] = [
     response: Product,
     conflicts,
     handle: (ctx, { body }) => createProduct(ctx, body),
+  }),
+  route({
+    method: 'POST',
+    url: '/products/batch',
+    summary: 'Add or update up to 1,000 products, matched by externalId, else by sku',
+    access: supplier,
+    body: Batch,
+    response: BatchResult,
+    conflicts,
+    handle: async (ctx, { body }) => tally(await productWriter(ctx, body.dryRun)(body.items)),
   }),
   route({
     method: 'GET',

@@ -15,7 +15,7 @@ import { readProduct } from './queries';
 /** Folding can make a name many times longer, and an index entry has a size limit. */
 const SORT_NAME_LENGTH = 200;
 
-function derivedColumns(
+export function derivedColumns(
   { name, sku, barcode }: Pick<NewProduct, 'name' | 'sku' | 'barcode'>,
   now: Date,
 ): Pick<typeof products.$inferInsert, 'searchText' | 'sortName' | 'updatedAt'> {
@@ -26,8 +26,8 @@ function derivedColumns(
   };
 }
 
-/** The currency is read again under a lock, so that it cannot change between this check and the commit. */
-async function checkPrice({ db, caller }: Context, price: string): Promise<void> {
+/** The currency is read again under a lock, so that it cannot change between a price's check and the commit. */
+export async function lockCurrency({ db, caller }: Context): Promise<string> {
   const { currency } = found(
     await db
       .select({ currency: sql<string>`${organizations.currency}` })
@@ -35,7 +35,11 @@ async function checkPrice({ db, caller }: Context, price: string): Promise<void>
       .where(eq(organizations.id, caller.orgId))
       .for('share'),
   );
-  const breach = checkDecimals(price, currency);
+  return currency;
+}
+
+async function checkPrice(ctx: Context, price: string): Promise<void> {
+  const breach = checkDecimals(price, await lockCurrency(ctx));
   if (breach) throw invalidField('/price', breach);
 }
 
@@ -48,8 +52,12 @@ async function checkCategory({ db, caller }: Context, id: string): Promise<void>
 async function checkFields(ctx: Context, { price, categoryId, imageUrls: urls = [] }: ProductPatch): Promise<void> {
   if (price) await checkPrice(ctx, price);
   if (categoryId) await checkCategory(ctx, categoryId);
+  await attachImages(ctx, urls);
+}
+
+export function attachImages(ctx: Context, urls: string[]): Promise<void> {
   const { orgId } = ctx.caller;
-  await attachUploads(ctx, { urls, purpose: 'product', orgId, pointer: (index) => `/imageUrls/${index}` });
+  return attachUploads(ctx, { urls, purpose: 'product', orgId, pointer: (index) => `/imageUrls/${index}` });
 }
 
 export function createProduct(outer: Context, input: NewProduct): Promise<Creation<Product>> {

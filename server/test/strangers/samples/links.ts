@@ -15,6 +15,7 @@ export const samples = {
     const { inviteCode } = await supplier.ok(`POST /links/${id}/code`);
     return { body: { inviteCode }, refusals: ['invalid-invite-code'], by };
   },
+  'POST /links/batch': () => ({ body: { items: [{ externalId: 'B-1', name: 'Kiosk' }] }, may: ['otherSupplier'] }),
   'GET /links': () => [{ may: members }, { query: 'q=victim', may: members }],
   'GET /links/:id': ({ activeLink: { id } }) => ({ id, may: staff }),
   'PATCH /links/:id': async (scene) => [

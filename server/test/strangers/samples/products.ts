@@ -20,6 +20,10 @@ export const samples = {
     { body: { ...productInput(), imageUrls: [upload.url] }, refusals: ['invalid'], by },
     await repeated(by, '/products', productInput()),
   ],
+  'POST /products/batch': ({ supplierStaff: by, category, upload, product: { id, sku } }) => {
+    const extras = [{ sku }, { id }, { categoryId: category.id }, { imageUrls: [upload.url] }];
+    return { body: { items: extras.map((extra) => ({ ...productInput(), ...extra })) }, may: ['otherSupplier'], by };
+  },
   'GET /products': ({ category }) =>
     ['', `categoryId=${category.id}`].map((query) => ({ query, may: ['otherSupplier', 'supplierStaff'] })),
   'GET /products/:id': ({ product: { id } }) => ({ id, may: browsers }),

@@ -1,0 +1,7 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+/** As `inArray`, but with one parameter however many values there are. Missing values are left out. */
+export function isAnyOf(column: PgColumn, values: (string | null | undefined)[]): SQL {
+  return sql`${column} = any(${sql.param(values.filter(Boolean))})`;
+}
