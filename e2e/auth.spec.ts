@@ -3,7 +3,7 @@ import type { IssuedInvite } from '@sro/domain/members/schemas';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import { CLI_FROM_SOURCE } from '../tools/support/launchServer';
+import { bundledCommand } from '../tools/package/bundleServer';
 import { expect, test } from './support/fixtures';
 
 const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -12,7 +12,7 @@ const expectHome = (page: Page) => expect(page.getByRole('tab', { name: 'Home' }
 
 async function operatorCode(identifier: string) {
   const env = { ...process.env, ...(JSON.parse(process.env.E2E_SERVER_ENV ?? '{}') as object) };
-  const { stdout } = await promisify(execFile)(process.execPath, [...CLI_FROM_SOURCE, 'code', identifier], { env });
+  const { stdout } = await promisify(execFile)(process.execPath, [bundledCommand, 'code', identifier], { env });
   return /Code: (\d+)/.exec(stdout)?.[1] ?? '';
 }
 

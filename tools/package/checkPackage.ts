@@ -9,7 +9,7 @@ import { createOwner } from '../support/people';
 import { root } from '../support/root';
 
 async function checkInstalled(command: string): Promise<void> {
-  const { url, stop } = await launchServer([command]);
+  const { url, stop } = await launchServer({}, [command]);
   try {
     const page = await (await fetch(url)).text();
     const script = /<script src="([^"]+)"/.exec(page)?.[1];

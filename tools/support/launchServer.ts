@@ -1,19 +1,23 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { bundledCommand, bundleServer } from '../package/bundleServer';
 import { freePort } from './freePort';
 import { root } from './root';
 
-/** Node's arguments for the server's command line, run from its sources. */
-export const CLI_FROM_SOURCE = ['--import', 'tsx', join(root, 'server/src/cli.ts')];
-
-interface LaunchedServer {
+export interface LaunchedServer {
   url: string;
   /** The settings that it runs with, for an operator's command on the same data. */
   env: NodeJS.ProcessEnv;
+  pid: number;
+  /** Ends the process and keeps its data. */
+  kill: (signal?: NodeJS.Signals) => Promise<void>;
+  /** Starts it again on the same port and data, and waits until it is ready. */
+  start: () => Promise<void>;
+  /** Ends the process and deletes its data folder. */
   stop: () => Promise<void>;
 }
 
@@ -22,38 +26,56 @@ async function isHealthy(url: string): Promise<boolean> {
   return response?.ok ?? false;
 }
 
-/** Starts a throwaway server in a process of its own: a free port, empty data and no rate limits. */
-export async function launchServer(
-  nodeArgs = CLI_FROM_SOURCE,
-  settings: NodeJS.ProcessEnv = {},
-): Promise<LaunchedServer> {
+const hasEnded = (child: ChildProcess): boolean => child.exitCode !== null || child.signalCode !== null;
+
+/**
+ * Starts a throwaway server in a process of its own: a free port, empty data and no rate limits. `nodeArgs` name
+ * another command than this checkout's.
+ */
+export async function launchServer(settings: NodeJS.ProcessEnv = {}, nodeArgs?: string[]): Promise<LaunchedServer> {
+  if (!nodeArgs) await bundleServer();
   const dataDir = await mkdtemp(join(tmpdir(), 'sro-'));
   const port = await freePort();
-  const url = `http://127.0.0.1:${port}`;
-  // None of the caller's own settings are passed on, so that a test cannot reach a real database or mail server.
-  const env = {
-    PATH: process.env.PATH,
-    HOST: '127.0.0.1',
-    PORT: String(port),
-    DATA_DIR: dataDir,
-    RATE_LIMITS: 'off',
-    ...settings,
+  let child: ChildProcess;
+
+  const server: LaunchedServer = {
+    url: `http://127.0.0.1:${port}`,
+    // None of the caller's own settings are passed on, so that a test cannot reach a real database or mail server.
+    env: {
+      PATH: process.env.PATH,
+      HOST: '127.0.0.1',
+      PORT: String(port),
+      DATA_DIR: dataDir,
+      RATE_LIMITS: 'off',
+      ...settings,
+    },
+    pid: 0,
+    async kill(signal = 'SIGTERM') {
+      if (hasEnded(child)) return;
+      child.kill(signal);
+      await once(child, 'exit');
+    },
+    async start() {
+      const { env } = server;
+      child = spawn(process.execPath, nodeArgs ?? [bundledCommand], {
+        cwd: root,
+        env,
+        stdio: ['ignore', 'inherit', 'inherit'],
+      });
+      server.pid = child.pid ?? 0;
+      while (!(await isHealthy(server.url))) {
+        if (hasEnded(child)) throw new Error('The server ended before it was ready. Its messages are above.');
+        await sleep(25);
+      }
+    },
+    async stop() {
+      await server.kill();
+      await rm(dataDir, { recursive: true, force: true });
+    },
   };
-  const server = spawn(process.execPath, nodeArgs, { cwd: root, env, stdio: ['ignore', 'inherit', 'inherit'] });
-  const exited = once(server, 'exit');
-
-  async function stop(): Promise<void> {
-    server.kill();
-    await exited;
-    await rm(dataDir, { recursive: true, force: true });
-  }
-
-  while (!(await isHealthy(url))) {
-    if (server.exitCode !== null || server.signalCode !== null) {
-      await stop();
-      throw new Error('The server ended before it was ready. Its messages are above.');
-    }
-    await sleep(100);
-  }
-  return { url, env, stop };
+  await server.start().catch(async (error: unknown) => {
+    await server.stop();
+    throw error;
+  });
+  return server;
 }
