@@ -3,6 +3,8 @@ export const changeKinds = [
   'member',
   'invite',
   'session',
+  'apiKey',
+  'webhook',
   'link',
   'category',
   'product',

@@ -29,6 +29,8 @@ export const fieldRules = {
   country: 'Use a two-letter country code.',
   currency: 'Use a three-letter currency code, such as USD.',
   'time-zone': 'Use a time zone such as Europe/London.',
+  'web-address': 'Use an address that starts with https:// or http://.',
+  'private-address': 'This address is private or local, and the operator of this server has not allowed it.',
   'wrong-password': 'This is not your current password.',
   upload: 'Use an image that your business uploaded for this purpose.',
   'unknown-record': 'This does not exist, or is not yours.',

@@ -23,6 +23,19 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_identifier" UNIQUE("identifier")
 );
 --> statement-breakpoint
+CREATE TABLE "api_keys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"scopes" text[] NOT NULL,
+	"key_hash" text NOT NULL,
+	"ending" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "api_keys_hash" UNIQUE("key_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "categories" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -97,6 +110,7 @@ CREATE TABLE "orders" (
 	"supplier_id" uuid NOT NULL,
 	"outlet_id" uuid NOT NULL,
 	"number" bigint NOT NULL,
+	"external_id" text,
 	"status" text NOT NULL,
 	"subtotal" numeric(20, 2) NOT NULL,
 	"discount" numeric(20, 2) NOT NULL,
@@ -221,6 +235,7 @@ CREATE TABLE "uploads" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -238,12 +253,15 @@ ALTER TABLE "registrations" ADD CONSTRAINT "registrations_outlet_id_organization
 ALTER TABLE "sell_in" ADD CONSTRAINT "sell_in_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "api_keys_by_supplier" ON "api_keys" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes"."position" is null;--> statement-breakpoint
 CREATE INDEX "changes_of_products" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."kind" = 'product';--> statement-breakpoint
+CREATE INDEX "changes_by_supplier" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_position" ON "changes" USING btree ("position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "links_by_supplier" ON "links" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_by_org" ON "invites" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_org" ON "members" USING btree ("org_id","created_at","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_external_id" ON "orders" USING btree ("supplier_id","external_id") WHERE "orders"."external_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("supplier_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date");--> statement-breakpoint
 CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number");--> statement-breakpoint

@@ -1,6 +1,9 @@
 import { accountRoutes } from './features/accounts/routes';
+import { apiKeyRoutes } from './features/apiKeys/routes';
+import { auditRoutes } from './features/audit/routes';
 import { categoryRoutes } from './features/categories/routes';
 import { exportRoutes } from './features/exports/routes';
+import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
 import { memberRoutes } from './features/members/routes';
 import { organizationRoutes } from './features/organizations/routes';
@@ -16,6 +19,9 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...organizationRoutes,
   ...memberRoutes,
+  ...apiKeyRoutes,
+  ...feedRoutes,
+  ...auditRoutes,
   ...linkRoutes,
   ...uploadRoutes,
   ...categoryRoutes,

@@ -1,4 +1,6 @@
 import { identify } from './features/accounts/identify';
+import { identifyKey } from './features/apiKeys/identifyKey';
+import { isApiKey } from './features/apiKeys/keyText';
 import { serveSockets } from './features/changes/serveSockets';
 import { SWEEP_PAUSE_MS, sweepUploads } from './features/uploads/sweepUploads';
 import { openServices } from './openServices';
@@ -18,7 +20,7 @@ export interface RunningServer {
 
 export async function startServer(config: Config, { clock }: { clock?: Clock } = {}): Promise<RunningServer> {
   const { services, close: closeServices } = await openServices(config, clock);
-  const whoHolds: Identify = (token) => identify(services, token);
+  const whoHolds: Identify = (token) => (isApiKey(token) ? identifyKey : identify)(services, token);
   const app = await buildHttp(services, routes, whoHolds);
   const sockets = await serveSockets(services, app.server, whoHolds);
   const sweeper = repeat(

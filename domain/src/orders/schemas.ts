@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amount, date, id, longText, PageQuery, shortText, time, version } from '../fields';
+import { amount, date, id, longText, name, PageQuery, shortText, time, version } from '../fields';
 import { limits } from '../limits';
 import { moves, orderStatuses } from './statuses';
 
@@ -38,6 +38,8 @@ export const OrderSummary = z.object({
   id,
   version,
   number: z.string(),
+  /** The order's id in the supplier's back office. Null for the outlet. */
+  externalId: z.string().nullable(),
   supplierId: id,
   supplierName: z.string(),
   outletId: id,
@@ -108,18 +110,25 @@ export const StatusChange = z
   .refine((change) => change.status !== 'rejected' || change.reason, { path: ['reason'], error: 'required' });
 export type StatusChange = z.infer<typeof StatusChange>;
 
-export const BatchStatusChange = StatusChange.safeExtend({ id });
+/** Names its order by `id`, or else by `externalId`. With both, it also tags the order with that `externalId`. */
+export const BatchStatusChange = StatusChange.safeExtend({ id: id.optional(), externalId: name.optional() }).refine(
+  (change) => change.id ?? change.externalId,
+  { path: ['id'], error: 'required' },
+);
 export type BatchStatusChange = z.infer<typeof BatchStatusChange>;
 
 export const CallOff = z.strictObject({ reason: longText.min(1) });
 export type CallOff = z.infer<typeof CallOff>;
 
-export const OrderPatch = z.strictObject({ deliveredAt: time });
+export const OrderPatch = z.strictObject({
+/** Only an admin may correct it. */
+deliveredAt: time.optional(), externalId: name.nullish() });
 export type OrderPatch = z.infer<typeof OrderPatch>;
 
 export const OrderQuery = PageQuery.extend({
   supplierId: id.optional(),
   outletId: id.optional(),
+  externalId: name.optional(),
   /** One status, or several with commas between. */
   status: z
     .string()

@@ -28,6 +28,9 @@ export const changes = pgTable(
     index('changes_of_products')
       .on(t.supplierId, t.position)
       .where(sql`${t.kind} = 'product'`),
+    index('changes_by_supplier')
+.on(t.supplierId, t.position)
+.where(sql`${t.position} is not null`),
     uniqueIndex('changes_position')
       .on(t.position)
       .where(sql`${t.position} is not null`),

@@ -14,6 +14,7 @@ import {
   pgTable,
   text,
   unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, isOneOf, version } from './columns';
@@ -34,6 +35,7 @@ export const orders = pgTable(
       .notNull()
       .references(() => organizations.id),
     number: bigint({ mode: 'number' }).notNull(),
+    externalId: text(),
     status: text({ enum: orderStatuses }).notNull(),
     subtotal: numeric(TOTAL).notNull(),
     discount: numeric(TOTAL).notNull(),
@@ -52,6 +54,7 @@ export const orders = pgTable(
   },
   (t) => [
     unique('orders_number').on(t.supplierId, t.number),
+    uniqueIndex('orders_external_id').on(t.supplierId, t.externalId).where(sql`${t.externalId} is not null`),
     index('orders_by_status').on(t.supplierId, t.status, t.number),
     index('orders_by_date').on(t.supplierId, t.orderDate),
     index('orders_by_outlet').on(t.outletId, t.createdAt, t.number),

@@ -1,6 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 import { routes } from '../../src/routes';
 import { useServer } from '../useServer';
+import { keyStrangers } from './keyStrangers';
 import { setScene } from './scene';
 
 /**
@@ -9,6 +10,7 @@ import { setScene } from './scene';
  * - `may` names the strangers who get an answer, and `sees` what it holds for those from outside.
  * - `refusals` are codes that the rest may meet, beside those for access.
  * - `by` (the supplier's owner if left out) then sends it with success, which proves it valid. Null where nobody can.
+ * - `noKeys` says that an API key is refused where its supplier may, and `scope` names one that the handler asks for.
  * - `signsOut` has each caller sign in again afterwards.
  */
 const samples = Object.assign(
@@ -19,14 +21,15 @@ const samples = Object.assign(
 const server = useServer();
 const calls = routes.map(({ method, url }) => `${method} ${url}`);
 const ACCESS_REFUSALS = ['no-organization', 'forbidden', 'not-found'];
-let scene, everyRow;
+let scene, keysFor, everyRow;
 
 beforeAll(async () => {
   scene = await setScene(server);
+  keysFor = await keyStrangers(scene);
   const { rows } = await server.services.pool.query("select tablename from pg_tables where schemaname = 'public'");
-  // A change gets its position in the background, whoever calls.
+  // A change gets its position in the background, whoever calls, and a key's use is noted even when it is refused.
   const selects = rows.map(
-    ({ tablename: name }) => `select '${name}' as table, to_jsonb(t) - 'position' as row from ${name} t`,
+    ({ tablename: name }) => `select '${name}' as table, to_jsonb(t) - 'position' - 'last_used_at' as row from ${name} t`,
   );
   everyRow = `${selects.join(' union all ')} order by 1, 2`;
 });
@@ -45,7 +48,7 @@ const closedTo = (stranger, database) =>
 
 /** Staff may see their business's records, but not what lets someone in. */
 function secretsFrom(stranger, database) {
-  const keys = database.flatMap(({ row }) => [row.password_hash, row.code_hash, row.last_nonce]);
+  const keys = database.flatMap(({ row }) => [row.password_hash, row.code_hash, row.last_nonce, row.key_hash]);
   if (isInsider(stranger)) return [...keys, ...database.map(({ row }) => row.invite_code)];
   const hidden = closedTo(stranger, database).filter((entry) => !stranger.shares?.(entry));
   const marked = (row) => Object.values(row).filter((value) => String(value).startsWith('Victim'));
@@ -55,8 +58,7 @@ function secretsFrom(stranger, database) {
   return [...keys, ...secrets.filter((secret) => !ownInvites.some(({ row }) => row.identifier === secret))];
 }
 
-async function tryAs(name, request, { body, may = [], sees, refusals = [] }, before) {
-  const stranger = scene.strangers[name];
+async function tryAs(name, stranger, request, { body, may = [], sees, refusals = [] }, before) {
   const answer = await stranger.call(request, body);
   const after = await readDatabase();
   const text = Buffer.isBuffer(answer.body) ? answer.body.toString() : JSON.stringify(answer.body);
@@ -90,8 +92,11 @@ test.each(calls)('%s gives strangers nothing, and lets them change nothing', asy
     const request = `${call.replace(':id', id)}?${query}`;
     let database = await readDatabase();
     for (const [name, stranger] of Object.entries(scene.strangers)) {
-      if (stranger !== by) database = await tryAs(name, request, sample, database);
+      if (stranger !== by) database = await tryAs(name, stranger, request, sample, database);
     }
+    for (const [name, key, expected] of keysFor(routes[calls.indexOf(call)], sample)) {
+ database = await tryAs(name, key, request, expected, database);
+}
     await by?.ok(request, body);
     if (sample.signsOut) await Promise.all([by, ...Object.values(scene.strangers)].map((as) => as.signInAgain?.()));
   }

@@ -1,6 +1,6 @@
 import type { Category, CategoryPatch, CategoryQuery, NewCategory } from '@sro/domain/categories/schemas';
 import type { Page } from '@sro/domain/fields';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
 import { paginate } from '../../platform/database/paginate';
@@ -66,4 +66,8 @@ export function deleteCategory(outer: Context, id: string): Promise<void> {
     await ctx.db.delete(categories).where(isOwn(ctx, id));
     await logCatalogueChange(ctx, 'category', 'deleted', [id]);
   });
+}
+
+export function readCategories({ db, caller }: Context, ids: string[]): Promise<Category[]> {
+  return db.select().from(categories).where(and(inArray(categories.id, ids), eq(categories.supplierId, caller.orgId)));
 }

@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
-import type { ServerEvents } from '@sro/domain/changes';
+import type { ChangeEvent, ServerEvents } from '@sro/domain/changes';
+import { kindsOpenTo } from '@sro/domain/feed/eventTypes';
 import { Server, type DefaultEventsMap } from 'socket.io';
 import type { Person, Services } from '../../platform/context';
 import type { Identify } from '../../platform/http/buildHttp';
@@ -31,8 +32,9 @@ export async function serveSockets(services: Services, http: HttpServer, identif
     );
   });
   io.on('connection', (socket) => {
-    const { userId, organization } = socket.data.person;
-    void socket.join(organization ? [`person:${userId}`, `org:${organization.id}`] : `person:${userId}`);
+    const { userId, organization, scopes } = socket.data.person;
+    void socket.join(`person:${userId}`);
+    if (organization) void socket.join(`${scopes ? 'keys' : 'org'}:${organization.id}`);
   });
 
   async function dropIfChanged(userId: string): Promise<void> {
@@ -43,13 +45,25 @@ export async function serveSockets(services: Services, http: HttpServer, identif
     }
   }
 
+  /** An API key hears only of the kinds that its scopes let it read. */
+  async function tellKeys(orgId: string, events: ChangeEvent[]): Promise<void> {
+    for (const socket of await io.in(`keys:${orgId}`).fetchSockets()) {
+      const kinds: string[] = kindsOpenTo(socket.data.person.scopes);
+      const open = events.filter(({ kind }) => kinds.includes(kind));
+      if (open.length > 0) socket.emit('changes', open);
+    }
+  }
+
   async function announce(changes: LoggedChange[]): Promise<void> {
     for (const { kind, recordId } of changes)
-      if (kind === 'member' || kind === 'session') await dropIfChanged(recordId);
+      if (['member', 'session', 'apiKey'].includes(kind)) await dropIfChanged(recordId);
     const { rooms } = io.sockets.adapter;
     if (rooms.size === 0) return;
-    const events = await eventsByOrganization(services.db, changes, (orgId) => rooms.has(`org:${orgId}`));
-    for (const [orgId, own] of events) io.to(`org:${orgId}`).emit('changes', own);
+    const events = await eventsByOrganization(services.db, changes, (orgId) => rooms.has(`org:${orgId}`) || rooms.has(`keys:${orgId}`));
+    for (const [orgId, own] of events) {
+io.to(`org:${orgId}`).emit('changes', own);
+await tellKeys(orgId, own);
+}
   }
 
   const follower = await followChanges(services, announce);

@@ -2,7 +2,7 @@ import { grants } from '@sro/domain/apiKeys/scopes';
 import type { Page } from '@sro/domain/fields';
 import type { Link, LinkQuery } from '@sro/domain/links/schemas';
 import { isAdmin } from '@sro/domain/members/schemas';
-import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
 import { hasWords } from '../../platform/database/hasWords';
@@ -81,4 +81,8 @@ export function listLinks(ctx: Context, query: LinkQuery): Promise<Page<Link>> {
     isSupplier ? or(hasWords(links.searchText, q), hasWords(outlet.searchText, q)) : hasWords(supplier.searchText, q),
   );
   return pageOfLinks(ctx, query, where);
+}
+
+export async function readLinks(ctx: Context, ids: string[]): Promise<Link[]> {
+  return (await pageOfLinks(ctx, { limit: ids.length }, inArray(links.id, ids))).items;
 }

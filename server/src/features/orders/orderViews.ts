@@ -15,6 +15,7 @@ export function summaryView(row: SummaryRow, side: Side): OrderSummary {
     id: row.id,
     version: row.version,
     number: String(row.number),
+    externalId: side === 'supplier' ? row.externalId : null,
     supplierId: row.supplierId,
     supplierName: row.supplierName,
     outletId: row.outletId,

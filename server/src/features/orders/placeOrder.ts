@@ -57,6 +57,7 @@ async function tryToPlace(ctx: Context, input: NewOrder): Promise<Creation<Order
     orderDate,
     enteredBySupplier: caller.side === 'supplier',
     deliveredAt: null,
+    externalId: null,
     requestedDate: input.requestedDate ?? null,
     createdAt: event.at,
     updatedAt: event.at,

@@ -5,7 +5,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
 import { hasWords } from '../../platform/database/hasWords';
 import { paginate } from '../../platform/database/paginate';
-import { found } from '../../platform/Refusal';
+import { found, invalidField } from '../../platform/Refusal';
 import { orders } from '../../schema/orders';
 import { organizations } from '../../schema/organizations';
 import { orderView, summaryView, type OrderRow } from './orderViews';
@@ -28,7 +28,7 @@ export function ownOrders({ side, orgId }: Member): SQL {
 export type FullRow = OrderRow &
   Pick<Order, 'supplierName' | 'outletName' | 'outletAddress' | 'currency'> & { timeZone: string };
 
-export async function readOrderRow({ db, caller }: Context, id: string, { lock = false } = {}): Promise<FullRow> {
+async function readOrderRows({ db, caller }: Context, where: SQL, { lock = false } = {}): Promise<FullRow[]> {
   const select = db
     .select({
       ...summaryColumns,
@@ -41,8 +41,21 @@ export async function readOrderRow({ db, caller }: Context, id: string, { lock =
     .from(orders)
     .innerJoin(supplier, eq(supplier.id, orders.supplierId))
     .innerJoin(outlet, eq(outlet.id, orders.outletId))
-    .where(and(eq(orders.id, id), ownOrders(caller)));
-  return found(await (lock ? select.for('no key update', { of: orders }) : select));
+    .where(and(where, ownOrders(caller)));
+  return lock ? select.for('no key update', { of: orders }) : select;
+}
+
+export async function readOrderRow(ctx: Context, id: string, options?: { lock: boolean }): Promise<FullRow> {
+  return found(await readOrderRows(ctx, eq(orders.id, id), options));
+}
+
+export async function readOrders(ctx: Context, ids: string[]): Promise<Order[]> {
+  return (await readOrderRows(ctx, inArray(orders.id, ids))).map((row) => orderView(row, ctx.caller.side));
+}
+
+export async function orderIdOf({ db, caller }: Context, externalId: string): Promise<string> {
+  const isWanted = and(eq(orders.supplierId, caller.orgId), eq(orders.externalId, externalId));
+  return found(await db.select({ id: orders.id }).from(orders).where(isWanted)).id;
 }
 
 export async function readOrder(ctx: Context, id: string): Promise<Order> {
@@ -56,7 +69,7 @@ function matching({ side }: Member, q: string): SQL {
 }
 
 export function listOrders({ db, caller }: Context, query: OrderQuery): Promise<Page<OrderSummary>> {
-  const { supplierId, outletId, status, from, to, q } = query;
+  const { supplierId, outletId, status, from, to, q, externalId } = query;
   const select = db
     .select(summaryColumns)
     .from(orders)
@@ -64,11 +77,13 @@ export function listOrders({ db, caller }: Context, query: OrderQuery): Promise<
     .innerJoin(outlet, eq(outlet.id, orders.outletId));
   // A supplier's numbers rise with time. An outlet's orders carry several suppliers' numbers.
   const isSupplier = caller.side === 'supplier';
+  if (externalId && !isSupplier) throw invalidField('/externalId', { rule: 'not-allowed' });
   return paginate(select, query, {
     where: and(
       ownOrders(caller),
       supplierId ? eq(orders.supplierId, supplierId) : undefined,
       outletId ? eq(orders.outletId, outletId) : undefined,
+      externalId ? eq(orders.externalId, externalId) : undefined,
       status && inArray(orders.status, status),
       from ? gte(orders.orderDate, from) : undefined,
       to ? lte(orders.orderDate, to) : undefined,

@@ -14,7 +14,7 @@ import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { orders } from '../../schema/orders';
 import { countOrders } from './countOrders';
-import { callOffOrder, correctDeliveryTime, moveOrder, moveOrders } from './moveOrder';
+import { callOffOrder, moveOrder, moveOrders, patchOrder } from './moveOrder';
 import { placeOrder } from './placeOrder';
 import { listOrders, readOrder } from './readOrders';
 
@@ -69,7 +69,7 @@ export const orderRoutes: Route[] = [
   route({
     method: 'POST',
     url: '/orders/status/batch',
-    summary: "Move many orders. Each item is an order's id beside the fields of a status change",
+    summary: "Move many orders. Each item is an order's id or externalId beside the fields of a status change",
     access: member({ area: 'orders', side: 'supplier' }),
     body: Batch,
     response: BatchResult,
@@ -89,13 +89,14 @@ export const orderRoutes: Route[] = [
   route({
     method: 'PATCH',
     url: '/orders/:id',
-    summary: 'Correct the time of a delivery',
-    access: member({ area: 'orders', side: 'supplier', adminOnly: true }),
+    summary: 'Tag an order with its back-office id, or as an admin correct the time of its delivery',
+    access: member({ area: 'orders', side: 'supplier' }),
+    conflicts: { orders_external_id: 'external-id-taken' },
     params: IdParams,
     body: OrderPatch,
     response: Order,
     versioned: orders,
     errors: ['status-conflict'],
-    handle: (ctx, { params, body }) => correctDeliveryTime(ctx, params.id, body.deliveredAt),
+    handle: (ctx, { params, body }) => patchOrder(ctx, params.id, body),
   }),
 ];

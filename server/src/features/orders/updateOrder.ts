@@ -20,17 +20,17 @@ async function recordSellIn({ db }: Context, row: FullRow, deliveredAt: string):
     .onConflictDoUpdate({ target: [sellIn.orderId, sellIn.productId], set: { deliveredOn } });
 }
 
-/** Changes an order under its row lock, so that of two changes that race, the second sees the first. Null changes nothing. */
+/** Changes an order under its row lock, so that of two changes that race, the second sees the first. An empty decision changes nothing. */
 export function updateOrder(
   outer: Context,
   id: string,
-  decide: (row: FullRow) => Partial<OrderRow> | null,
+  decide: (row: FullRow) => Partial<OrderRow>,
 ): Promise<{ order: Order; changed: boolean }> {
   return inTransaction(outer, async (ctx) => {
     const { db, caller, now } = ctx;
     const before = await readOrderRow(ctx, id, { lock: true });
     const decided = decide(before);
-    if (!decided) return { order: orderView(before, caller.side), changed: false };
+    if (Object.keys(decided).length === 0) return { order: orderView(before, caller.side), changed: false };
 
     const update = { ...decided, version: before.version + 1, updatedAt: now.toISOString() };
     const row = { ...before, ...update };

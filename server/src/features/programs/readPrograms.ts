@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@sro/domain/fields';
 import type { Program, ProgramQuery } from '@sro/domain/programs/schemas';
-import { and, eq, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { Context, Member } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
 import { found } from '../../platform/Refusal';
@@ -53,4 +53,8 @@ export function listPrograms(ctx: Context, query: ProgramQuery): Promise<Page<Pr
     status && eq(programs.status, status),
   );
   return pageOfPrograms(ctx, query, where);
+}
+
+export async function readPrograms(ctx: Context, ids: string[]): Promise<Program[]> {
+  return (await pageOfPrograms(ctx, { limit: ids.length }, inArray(programs.id, ids))).items;
 }

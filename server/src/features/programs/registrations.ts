@@ -2,7 +2,7 @@ import { dateIn } from '@sro/domain/dates';
 import type { Page, PageQuery } from '@sro/domain/fields';
 import { isRunning } from '@sro/domain/programs/discounts';
 import type { ProgramRegistration, RegistrationPatch } from '@sro/domain/programs/schemas';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
 import { paginate } from '../../platform/database/paginate';
@@ -75,4 +75,8 @@ export function decideRegistration(outer: Context, id: string, patch: Registrati
     await logChange(ctx, { kind: 'registration', action: 'updated', recordId: id, supplierId, outletId });
     return readRegistration(ctx, id);
   });
+}
+
+export async function readRegistrations(ctx: Context, ids: string[]): Promise<ProgramRegistration[]> {
+  return (await pageOfRegistrations(ctx, { limit: ids.length }, inArray(registrations.id, ids))).items;
 }

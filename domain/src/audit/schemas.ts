@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { changeKinds } from '../changes';
+import { id, PageQuery, time } from '../fields';
+
+export const AuditEntry = z.object({
+  id,
+  at: time,
+  kind: z.enum(changeKinds),
+  action: z.enum(['created', 'updated', 'deleted']),
+  recordId: id,
+  /** What the record is called now. Null once it is gone. */
+  label: z.string().nullable(),
+  /** The status that the change gave an order. */
+  status: z.string().nullable(),
+  /** One of the supplier's people, one of its keys, or an outlet. Null for the server's own work. */
+  by: z.object({ kind: z.enum(['person', 'key', 'outlet']), id, name: z.string().nullable() }).nullable(),
+});
+export type AuditEntry = z.infer<typeof AuditEntry>;
+
+export const AuditQuery = PageQuery.extend({
+  kind: z.enum(changeKinds).optional(),
+  recordId: id.optional(),
+  /** The id of a person, a key or an outlet. */
+  byId: id.optional(),
+});
+export type AuditQuery = z.infer<typeof AuditQuery>;

@@ -1,0 +1,63 @@
+import type { EventType } from '@sro/domain/feed/eventTypes';
+import type { FeedEntry } from '@sro/domain/feed/schemas';
+import { and, eq, gt, inArray, isNull, lte, max, sql } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { changes } from '../../schema/changes';
+import { numberChanges } from '../changes/followChanges';
+import { changeId } from './changeId';
+import { readRecords } from './readRecords';
+
+/** Gives positions to all that the supplier has committed so far. Call this outside a transaction. */
+export async function numberOwnChanges({ db, caller }: Context): Promise<void> {
+  const isWaiting = and(isNull(changes.position), eq(changes.supplierId, caller.orgId));
+  const [newest] = await db.select({ id: changes.id }).from(changes).where(isWaiting).orderBy(sql`1 desc`).limit(1);
+  if (!newest) return;
+  const stillWaits = (): Promise<number> => db.$count(changes, and(isWaiting, eq(changes.id, newest.id)));
+  do await numberChanges(db);
+  while (await stillWaits());
+}
+
+export async function latestPosition({ db, caller }: Context): Promise<number> {
+  const [latest] = await db
+    .select({ position: max(changes.position) })
+    .from(changes)
+    .where(eq(changes.supplierId, caller.orgId));
+  return latest?.position ?? 0;
+}
+
+interface Stretch {
+  after: number;
+  types: EventType[];
+  limit: number;
+}
+
+/** The supplier's next changes of these types, and the position to go on from, which passes over all other types. */
+export async function readEntries(
+  ctx: Context,
+  { after, types, limit }: Stretch,
+): Promise<{ entries: FeedEntry[]; position: number }> {
+  const latest = await latestPosition(ctx);
+  const rows = await ctx.db
+    .select()
+    .from(changes)
+    .where(
+      and(
+        eq(changes.supplierId, ctx.caller.orgId),
+        gt(changes.position, after),
+        lte(changes.position, latest),
+        inArray(sql`${changes.kind} || '.' || ${changes.action}`, types),
+      ),
+    )
+    .orderBy(changes.position)
+    .limit(limit);
+  const recordOf = await readRecords(ctx, rows);
+  return {
+    entries: rows.map((row) => ({
+      id: changeId(row),
+      type: `${row.kind}.${row.action}` as EventType,
+      at: row.at,
+      data: { id: row.recordId, ...recordOf(row) },
+    })),
+    position: rows[limit - 1]?.position ?? latest,
+  };
+}

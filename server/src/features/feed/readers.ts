@@ -1,0 +1,20 @@
+import type { FeedKind } from '@sro/domain/feed/eventTypes';
+import type { Context } from '../../platform/context';
+import { readCategories } from '../categories/service';
+import { readLinks } from '../links/queries';
+import { readOrders } from '../orders/readOrders';
+import { readProducts } from '../products/queries';
+import { readPrograms } from '../programs/readPrograms';
+import { readRegistrations } from '../programs/registrations';
+
+/** Gives the calling supplier's records as their own GET does, in any order, leaving out those that are gone. */
+type Reader = (ctx: Context, ids: string[]) => Promise<{ id: string }[]>;
+
+export const readers: Record<FeedKind, Reader> = {
+  product: (ctx, ids) => readProducts(ctx, ctx.caller.orgId, ids),
+  category: readCategories,
+  link: readLinks,
+  order: readOrders,
+  program: readPrograms,
+  registration: readRegistrations,
+};
