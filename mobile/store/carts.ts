@@ -140,6 +140,10 @@ export function selectCart(state: { carts: CartsState }, supplierId: string): Ca
   return state.carts.bySupplier[supplierId] ?? emptyCart;
 }
 
+export function selectQuantity(state: { carts: CartsState }, { id, supplierId }: Product): number {
+  return selectCart(state, supplierId).lines.find((line) => line.productId === id && !line.archived)?.qty ?? 0;
+}
+
 /** What an order would hold: a line that is no longer sold stays in view, and is left out. */
 export function orderableLines(cart: Cart): CartLine[] {
   return cart.lines.filter((line) => !line.archived);

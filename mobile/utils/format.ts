@@ -33,6 +33,9 @@ const numberFormat = perKey((language) => new Intl.NumberFormat(language));
 const dateFormat = perKey(
   (language) => new Intl.DateTimeFormat(withRegion(language), { day: 'numeric', month: 'short', year: 'numeric' }),
 );
+const timeFormat = perKey(
+  (language) => new Intl.DateTimeFormat(withRegion(language), { hour: 'numeric', minute: '2-digit' }),
+);
 const dateTimeFormat = perKey(
   (language) =>
     new Intl.DateTimeFormat(withRegion(language), {
@@ -61,6 +64,10 @@ export function formatNumber(value: number): string {
 /** Takes a day (`YYYY-MM-DD`), which stays that day in any zone, or a moment, shown in the device's zone. */
 export function formatDate(iso: string): string {
   return dateFormat().format(parseISO(iso));
+}
+
+export function formatTime(iso: string): string {
+  return timeFormat().format(parseISO(iso));
 }
 
 export function formatDateTime(iso: string): string {

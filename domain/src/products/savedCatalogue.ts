@@ -26,10 +26,20 @@ export function applyChanges(saved: Product[], changes: Product[]): Product[] {
   return [...latest.values()].filter((product) => !product.archived).sort(byName);
 }
 
+// A keystroke walks the whole list, and an array is several times quicker to walk than a lookup for each product.
+const indexes = new WeakMap<Product[], string[]>();
+
+function indexOf(products: Product[]): string[] {
+  const index = indexes.get(products) ?? products.map((product) => foldedText(product).all);
+  indexes.set(products, index);
+  return index;
+}
+
 /** Gives the answers of `GET /catalogue` without the server. A blank filter lets everything through. */
 export function findProducts(products: Product[], { q, categoryId }: { q: string; categoryId: string }): Product[] {
   const words = searchWords(q);
+  const index = indexOf(products);
   return products.filter(
-    (product) => (!categoryId || product.categoryId === categoryId) && matchesSearch(foldedText(product).all, words),
+    (product, at) => (!categoryId || product.categoryId === categoryId) && matchesSearch(index[at] ?? '', words),
   );
 }

@@ -2,9 +2,8 @@ import { InviteAcceptance } from '@sro/domain/accounts/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
 import { useZodForm } from '@/hooks/useZodForm';
-import { fieldProps } from './fieldProps';
+import { NameField } from './NameField';
 import { NewPasswordField } from './NewPasswordField';
 
 interface Props {
@@ -19,14 +18,7 @@ export function FirstPasswordForm({ token, busy, onAccept }: Props): ReactElemen
   const submit = (): void => void form.handleSubmit(onAccept)();
   return (
     <>
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('auth.name')}
-        {...fieldProps.name}
-        {...fieldProps.next}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <NameField control={form.control} name="name" onSubmitEditing={() => form.setFocus('password')} />
       <NewPasswordField control={form.control} name="password" onSubmit={submit} />
       <Button label={t('auth.invite.join')} busy={busy} onPress={submit} />
     </>

@@ -37,6 +37,7 @@ export function ServerSetting(): ReactElement {
       />
       <Dialog
         visible={isOpen}
+        keepsText
         title={t('auth.server.set')}
         confirmLabel={t('common.save')}
         busy={busy}

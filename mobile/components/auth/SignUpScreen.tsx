@@ -12,6 +12,7 @@ import { deviceCountry } from '@/utils/deviceCountry';
 import { errorText } from '@/utils/errorText';
 import { AuthPage } from './AuthPage';
 import { fieldProps } from './fieldProps';
+import { NameField } from './NameField';
 import { NewPasswordField } from './NewPasswordField';
 
 export function SignUpScreen(): ReactElement {
@@ -32,14 +33,7 @@ export function SignUpScreen(): ReactElement {
 
   return (
     <AuthPage icon="person-add-outline" title={t('auth.signUpTitle')} subtitle={t('auth.signUpSubtitle')}>
-      <FormField
-        control={form.control}
-        name="name"
-        label={t('auth.name')}
-        {...fieldProps.name}
-        {...fieldProps.next}
-        onSubmitEditing={() => form.setFocus('identifier')}
-      />
+      <NameField control={form.control} name="name" onSubmitEditing={() => form.setFocus('identifier')} />
       <FormField
         control={form.control}
         name="identifier"

@@ -1,7 +1,7 @@
 import { limits } from '@sro/domain/limits';
 import type { Product } from '@sro/domain/products/schemas';
 import { useTranslation } from 'react-i18next';
-import { cartActions, cartLineOf, selectCart } from '@/store/carts';
+import { cartActions, cartLineOf, selectCart, selectQuantity } from '@/store/carts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { toast } from '@/utils/toast';
 
@@ -9,14 +9,14 @@ import { toast } from '@/utils/toast';
 export function useCartQuantity(product: Product): [number, (qty: number) => void] {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { id: productId, supplierId } = product;
+  const { supplierId } = product;
   const isFull = useAppSelector((state) => selectCart(state, supplierId).lines.length >= limits.orderLines);
-  const line = useAppSelector((state) => selectCart(state, supplierId).lines.find((it) => it.productId === productId));
+  const inCart = useAppSelector((state) => selectQuantity(state, product));
 
   function setQuantity(qty: number): void {
-    if (isFull && !line) return toast.error(t('cart.full', { max: limits.orderLines }));
+    if (isFull && inCart === 0) return toast.error(t('cart.full', { max: limits.orderLines }));
     dispatch(cartActions.lineSet({ supplierId, line: cartLineOf(product, qty) }));
   }
 
-  return [line && !line.archived ? line.qty : 0, setQuantity];
+  return [inCart, setQuantity];
 }

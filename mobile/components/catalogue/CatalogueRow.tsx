@@ -1,6 +1,6 @@
 import type { Product } from '@sro/domain/products/schemas';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QuantityStepper } from '@/components/cart/QuantityStepper';
@@ -10,14 +10,21 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { selectQuantity } from '@/store/carts';
+import { useAppSelector } from '@/store/hooks';
 import { formatMoney } from '@/utils/format';
 import { PromoBadge } from './PromoBadge';
 import type { Offers } from './useOffers';
 
+interface Props {
+  product: Product;
+  offers: Offers;
+}
+
 /** The stepper lies over the row's corner and not inside its button, with its plus where "add" was. */
-export function CatalogueRow({ product, offers }: { product: Product; offers: Offers }): ReactElement {
+export const CatalogueRow = memo(function CatalogueRow({ product, offers }: Props): ReactElement {
   const { t } = useTranslation();
-  const [qty, setQty] = useCartQuantity(product);
+  const isInCart = useAppSelector((state) => selectQuantity(state, product) > 0);
   const { name, sku, unit, orderMultiple: multiple } = product;
 
   return (
@@ -37,7 +44,7 @@ export function CatalogueRow({ product, offers }: { product: Product; offers: Of
           <Text variant="caption" numberOfLines={2}>
             {multiple > 1 ? `${sku} · ${t('products.multiplesOf', { multiple })}` : sku}
           </Text>
-          <View style={[styles.price, qty > 0 && styles.besideStepper]}>
+          <View style={[styles.price, isInCart && styles.besideStepper]}>
             <Text variant="strong" color={colors.green} tabular>
               {formatMoney(product.price, product.currency)}
             </Text>
@@ -48,19 +55,19 @@ export function CatalogueRow({ product, offers }: { product: Product; offers: Of
         </View>
       </Touchable>
       <View style={styles.control}>
-        {qty > 0 ? (
-          <QuantityStepper key={product.id} product={product} value={qty} onChange={setQty} />
-        ) : (
-          <IconButton
-            variant="filled"
-            icon="add"
-            label={t('cart.addNamed', { name })}
-            onPress={() => setQty(multiple)}
-          />
-        )}
+        <RowControl product={product} />
       </View>
     </View>
   );
+});
+
+/** Apart from the row, so that a tap draws only this again. */
+function RowControl({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
+  const [qty, setQty] = useCartQuantity(product);
+  if (qty > 0) return <QuantityStepper key={product.id} product={product} value={qty} onChange={setQty} />;
+  const label = t('cart.addNamed', { name: product.name });
+  return <IconButton variant="filled" icon="add" label={label} onPress={() => setQty(product.orderMultiple)} />;
 }
 
 const styles = StyleSheet.create({

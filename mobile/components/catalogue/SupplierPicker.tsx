@@ -2,17 +2,22 @@ import type { Link } from '@sro/domain/links/schemas';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { Avatar } from '@/components/ui/Avatar';
 import { HeaderPill } from '@/components/ui/HeaderPill';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { selectCart } from '@/store/carts';
 import { useAppSelector } from '@/store/hooks';
 
 export function SupplierPicker({ link, links }: { link: Link; links: Link[] }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const carts = useAppSelector((state) => state.carts.bySupplier);
-  const options = links.map(({ supplierId, supplier }) => {
-    const count = carts[supplierId]?.lines.length;
+  const counts = useAppSelector(
+    (state) => links.map(({ supplierId }) => selectCart(state, supplierId).lines.length),
+    shallowEqual,
+  );
+  const options = links.map(({ supplierId, supplier }, index) => {
+    const count = counts[index];
     return {
       value: supplierId,
       label: supplier.name,

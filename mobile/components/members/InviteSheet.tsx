@@ -26,6 +26,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
   return (
     <Sheet
       visible
+      dropsText
       title={t('staff.invite.title')}
       onClose={onClose}
       footer={<Button label={t('staff.invite.create')} busy={busy} onPress={() => void send()} />}

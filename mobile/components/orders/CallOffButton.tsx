@@ -29,6 +29,7 @@ export function CallOffButton({ order: { id, number } }: { order: OrderSummary }
         confirmLabel={t('orders.callOff.answer')}
         cancelLabel={t('orders.move.notNow')}
         danger
+        keepsText
         busy={busy}
         onConfirm={() => void form.handleSubmit((values) => run({ id, ...values }))()}
         onClose={() => setOpen(false)}

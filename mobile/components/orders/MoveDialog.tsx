@@ -60,6 +60,7 @@ export function MoveDialog({ order, status, visible, onClose }: Props): ReactEle
         message={`${summary} ${t(`orders.move.${status}.effect`)}`}
         confirmLabel={confirmLabel}
         cancelLabel={t('orders.move.notNow')}
+        keepsText
         danger={isSetback(status)}
         busy={busy}
         onConfirm={confirm}

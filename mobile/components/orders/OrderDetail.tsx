@@ -44,6 +44,7 @@ export function OrderDetail({ order, query }: Props): ReactElement {
       keyOf={(line) => line.productId}
       renderItem={(line) => <OrderLineRow line={line} order={order} />}
       query={query}
+      dated
       empty={{ icon: 'search-outline', title: t('common.noMatch') }}
       header={
         <>

@@ -63,6 +63,7 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
       ref={list}
       items={orders}
       query={query}
+      dated
       empty={empty}
       filtered={filters.isNarrowed || filters.status !== undefined}
       onClearFilters={filters.clear}

@@ -17,7 +17,7 @@ export function useProductFilters(supplierId?: string): ProductFilters {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosenId, setChosenId] = useState('');
-  const settled = useDebounced(search.trim());
+  const settled = useDebounced(supplierId ? '' : search.trim());
   const q = supplierId ? search.trim() : settled;
   const { currentData: categories = [] } = useCategoriesQuery({ supplierId });
   const categoryId = categories.some(({ id }) => id === chosenId) ? chosenId : '';

@@ -50,7 +50,7 @@ export function ProductsField({ value, onChange, error }: Props): ReactElement {
           filtered={q !== ''}
           empty={{ icon: 'cube-outline', title: t('programs.form.noProducts') }}
           renderItem={({ id, name, sku }) => (
-            <Row title={name} subtitle={sku} selected={value.includes(id)} onPress={() => toggle(id)} />
+            <Row title={name} subtitle={sku} multiple selected={value.includes(id)} onPress={() => toggle(id)} />
           )}
         />
       </Sheet>

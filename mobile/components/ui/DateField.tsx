@@ -47,6 +47,8 @@ export function DateField({ value, onChange, min, max, placeholder, ...field }: 
           mode="single"
           locale={i18n.language}
           label={field.label}
+          // The library gives its typed input no accessible name but this.
+          placeholder={field.label}
           date={toDate(value)}
           validRange={{ startDate: toDate(min), endDate: toDate(max) }}
           startWeekOnMonday

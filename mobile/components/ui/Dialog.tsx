@@ -1,66 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, sizes, spacing } from '@/constants/theme';
-import { Button } from './Button';
-import { Overlay } from './Overlay';
-import { Text } from './Text';
+import type { ReactElement } from 'react';
+import { DialogPanel, type DialogProps } from './DialogPanel';
+import { useTypingGuard } from './useTypingGuard';
 
-interface Props {
-  visible: boolean;
-  title: string;
-  message?: string;
-  /** Fields, if the question needs any. */
-  children?: ReactNode;
-  confirmLabel: string;
-  cancelLabel?: string;
-  danger?: boolean;
-  busy?: boolean;
-  onConfirm: () => void;
-  onClose: () => void;
+interface Props extends DialogProps {
+  /** What was typed is still there when the dialog opens again, so closing needs no question. */
+  keepsText?: boolean;
 }
 
-export function Dialog({
-  visible,
-  title,
-  message,
-  children,
-  confirmLabel,
-  cancelLabel,
-  danger,
-  busy,
-  onConfirm,
-  onClose,
-}: Props): ReactElement | null {
-  const { t } = useTranslation();
-  if (!visible) return null;
-
+/** Once one of its text fields has been typed in, it asks before it closes. */
+export function Dialog({ keepsText, children, onClose, ...panel }: Props): ReactElement {
+  const { close, guard } = useTypingGuard(panel.visible && !keepsText, onClose);
   return (
-    <Overlay label={title} position="center" onClose={onClose} style={styles.dialog}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <Text variant="figure" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        {message ? <Text color={colors.grey}>{message}</Text> : null}
-        {children}
-      </ScrollView>
-      <View style={styles.buttons}>
-        <Button
-          variant="outlined"
-          color={colors.grey}
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={onClose}
-          style={styles.button}
-        />
-        <Button label={confirmLabel} danger={danger} busy={busy} onPress={onConfirm} style={styles.button} />
-      </View>
-    </Overlay>
+    <DialogPanel {...panel} onClose={close}>
+      {guard(children)}
+    </DialogPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: { maxWidth: sizes.dialog, borderRadius: radius.dialog },
-  content: { padding: spacing.xl, gap: spacing.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, padding: spacing.xl, paddingTop: 0 },
-  button: { flexGrow: 1 },
-});

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colors } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,6 @@ interface Props {
 }
 
 /** Always decoration: the control or text beside it carries the name. */
-export function Icon({ name, size = 20, color = colors.secondary }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.secondary }: Props): ReactElement {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

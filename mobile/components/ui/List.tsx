@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LastUpdated } from '@/components/outbox/LastUpdated';
 import { SavedAt } from '@/components/outbox/SavedAt';
 import { isNetworkError } from '@/services/api/ApiError';
 import { colors, radius, spacing } from '@/constants/theme';
@@ -35,12 +36,19 @@ interface Props<Item> {
   onClearFilters?: () => void;
   /** `cards` spaces the items apart; `rows` joins them into one card. */
   variant?: 'cards' | 'rows';
+  /** Always says when the data was last updated. Other lists say so only once they cannot be refreshed. */
+  dated?: boolean;
+  /** A few words before that time, such as a count. */
+  caption?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
   /** Room at the end for something that floats over the list. */
   bottomInset?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
+
+/** How far past each end of the screen rows are ready, in points. */
+const DRAW_DISTANCE = 120;
 
 function idOf(item: unknown): string {
   return (item as { id: string }).id;
@@ -56,6 +64,8 @@ export function List<Item>({
   filtered,
   onClearFilters,
   variant = 'cards',
+  dated,
+  caption,
   header,
   footer,
   bottomInset = 0,
@@ -101,8 +111,15 @@ export function List<Item>({
       keyExtractor={keyOf}
       ListHeaderComponent={
         <>
-          <SavedAt query={query} />
-          <View style={header ? styles.header : styles.top}>{header}</View>
+          {dated ? (
+            <View style={styles.captions}>
+              {caption}
+              <LastUpdated at={query?.fulfilledTimeStamp} />
+            </View>
+          ) : (
+            <SavedAt query={query} />
+          )}
+          <View style={header ? [styles.header, dated && styles.underCaptions] : !dated && styles.top}>{header}</View>
         </>
       }
       ListEmptyComponent={placeholder()}
@@ -113,6 +130,9 @@ export function List<Item>({
           {footer}
         </View>
       }
+      // Spare rows are drawn again with every change of the data, though nobody sees them.
+      maxItemsInRecyclePool={0}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
@@ -125,6 +145,16 @@ export function List<Item>({
 
 const styles = StyleSheet.create({
   top: { height: spacing.lg },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  underCaptions: { paddingTop: 0 },
   header: { padding: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.md },
   card: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

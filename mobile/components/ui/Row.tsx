@@ -18,6 +18,8 @@ interface Props {
   right?: ReactNode;
   /** Makes the row one of a set of choices, tinted and ticked when true. */
   selected?: boolean;
+  /** Any number of the choices may be selected, so the row is a checkbox and not a radio. */
+  multiple?: boolean;
   danger?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -31,12 +33,14 @@ export function Row({
   left,
   right,
   selected,
+  multiple,
   danger,
   onPress,
   accessibilityLabel,
 }: Props): ReactElement {
   const accent = useAccent();
   const isChoice = selected !== undefined;
+  const choiceRole = multiple ? 'checkbox' : 'radio';
   const content = (
     <>
       {icon ? <IconDisc icon={icon} color={danger ? colors.danger : color} /> : left}
@@ -50,7 +54,8 @@ export function Row({
           </Text>
         ) : null}
       </View>
-      {selected && <Icon name="checkmark-circle" size={22} color={accent} />}
+      {selected && <Icon name={multiple ? 'checkbox' : 'checkmark-circle'} size={22} color={accent} />}
+      {multiple && !selected && <Icon name="square-outline" size={22} color={colors.outline} />}
       {onPress && !right && !isChoice && !danger && <Icon name="chevron-forward" size={18} />}
     </>
   );
@@ -59,7 +64,7 @@ export function Row({
     <View style={[styles.row, selected && { backgroundColor: tint(accent) }]}>
       {onPress ? (
         <Touchable
-          role={isChoice ? 'radio' : 'button'}
+          role={isChoice ? choiceRole : 'button'}
           aria-checked={selected}
           aria-label={accessibilityLabel}
           onPress={() => onPress()}

@@ -7,6 +7,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useTypingGuard } from './useTypingGuard';
 
 interface Props {
   visible: boolean;
@@ -18,6 +19,8 @@ interface Props {
   /** False gives a sheet of full height, for a List of its own. */
   scroll?: boolean;
   padded?: boolean;
+  /** For a form that is lost with the sheet: once it has been typed in, closing asks first. */
+  dropsText?: boolean;
 }
 
 /** Rises from the bottom of a phone, and sits in the middle of a wide screen. */
@@ -29,31 +32,33 @@ export function Sheet({
   footer,
   scroll = true,
   padded = true,
+  dropsText = false,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const wide = useIsWide();
+  const { close, guard } = useTypingGuard(visible && dropsText, onClose);
   if (!visible) return null;
 
   return (
     <Overlay
       label={title}
       position={wide ? 'center' : 'bottom'}
-      onClose={onClose}
+      onClose={close}
       style={[styles.sheet, wide && styles.floating, !scroll && styles.fill, { paddingBottom: bottom }]}
     >
       <View style={styles.header}>
         <Text variant="figure" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
           {title}
         </Text>
-        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <IconButton icon="close" label={t('common.close')} onPress={close} />
       </View>
       {scroll ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padded ? styles.padded : styles.flush}>
-          {children}
+          {guard(children)}
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>{guard(children)}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Overlay>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { use, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/theme';
@@ -7,6 +7,7 @@ import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { inputStyles } from './inputStyles';
+import { TypingContext } from './typing';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
@@ -19,12 +20,14 @@ export function TextField({
   error,
   icon,
   secureTextEntry,
+  onChangeText,
   onFocus,
   onBlur,
   ...input
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const accent = useAccent();
+  const noteTyping = use(TypingContext);
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const ring = error ? colors.danger : accent;
@@ -49,6 +52,10 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           {...input}
           secureTextEntry={secureTextEntry && !revealed}
+          onChangeText={(text) => {
+            noteTyping();
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
