@@ -33,3 +33,9 @@ export const daysBetween = (from: string, to: string): number => (Date.parse(to)
 
 export const addDays = (date: string, days: number): string =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+/** A moment well inside a `YYYY-MM-DD` date of a zone, for a record that was given only its day. */
+export function middayIn(timeZone: string, date: string): Date {
+  const noonUtc = new Date(`${date}T12:00:00Z`);
+  return new Date(noonUtc.getTime() + (daysBetween(dateIn(timeZone, noonUtc), date) * DAY_MS) / 2);
+}

@@ -15,6 +15,8 @@ export const limits = {
   photoBytes: 15 * 1024 * 1024,
   photoPixels: 50_000_000,
   photosPerRecord: 10,
+  surveyQuestions: 100,
+  questionOptions: 50,
   name: 200,
   text: 5000,
 } as const;

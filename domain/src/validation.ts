@@ -48,6 +48,15 @@ export const fieldRules = {
   'in-future': 'This time is in the future.',
   'repeated-key': 'An earlier row has the same value. Keep one of them.',
   'several-outlets': 'Several outlets have this name. Give the back-office id of the one you mean.',
+  'entry-amount': 'Use an amount such as 12.50, with at most 15 digits before the point.',
+  'not-zero': 'The amount cannot be zero.',
+  positive: 'Only an adjustment can be negative.',
+  'date-or-time': 'Use a date written as YYYY-MM-DD, or an ISO 8601 time with a zone.',
+  'needs-link': 'Name the customer with linkId or linkExternalId.',
+  'unknown-invoice': 'This customer has no invoice with this reference.',
+  'reversal-amount': 'A reversal of this entry must be {{amount}}.',
+  repeated: 'Each one must differ from the others.',
+  number: 'Use a number, such as 12 or 2.5.',
   'not-allowed': 'This field does not apply here.',
 } as const;
 

@@ -22,6 +22,8 @@ export const sections = {
   products: { route: '/products', icon: 'cube-outline', color: colors.green, place: 'tab', sides: ['supplier'] },
   menu: { route: '/menu', icon: 'menu-outline', color: colors.green, place: 'tab', sides: both },
   programs: { route: '/programs', icon: 'gift-outline', color: colors.amber, place: 'business', sides: both },
+  debt: { route: '/debt', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['outlet'] },
+  ledger: { route: '/ledger', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['supplier'] },
   suppliers: {
     route: '/suppliers',
     icon: 'business-outline',

@@ -65,6 +65,26 @@ CREATE TABLE "installation" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" numeric(20, 2) NOT NULL,
+	"ref" text NOT NULL,
+	"due_date" date,
+	"posted_at" timestamp (3) with time zone NOT NULL,
+	"posted_on" date NOT NULL,
+	"invoice_ref" text,
+	"reverses_id" uuid,
+	"external_id" text,
+	"fingerprint" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_kind" CHECK ("ledger_entries"."kind" in ('invoice', 'payment', 'adjustment')),
+	CONSTRAINT "ledger_amount" CHECK ("ledger_entries"."amount" > 0 or ("ledger_entries"."amount" < 0 and "ledger_entries"."kind" = 'adjustment'))
+);
+--> statement-breakpoint
 CREATE TABLE "links" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -237,6 +257,7 @@ CREATE TABLE "uploads" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "categories" ADD CONSTRAINT "categories_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -258,6 +279,10 @@ CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes
 CREATE INDEX "changes_of_products" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."kind" = 'product';--> statement-breakpoint
 CREATE INDEX "changes_by_supplier" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_position" ON "changes" USING btree ("position") WHERE "changes"."position" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_by_supplier" ON "ledger_entries" USING btree ("supplier_id","posted_on","serial");--> statement-breakpoint
+CREATE INDEX "ledger_by_ref" ON "ledger_entries" USING btree ("link_id","ref");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_external_id" ON "ledger_entries" USING btree ("supplier_id","external_id") WHERE "ledger_entries"."external_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_reversed_once" ON "ledger_entries" USING btree ("reverses_id") WHERE "ledger_entries"."reverses_id" is not null;--> statement-breakpoint
 CREATE INDEX "links_by_supplier" ON "links" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_by_org" ON "invites" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_org" ON "members" USING btree ("org_id","created_at","user_id");--> statement-breakpoint

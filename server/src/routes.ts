@@ -7,6 +7,7 @@ import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
 import { memberRoutes } from './features/members/routes';
 import { organizationRoutes } from './features/organizations/routes';
+import { ledgerRoutes } from './features/ledger/routes';
 import { linkRoutes } from './features/links/routes';
 import { orderRoutes } from './features/orders/routes';
 import { productRoutes } from './features/products/routes';
@@ -28,5 +29,6 @@ export const routes: Route[] = [
   ...productRoutes,
   ...programRoutes,
   ...orderRoutes,
+  ...ledgerRoutes,
   ...exportRoutes,
 ];

@@ -32,6 +32,7 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="product/[id]" />
           <Stack.Screen name="suppliers" />
           <Stack.Screen name="usual-items" />
+          <Stack.Screen name="debt" />
           <Stack.Screen name="first-supplier" />
         </Stack.Protected>
         <Stack.Protected guard={side === 'supplier'}>
@@ -42,6 +43,11 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="outlet/[id]" />
           <Stack.Screen name="staff" />
           <Stack.Screen name="phoned-order" />
+          <Stack.Screen name="ledger" />
+          <Stack.Screen name="balance/[id]" />
+          <Stack.Protected guard={isAdmin}>
+            <Stack.Screen name="ledger-entry" />
+          </Stack.Protected>
         </Stack.Protected>
       </Stack.Protected>
       <Stack.Protected guard={status === 'onboarding' && !mayResetPassword}>

@@ -5,6 +5,7 @@ import { catalogue } from './catalogue';
 import { common } from './common';
 import { errors } from './errors';
 import { home } from './home';
+import { ledger } from './ledger';
 import { links } from './links';
 import { menu } from './menu';
 import { onboarding } from './onboarding';
@@ -29,6 +30,7 @@ export const en = {
   errors,
   fieldRules,
   home,
+  ledger,
   links,
   menu,
   onboarding,

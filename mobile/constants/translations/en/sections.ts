@@ -6,6 +6,8 @@ export const sections = {
   products: 'Products',
   menu: 'Menu',
   programs: 'Programs',
+  debt: 'Debt',
+  ledger: 'Ledger',
   suppliers: 'Suppliers',
   outlets: 'Outlets',
   categories: 'Categories',

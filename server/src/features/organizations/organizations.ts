@@ -13,6 +13,7 @@ import { lockOrganization } from '../../platform/database/lockOrganization';
 import { logChange } from '../../platform/logChange';
 import { ownAudience } from '../../platform/ownAudience';
 import { found, invalidField, Refusal } from '../../platform/Refusal';
+import { ledgerEntries } from '../../schema/ledger';
 import { links } from '../../schema/links';
 import { orderSequenceOf } from '../../schema/orders';
 import { organizationColumns, organizations } from '../../schema/organizations';
@@ -68,14 +69,12 @@ export function createOrganization(outer: Context<Person>, input: NewOrganizatio
 }
 
 async function assertCurrencyFree({ db, caller }: Context): Promise<void> {
-  // This lock waits for a product that is being added.
+  // This lock waits for a product or an entry that is being added.
   await lockOrganization(db, caller.orgId);
-  const [product] = await db
-    .select({ id: products.id })
-    .from(products)
-    .where(eq(products.supplierId, caller.orgId))
-    .limit(1);
-  if (product) throw new Refusal('currency-fixed');
+  for (const table of [products, ledgerEntries]) {
+    const [priced] = await db.select({ id: table.id }).from(table).where(eq(table.supplierId, caller.orgId)).limit(1);
+    if (priced) throw new Refusal('currency-fixed');
+  }
 }
 
 /** An outlet's change is logged once for each of its suppliers, so that none learns of the others. */

@@ -1,0 +1,1 @@
+export { BalanceScreen as default } from '@/components/ledger/BalanceScreen';

@@ -1,0 +1,1 @@
+export { DebtScreen as default } from '@/components/ledger/DebtScreen';
