@@ -244,6 +244,12 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "upload_shares" (
+	"upload_id" uuid NOT NULL,
+	"org_id" uuid NOT NULL,
+	CONSTRAINT "upload_shares_upload_id_org_id_pk" PRIMARY KEY("upload_id","org_id")
+);
+--> statement-breakpoint
 CREATE TABLE "uploads" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"org_id" uuid,
@@ -251,6 +257,7 @@ CREATE TABLE "uploads" (
 	"purpose" text NOT NULL,
 	"width" integer NOT NULL,
 	"height" integer NOT NULL,
+	"digest" text NOT NULL,
 	"needed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -272,6 +279,7 @@ ALTER TABLE "programs" ADD CONSTRAINT "programs_supplier_id_organizations_id_fk"
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sell_in" ADD CONSTRAINT "sell_in_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "upload_shares" ADD CONSTRAINT "upload_shares_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "api_keys_by_supplier" ON "api_keys" USING btree ("supplier_id","created_at","id");--> statement-breakpoint

@@ -1,36 +1,43 @@
 import { IdParams } from '@sro/domain/fields';
 import { ImageQuery, Upload, UploadQuery } from '@sro/domain/uploads/schemas';
-import { anyone, member, signedIn } from '../../platform/http/access';
+import { anyone, signedIn } from '../../platform/http/access';
 import { readSentFile } from '../../platform/http/readSentFile';
 import { creationRoute, route, type Route } from '../../platform/http/route';
+import { assertMayUpload } from './purposes';
 import { createUpload, readImage } from './service';
+
+const PUBLIC_CACHING = { 'cache-control': 'public, max-age=31536000, immutable' };
+/** The next person on the same browser has another token, and so is not served the copy. */
+const PRIVATE_CACHING = { 'cache-control': 'private, max-age=3600', vary: 'authorization' };
 
 export const uploadRoutes: Route[] = [
   creationRoute({
     url: '/uploads',
     summary: 'Upload a JPEG, PNG or WebP image',
-    // A logo is chosen during onboarding, before there is an organisation.
-    access: signedIn,
+    // Who may call it, and the scope that a key needs, follow from the purpose.
+    access: { ...signedIn, area: 'any' },
     query: UploadQuery,
     multipart: true,
     response: Upload,
-    errors: ['bad-request', 'too-large', 'not-an-image', 'no-organization', 'forbidden'],
+    errors: ['bad-request', 'too-large', 'not-an-image', 'no-organization', 'forbidden', 'missing-scope'],
     async handle(ctx, { query, request }) {
-      if (query.purpose !== 'logo') member({ side: 'supplier' }).admit(ctx.caller);
+      assertMayUpload(ctx.caller, query.purpose);
       return createUpload(ctx, query, await readSentFile(request));
     },
   }),
   route({
     method: 'GET',
     url: '/uploads/:id',
-    summary: 'Get an image or its thumbnail, as a JPEG',
+    summary:
+      'Get an image or its thumbnail, as a JPEG. Shelf, survey and chat photos are for the two organisations only',
     access: anyone,
     params: IdParams,
     query: ImageQuery,
     status: 200,
+    errors: ['not-signed-in', 'no-organization', 'missing-scope'],
     async handle(ctx, { params, query, reply }) {
-      const image = await readImage(ctx, params.id, query.size);
-      void reply.type('image/jpeg').header('cache-control', 'public, max-age=31536000, immutable');
+      const { image, isPrivate } = await readImage(ctx, params.id, query.size);
+      void reply.type('image/jpeg').headers(isPrivate ? PRIVATE_CACHING : PUBLIC_CACHING);
       return image;
     },
   }),
