@@ -21,6 +21,7 @@ import { scanning } from './scanning';
 import { sections } from './sections';
 import { settings } from './settings';
 import { staff } from './staff';
+import { stock } from './stock';
 
 export const en = {
   auth,
@@ -46,4 +47,5 @@ export const en = {
   sections,
   settings,
   staff,
+  stock,
 };
