@@ -35,6 +35,8 @@ test('a supplier publishes a product at a typed price, then edits, archives and 
   await button(page, 'Category: No category').click();
   await button(page, 'New category').click();
   await field(page, 'Category name').fill('Hot drinks');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
@@ -48,7 +50,18 @@ test('a supplier publishes a product at a typed price, then edits, archives and 
 
   await button(page, /Green tea/).click();
   await field(page, 'Price (GBP)').fill('2,4');
-  await supplier.api.patch(`/products/${(await stored())?.id}`, { unit: 'tin' });
+  // A colleague saves while this save is on its way.
+  const { id } = (await stored())!;
+  await page.route(`**/products/${id}`, async (route) => {
+    if (route.request().method() === 'PATCH' && (await stored())?.unit !== 'tin') {
+      await supplier.api.patch(`/products/${id}`, { unit: 'tin', price: '3.00' });
+    }
+    await route.fallback();
+  });
+  await button(page, 'Save product').click();
+  await expect(page.getByText('Someone else changed this to “3.00”.')).toBeVisible();
+  await expect(field(page, 'Unit')).toHaveValue('tin');
+  expect((await stored())?.price).toBe('3.00');
   await button(page, 'Save product').click();
   await expect(button(page, /Green tea/)).toContainText('£2.40 / tin');
   expect((await stored())?.imageUrls).toHaveLength(1);
@@ -152,7 +165,7 @@ test('each cart outlasts a restart, shows what the supplier changed, and makes o
     .click();
   await page.getByTestId('react-native-paper-dates-save').click();
   await button(page, 'Place order').click();
-  await expect(page.getByText('Your total was £15.00 and is now £11.00.')).toBeVisible();
+  await expect(page.getByText('The total was £15.00 and is now £11.00.')).toBeVisible();
   await expect(page.getByText('Was £10.00', { exact: true })).toBeVisible();
   await expect(page.getByText('No longer sold')).toBeVisible();
 

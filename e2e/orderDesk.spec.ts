@@ -1,7 +1,12 @@
+import type { Order } from '@sro/domain/orders/schemas';
 import { expect, test } from './support/fixtures';
 import { answer, cards, move, placedOrder, steps } from './support/orderScreens';
+import { pickDay } from './support/pickDay';
 
-test('100 orders are confirmed in 4 taps, with a result for each', async ({ given, openApp }) => {
+test('100 orders are confirmed in 4 taps, with a result for each, then shipped and delivered', async ({
+  given,
+  openApp,
+}) => {
   const { supplier, outlet, order, lines } = await placedOrder(given);
   await Promise.all(Array.from({ length: 99 }, () => given.order(outlet, supplier, lines)));
   const desk = await openApp(supplier, '/orders');
@@ -16,7 +21,13 @@ test('100 orders are confirmed in 4 taps, with a result for each', async ({ give
   await expect(results).toContainText(`No. ${order.number} · Corner ShopThis order has moved on`);
   expect(await supplier.api.get('/orders/counts')).toMatchObject({ submitted: 0, confirmed: 99 });
   await answer(desk, 'Done');
-  await expect(desk.getByRole('button', { name: 'Ship 99' })).toBeVisible();
+
+  for (const step of ['Ship 99', 'Deliver 99']) {
+    await desk.getByRole('button', { name: step }).click();
+    await answer(desk, step);
+    await desk.getByRole('dialog', { name: '99 of 99 orders done' }).getByRole('button', { name: 'Done' }).click();
+  }
+  await expect(desk.getByText('No open orders')).toBeVisible();
 });
 
 test('the outlet sees a short confirmation and a short delivery on the line', async ({ given, openApp }) => {
@@ -52,17 +63,29 @@ test('the outlet sees a short confirmation and a short delivery on the line', as
   await expect(desk.getByText('Time of delivery')).toBeHidden();
   await answer(desk, 'Save');
   await expect(desk.getByText('This field is required.')).toBeVisible();
+  const before = await supplier.api.get<Order>(`/orders/${order.id}`);
+  await pickDay(desk, 'Day of delivery', before.orderDate);
+  await answer(desk, 'Save');
+  await expect(desk.getByRole('dialog')).toBeHidden();
+  expect((await supplier.api.get<Order>(`/orders/${order.id}`)).deliveredAt).not.toBe(before.deliveredAt);
 });
 
 test('a desk works by keyboard, calls an order off and filters by date', async ({ given, openApp }) => {
-  const { supplier, order } = await placedOrder(given);
+  const { supplier, outlet, order: older, lines } = await placedOrder(given);
+  const order = await given.order(outlet, supplier, lines);
   const desk = await openApp(supplier, '/orders');
   await desk.setViewportSize({ width: 1280, height: 800 });
   await expect(desk.getByText('Choose an order')).toBeVisible();
-  await expect(cards(desk)).toHaveCount(1);
+  await expect(cards(desk)).toHaveCount(2);
 
-  await desk.keyboard.press('j');
-  await expect(steps(desk).first()).toBeVisible();
+  for (const key of 'jjr') await desk.keyboard.press(key);
+  await expect(desk.getByRole('dialog', { name: `Reject order ${older.number}?` })).toBeVisible();
+  await desk.keyboard.press('Escape');
+  await expect(desk.getByRole('dialog')).toBeHidden();
+  for (const key of 'kx') await desk.keyboard.press(key);
+  await expect(desk.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
+    new RegExp(`^Order ${order.number},`),
+  );
   await desk.keyboard.press('n');
   await expect(desk.getByRole('dialog', { name: `Confirm order ${order.number}?` })).toBeFocused();
   await desk.keyboard.press('Enter');
@@ -72,8 +95,12 @@ test('a desk works by keyboard, calls an order off and filters by date', async (
   await answer(desk, 'Call off');
   await expect(steps(desk).last()).toHaveText(/Cancelled.*Harbour Drinks.*Van broken/);
 
-  await desk.goto('/app/orders?to=2020-01-31');
+  await desk.getByRole('button', { name: 'Stop selecting' }).click();
+  await desk.getByRole('button', { name: 'Filter by date' }).click();
+  await pickDay(desk, 'To', '2020-01-31');
   await expect(desk.getByText('Nothing matches')).toBeVisible();
-  await desk.goto('/app/orders?from=2020-01-31');
-  await expect(cards(desk)).toHaveAccessibleName(/Cancelled/);
+  await answer(desk, 'Clear To');
+  await pickDay(desk, 'From', '2020-01-31');
+  await answer(desk, 'Done');
+  await expect(cards(desk)).toHaveText([/Cancelled/, /Submitted/]);
 });

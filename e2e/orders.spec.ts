@@ -35,11 +35,14 @@ test('acceptance check 4: rejecting needs a reason, which the outlet sees', asyn
   await expect(steps(shop)).toHaveText([/Submitted/, /Rejected.*Reason: Out of stock until March/]);
 });
 
-test('a desk filters by outlet and takes an order to delivered beside its list', async ({ given, openApp }) => {
+test('staff filter by outlet and take an order to delivered, without the actions of an admin', async ({
+  given,
+  openApp,
+}) => {
   const { supplier, order, lines } = await placedOrder(given);
   const kiosk = await given.outlet({ name: 'Station Kiosk' });
   await given.link(supplier, kiosk);
-  const desk = await openApp(supplier, '/orders?status=submitted');
+  const desk = await openApp(await given.member(supplier, 'staff', { name: 'Tom Reyes' }), '/orders?status=submitted');
   await desk.setViewportSize({ width: 1280, height: 800 });
   await expect(cards(desk)).toHaveCount(1);
   await given.order(kiosk, supplier, lines);
@@ -58,13 +61,16 @@ test('a desk filters by outlet and takes an order to delivered beside its list',
   await desk.getByRole('button', { name: 'Confirm, order' }).last().click();
   await answer(desk, 'Confirm order');
   await expect(cards(desk)).toHaveCount(0);
+  await expect(steps(desk).nth(1)).toHaveText(/Confirmed.*Tom Reyes/);
+  await expect(desk.getByRole('button', { name: 'Call off this order' })).toBeHidden();
   await move(desk, 'Mark as shipping', 'Yes, shipping');
   await move(desk, 'Mark as delivered', 'Yes, delivered');
-  await expect(steps(desk).last()).toHaveText(/Delivered.*Priya Nair, Harbour Drinks/);
+  await expect(steps(desk).last()).toHaveText(/Delivered.*Tom Reyes, Harbour Drinks/);
+  await expect(desk.getByRole('button', { name: 'Correct the delivery time' })).toBeHidden();
   expect(await supplier.api.get(`/orders/${order.id}`)).toMatchObject({ status: 'delivered' });
 });
 
-test('a lost connection offers a retry, and a refused change reloads the order', async ({ given, openApp }) => {
+test('a lost connection offers a retry, and a refusal reloads what was out of date', async ({ given, openApp }) => {
   const { supplier, outlet, order } = await placedOrder(given);
   const shop = await openApp(outlet);
   // With no live updates, only the refusal can bring the new status.
@@ -79,6 +85,12 @@ test('a lost connection offers a retry, and a refused change reloads the order',
   await expect(shop.getByText('This order has moved on')).toBeVisible();
   await expect(steps(shop).nth(1)).toHaveText(/Confirmed.*Priya Nair/);
   await expect(shop.getByRole('button', { name: 'Cancel order' })).toHaveCount(0);
+
+  await shop.getByRole('button', { name: /^Order again/ }).click();
+  await expect(shop.getByRole('button', { name: 'Place order' })).toBeEnabled();
+  await supplier.api.patch(`/organizations/${supplier.organization.id}`, { minOrderTotal: '50.00' });
+  await answer(shop, 'Place order');
+  await expect(shop.getByText('Add £20.00 more to reach the minimum order of £50.00.')).toBeVisible();
 });
 
 test('a long order draws only the lines in view, and can be searched', async ({ given, openApp }) => {

@@ -17,7 +17,7 @@ test('a supplier runs an accumulation program, and both sides follow the progres
   await desk.getByRole('button', { name: 'Save' }).click();
   await expect(desk.getByRole('alert').filter({ hasText: /product/ })).toBeVisible();
   await desk.getByRole('button', { name: 'Choose products' }).click();
-  await desk.getByRole('radio', { name: /^Sparkling water/ }).click();
+  await desk.getByRole('checkbox', { name: /^Sparkling water/ }).click();
   await desk.getByRole('button', { name: 'Done (1 chosen)' }).click();
   await desk.getByRole('button', { name: 'Save' }).click();
   await expect(desk.getByText('No registrations yet')).toBeVisible();
@@ -40,6 +40,9 @@ test('a supplier runs an accumulation program, and both sides follow the progres
 
   await desk.getByRole('button', { name: 'Edit program' }).click();
   await desk.getByRole('textbox', { name: 'Target (units)' }).fill('80');
+  const [program] = await supplier.api.list<Program>('/programs');
+  await supplier.api.patch(`/programs/${program!.id}`, { rewardText: 'A parasol' });
+  await expect(desk.getByRole('textbox', { name: 'Reward' })).toHaveValue('A parasol');
   await desk.getByRole('button', { name: 'Save' }).click();
   await expect(desk.getByText('40 of 80 delivered')).toBeVisible();
   await expect(shop.getByText('40 of 80 delivered')).toBeVisible();
@@ -48,9 +51,12 @@ test('a supplier runs an accumulation program, and both sides follow the progres
 test('acceptance check 6: Register is disabled for a program whose end date has passed', async ({ given, openApp }) => {
   const { supplier, outlet } = await given.linkedPair();
   const terms = { type: 'reward', title: 'Last winter', body: '', status: 'active', productIds: [] };
-  const program = await supplier.api.post<Program>('/programs', { ...terms, start: '2020-01-01', end: '2020-01-31' });
-  const shop = await openApp(outlet, `/program/${program.id}`);
+  await supplier.api.post('/programs', { ...terms, title: 'This year', start: '2020-01-01', end: '2999-12-31' });
+  await supplier.api.post('/programs', { ...terms, start: '2020-01-01', end: '2020-01-31' });
+  const shop = await openApp(outlet, '/programs');
+  await expect(shop.getByRole('button', { name: /This year|Last winter/ })).toHaveText([/This year/, /Last winter/]);
 
+  await shop.getByRole('button', { name: /Last winter/ }).click();
   await expect(shop.getByRole('button', { name: 'Register' })).toBeDisabled();
   await expect(shop.getByText('This program has ended, so registration is closed.')).toBeVisible();
 });

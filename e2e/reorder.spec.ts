@@ -57,22 +57,26 @@ test('usual items go into the cart at their usual quantity', async ({ given, ope
   await expect(page.getByRole('button', { name: 'Open cart: 2 products, £110.00' })).toBeVisible();
 });
 
-test('a supplier enters a phoned-in order, and is told of a price that rose meanwhile', async ({ given, openApp }) => {
+test("a supplier enters a phoned-in order at the outlet's discount, and is told of a price that rose meanwhile", async ({
+  given,
+  openApp,
+}) => {
   const { supplier, outlet } = await given.linkedPair();
   const water = await given.product(supplier);
+  await given.discount(supplier, outlet, { productIds: [water.id], discountPct: 10 });
   const page = await openApp(supplier);
 
   await page.getByRole('button', { name: 'Enter an order' }).click();
   await page.getByRole('button', { name: /Corner Shop/ }).click();
   await page.getByRole('textbox', { name: 'Quantity of Sparkling water' }).fill('5');
-  await page.getByRole('button', { name: 'Review 1 product, £50.00' }).click();
+  await page.getByRole('button', { name: 'Review 1 product, £45.00' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Back door');
   await supplier.api.patch(`/products/${water.id}`, { price: '12.00' });
   await page.getByRole('button', { name: 'Place order' }).click();
-  await expect(page.getByText('Was £10.00')).toBeVisible();
-  await page.getByRole('button', { name: 'Place order' }).click();
+  await expect(page.getByText('The total was £45.00 and is now £54.00.')).toBeVisible();
+  await page.getByRole('button', { name: 'Accept changes and place order' }).click();
 
   await expect(page.getByRole('heading', { name: /^Order \S*\d/ })).toBeVisible();
   await expect(page.getByText('Back door')).toBeVisible();
-  expect(await outlet.api.list('/orders')).toMatchObject([{ total: '60.00', status: 'submitted' }]);
+  expect(await outlet.api.list('/orders')).toMatchObject([{ total: '54.00', status: 'submitted' }]);
 });

@@ -21,7 +21,10 @@ async function holdBarcodeToCamera(page: Page): Promise<void> {
   }; undefined`);
 }
 
-test('a supplier scans a barcode into a product, and an outlet finds the product by it', async ({ given, openApp }) => {
+test('a supplier scans a barcode into a product, and an outlet finds the product by it with no signal', async ({
+  given,
+  openApp,
+}) => {
   const { supplier, outlet } = await given.linkedPair();
   const { id } = await given.product(supplier);
   await given.product(supplier, { name: 'Orange juice' });
@@ -30,6 +33,7 @@ test('a supplier scans a barcode into a product, and an outlet finds the product
     openApp(outlet, '/catalogue'),
   ]);
 
+  const decoder = shop.waitForResponse(/\.wasm$/);
   await holdBarcodeToCamera(desk);
   await desk.getByRole('button', { name: 'Scan a barcode' }).click();
   await expect(desk.getByRole('textbox', { name: /^Barcode/ })).toHaveValue(barcode);
@@ -37,6 +41,8 @@ test('a supplier scans a barcode into a product, and an outlet finds the product
   await expect.poll(async () => (await supplier.api.get<Product>(`/products/${id}`)).barcode).toBe(barcode);
 
   await expect(shop.getByText('Orange juice')).toBeVisible();
+  await (await decoder).finished();
+  await shop.context().setOffline(true);
   await shop.getByRole('button', { name: 'Scan a barcode' }).click();
   await expect(shop.getByText(/type the number under the barcode/i)).toBeVisible();
   await shop.getByRole('button', { name: 'Close' }).click();

@@ -1,6 +1,7 @@
 import type { Order } from '@sro/domain/orders/schemas';
 import type { NewOrganization } from '@sro/domain/organizations/schemas';
 import type { NewProduct, Product } from '@sro/domain/products/schemas';
+import type { Program, ProgramRegistration } from '@sro/domain/programs/schemas';
 import { randomUUID } from 'node:crypto';
 import { addMember, createOwner, link, register } from '../../tools/support/people';
 import type { Account, Member, Person } from '../../tools/support/people';
@@ -35,6 +36,26 @@ export class Given {
   product(supplier: Member, fields: Partial<NewProduct> = {}): Promise<Product> {
     const sku = randomUUID().slice(0, 8);
     return supplier.api.post('/products', { sku, name: 'Sparkling water', unit: 'case', price: '10.00', ...fields });
+  }
+
+  /** A running promotion that the outlet is approved for. */
+  async discount(
+    supplier: Member,
+    outlet: Member,
+    terms: Pick<Program, 'productIds' | 'discountPct'>,
+  ): Promise<Program> {
+    const fields = {
+      type: 'promotion',
+      title: 'Ten off',
+      body: '',
+      status: 'active',
+      start: '2000-01-01',
+      end: '2999-12-31',
+    };
+    const program = await supplier.api.post<Program>('/programs', { ...fields, ...terms });
+    const { id } = await outlet.api.post<ProgramRegistration>(`/programs/${program.id}/registrations`, {});
+    await supplier.api.patch(`/registrations/${id}`, { status: 'approved' });
+    return program;
   }
 
   order(outlet: Member, supplier: Member, lines: { productId: string; qty: number }[], fields = {}): Promise<Order> {

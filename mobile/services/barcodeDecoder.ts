@@ -1,2 +1,4 @@
 /** A phone's decoder is built in. */
 export function prepareBarcodeDecoder(): void {}
+
+export function keepBarcodeDecoder(): void {}

@@ -1,4 +1,4 @@
-import { prepareZXingModule } from 'barcode-detector';
+import { prepareZXingModule, purgeZXingModule } from 'barcode-detector';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
 const overrides = { locateFile: (): string => decoderUrl };
@@ -6,4 +6,14 @@ const overrides = { locateFile: (): string => decoderUrl };
 /** Points the browser's decoder at our own copy, which it would otherwise fetch from a CDN. */
 export function prepareBarcodeDecoder(): void {
   prepareZXingModule({ overrides });
+}
+
+/** Fetches the decoder ahead of the first scan, which may come with no signal. */
+export function keepBarcodeDecoder(): void {
+  if ('BarcodeDetector' in globalThis) return;
+  prepareZXingModule({ overrides, fireImmediately: true }).catch(() => {
+    // The library would remember the failure, and no later scan would try again.
+    purgeZXingModule();
+    prepareBarcodeDecoder();
+  });
 }

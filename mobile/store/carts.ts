@@ -55,7 +55,7 @@ export function withLine(cart: Cart, line: CartLine): CartLine[] {
   return cart.lines.every(isOther) ? [...cart.lines, line] : cart.lines.map((old) => (isOther(old) ? old : line));
 }
 
-export function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
+function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
   const prices = new Map(requote.lines.map((line) => [line.productId, line.unitPrice]));
   const archived = new Set(requote.archivedProductIds);
   return lines.map((line) => {
@@ -64,6 +64,12 @@ export function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
     const isSame = parseAmount(unitPrice) === parseAmount(line.unitPrice);
     return isSame ? line : { ...line, unitPrice, previousPrice: line.unitPrice };
   });
+}
+
+/** What a refusal for changed prices or products does to a cart. */
+export function requoted(cart: Cart, requote: Requote, previousTotal: string): Partial<Cart> {
+  const quotedDiscounts = Object.fromEntries(requote.lines.map((line) => [line.productId, line.discountPct]));
+  return { lines: requoteLines(cart.lines, requote), previousTotal, quotedDiscounts };
 }
 
 function joined(earlier: Cart, later: Cart): Cart {
@@ -115,12 +121,7 @@ export const carts = createSlice({
     },
     orderRequoted(state, { payload }: CartAction<{ requote: Requote; previousTotal: string }>) {
       const { supplierId, requote, previousTotal } = payload;
-      const quotedDiscounts = Object.fromEntries(requote.lines.map((line) => [line.productId, line.discountPct]));
-      revise(state, supplierId, (cart) => ({
-        lines: requoteLines(cart.lines, requote),
-        previousTotal,
-        quotedDiscounts,
-      }));
+      revise(state, supplierId, (cart) => requoted(cart, requote, previousTotal));
     },
     /** `multiples` has the order multiples, by product, that the refusal named. */
     orderRefused(state, { payload }: CartAction<{ multiples: Record<string, number> }>) {

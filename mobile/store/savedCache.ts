@@ -28,7 +28,10 @@ function ownerOf({ session: { profile } }: RootState): string | undefined {
 }
 
 /** For a `queryFn` that builds on its own last answer, which after a restart is only on disk. */
-export async function lastAnswer<Data>({ getState, queryCacheKey = '' }: BaseQueryApi): Promise<Data | undefined> {
+export async function lastAnswer<Data>({
+  getState,
+  queryCacheKey = '',
+}: Pick<BaseQueryApi, 'getState' | 'queryCacheKey'>): Promise<Data | undefined> {
   const state = getState() as RootState;
   const inMemory = state.api.queries[queryCacheKey]?.data;
   return (inMemory ?? (await loadAnswer(`${ownerOf(state)}/${queryCacheKey}`).catch(() => undefined))?.data) as

@@ -37,7 +37,7 @@ export const Program = z.object({
   rewardText: z.string().nullable(),
   productIds: z.array(id),
   status: z.enum(programStatuses),
-  /** The calling outlet's own. Null for the supplier. */
+  /** The calling outlet's own. A supplier gets that of the outlet that its list names, or null. */
   registration: ProgramRegistration.nullable(),
   createdAt: time,
 });
@@ -68,7 +68,12 @@ export const NewProgram = ProgramFields.extend({ id: id.optional() })
   });
 export type NewProgram = z.infer<typeof NewProgram>;
 
-export const ProgramQuery = PageQuery.extend({ supplierId: id.optional(), status: z.enum(programStatuses).optional() });
+export const ProgramQuery = PageQuery.extend({
+  supplierId: id.optional(),
+  /** For a supplier: whose registration each program carries. */
+  outletId: id.optional(),
+  status: z.enum(programStatuses).optional(),
+});
 export type ProgramQuery = z.infer<typeof ProgramQuery>;
 
 export const NewRegistration = z.strictObject({ id: id.optional() });

@@ -12,7 +12,7 @@ import { formatMoney } from '@/utils/format';
 interface Props {
   cart: Cart;
   priced: Priced<CartLine>;
-  supplier: Link['supplier'];
+  supplier: Pick<Link['supplier'], 'currency' | 'minOrderTotal'>;
   busy: boolean;
   onPlace: () => void;
 }

@@ -1,13 +1,19 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useSavedCatalogueQuery } from '@/services/api/catalogue';
 import { useCategoriesQuery } from '@/services/api/categories';
 import { useAllLinksQuery } from '@/services/api/links';
+import { useUsualItemsQuery } from '@/services/api/usualItems';
+import { keepBarcodeDecoder } from '@/services/barcodeDecoder';
 import { useOffers } from './useOffers';
 
 function Kept({ supplierId }: { supplierId: string }): null {
-  useSavedCatalogueQuery(supplierId);
+  const products = useSavedCatalogueQuery(supplierId).currentData?.products;
   useCategoriesQuery({ supplierId });
   useOffers(supplierId);
+  useUsualItemsQuery(supplierId);
+  useEffect(() => {
+    if (products?.some(({ barcode }) => barcode)) keepBarcodeDecoder();
+  }, [products]);
   return null;
 }
 

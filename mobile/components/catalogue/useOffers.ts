@@ -21,8 +21,9 @@ function offersOf(programs: Program[], today: string): Offers {
   return { programsOf: (id) => byProduct.get(id) ?? [], discountOf: discountFinder(approved, today) };
 }
 
-export function useOffers(supplierId: string): Offers {
-  const { currentData: programs } = useAllProgramsQuery({ supplierId, status: 'active' });
+/** An outlet gets its own. A supplier that takes an order down names the outlet. */
+export function useOffers(supplierId: string, outletId?: string): Offers {
+  const { currentData: programs } = useAllProgramsQuery({ supplierId, outletId, status: 'active' });
   const timeZone = programs?.[0]?.timeZone;
   const today = timeZone ? dateIn(timeZone, new Date()) : '';
   return useMemo(() => offersOf(programs ?? [], today), [programs, today]);

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatalogueKeeper } from '@/components/catalogue/CatalogueKeeper';
+import { OrderKeeper } from '@/components/orders/OrderKeeper';
 import { sectionsAt } from '@/constants/sections';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
@@ -16,6 +17,7 @@ export function SectionTabs(): ReactElement {
   return (
     <>
       {side === 'outlet' && <CatalogueKeeper />}
+      <OrderKeeper />
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
         tabBar={(props) => <TabBar {...props} tabs={offered} rail={wide} />}

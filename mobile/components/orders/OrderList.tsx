@@ -5,15 +5,15 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
 import { sections } from '@/constants/sections';
 import type { Selection } from '@/hooks/useSelection';
 import { useSession } from '@/hooks/useSession';
-import { useOrdersInfiniteQuery } from '@/services/api/orders';
-import { itemsOf } from '@/services/api/pagedList';
 import { MoveButtons, type Move } from './MoveButtons';
 import { OrderCard } from './OrderCard';
 import { useDeskKeys } from './useDeskKeys';
 import type { ListFilters, OrderView } from './useOrderFilters';
+import { useOrderList } from './useOrderList';
 
 interface Props {
   filters: ListFilters;
@@ -40,9 +40,9 @@ function useEmptyState(view: OrderView): EmptyStateProps {
 
 export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Props): ReactElement {
   const { side } = useSession();
-  const query = useOrdersInfiniteQuery(filters.request);
+  const { t } = useTranslation();
+  const { orders, query, isPartial } = useOrderList(filters.request);
   const empty = useEmptyState(filters.view);
-  const orders = itemsOf(query.currentData);
   const list = useRef<FlashListRef<OrderSummary>>(null);
   const hasButtons = side === 'supplier' && !selection.isOn;
   useDeskKeys({
@@ -64,6 +64,7 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
       items={orders}
       query={query}
       dated
+      header={isPartial && <Notice message={t('orders.savedOnly')} />}
       empty={empty}
       filtered={filters.isNarrowed || filters.status !== undefined}
       onClearFilters={filters.clear}

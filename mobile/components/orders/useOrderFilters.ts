@@ -31,6 +31,11 @@ export interface ListFilters {
   clear: () => void;
 }
 
+const viewStatuses = { open: openStatuses, history: closedStatuses };
+
+/** What a view asks for when nothing narrows it. */
+export const viewRequest = (view: OrderView): OrderFilters => ({ status: viewStatuses[view].join(',') });
+
 const change = (params: Params): void => router.setParams(params);
 
 /** The filters live in the route, so that Home and other screens can link to a filtered list. */
@@ -47,7 +52,7 @@ export function useOrderFilters(): ListFilters {
   const partyId = id.safeParse(params[partyKey]).data;
   const isHistory = status ? closedStatuses.includes(status) : params.view === 'history';
   const view = isHistory ? 'history' : 'open';
-  const statuses = hasDays ? orderStatuses : { open: openStatuses, history: closedStatuses }[view];
+  const statuses = hasDays ? orderStatuses : viewStatuses[view];
 
   return {
     view,

@@ -19,7 +19,7 @@ interface Props {
   onReview: () => void;
 }
 
-export function ProductsStep({ order: { draft, currency, subtotal, setLine }, onBack, onReview }: Props): ReactElement {
+export function ProductsStep({ order: { draft, currency, priced, setLine }, onBack, onReview }: Props): ReactElement {
   const { t } = useTranslation();
   const { filters, toolbar, listProps } = useProductFilters();
   const query = useProductsInfiniteQuery({ ...filters, archived: false });
@@ -50,7 +50,7 @@ export function ProductsStep({ order: { draft, currency, subtotal, setLine }, on
       footer={
         count > 0 && (
           <Button
-            label={t('phonedOrder.review', { count, total: formatMoney(subtotal, currency) })}
+            label={t('phonedOrder.review', { count, total: formatMoney(priced.total, currency) })}
             onPress={onReview}
           />
         )

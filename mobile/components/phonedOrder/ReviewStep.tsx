@@ -1,27 +1,23 @@
 import { dateIn } from '@sro/domain/dates';
 import { limits } from '@sro/domain/limits';
-import { checkQuantity, priceLines } from '@sro/domain/orders/pricing';
+import { priceLines } from '@sro/domain/orders/pricing';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CartFooter } from '@/components/cart/CartFooter';
 import { CartLineRow } from '@/components/cart/CartLineRow';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { List } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useSession } from '@/hooks/useSession';
-import { orderableLines } from '@/store/carts';
-import { formatMoney } from '@/utils/format';
 import type { PhonedOrder } from './usePhonedOrder';
 
 export function ReviewStep({ order, onBack }: { order: PhonedOrder; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
-  const timeZone = useSession().organization?.timeZone ?? 'UTC';
-  const { draft, currency, subtotal, busy, change, setLine, place } = order;
-  const lines = orderableLines(draft);
-  const misfit = lines.find((line) => checkQuantity(line.qty, line.orderMultiple));
+  const { organization } = useSession();
+  const timeZone = organization?.timeZone ?? 'UTC';
+  const { draft, currency, priced, discountOf, busy, change, setLine, place } = order;
+  const terms = { currency, minOrderTotal: organization?.minOrderTotal ?? null };
 
   return (
     <Screen
@@ -30,22 +26,7 @@ export function ReviewStep({ order, onBack }: { order: PhonedOrder; onBack: () =
       subtitle={draft.outlet?.name}
       back={onBack}
       scroll={false}
-      footer={
-        <>
-          {draft.wasRequoted && <Notice tone="warning" message={t('phonedOrder.changed')} />}
-          {misfit && <Notice tone="danger" message={t('cart.misfit', { name: misfit.name })} />}
-          <Text variant="title" tabular>
-            {t('phonedOrder.subtotal', { total: formatMoney(subtotal, currency) })}
-          </Text>
-          <Text variant="caption">{t('phonedOrder.discounts')}</Text>
-          <Button
-            label={t('cart.place')}
-            busy={busy}
-            disabled={lines.length === 0 || misfit !== undefined}
-            onPress={place}
-          />
-        </>
-      }
+      footer={<CartFooter cart={draft} priced={priced} supplier={terms} busy={busy} onPlace={place} />}
     >
       <List
         variant="rows"
@@ -57,7 +38,7 @@ export function ReviewStep({ order, onBack }: { order: PhonedOrder; onBack: () =
             key={line.productId}
             line={line}
             lineTotal={priceLines([line], currency).subtotal}
-            discountPct={null}
+            discountPct={discountOf(line.productId)}
             currency={currency}
             locked={busy}
             onQuantity={(qty) => setLine({ ...line, qty })}

@@ -1,23 +1,26 @@
 import type { Problem } from '@sro/domain/errors';
-import { priceLines } from '@sro/domain/orders/pricing';
+import type { Priced } from '@sro/domain/orders/pricing';
 import type { Order, Requote } from '@sro/domain/orders/schemas';
 import { useEffect, useRef, useState } from 'react';
+import { discountIn, priceCart } from '@/components/cart/priceCart';
+import { useOffers } from '@/components/catalogue/useOffers';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { usePlaceOrderMutation } from '@/services/api/orders';
-import { orderableLines, requoteLines, withLine, type Cart, type CartLine } from '@/store/carts';
+import { requoted, withLine, type Cart, type CartLine } from '@/store/carts';
 import { newId } from '@/utils/newId';
 
 interface Draft extends Cart {
-  orderId: string;
+  id: string;
   outlet?: { id: string; name: string };
-  wasRequoted?: boolean;
 }
 
 export interface PhonedOrder {
   draft: Draft;
   currency: string;
-  subtotal: string;
+  /** With the discounts of the programs that the outlet is approved for. */
+  priced: Priced<CartLine>;
+  discountOf: (productId: string) => number | null;
   placed?: Order;
   busy: boolean;
   change: (fields: Partial<Draft>) => void;
@@ -27,35 +30,35 @@ export interface PhonedOrder {
 
 /** An order that a supplier takes down for an outlet. Unchanged, it keeps its id, so sending it twice makes one order. */
 export function usePhonedOrder(): PhonedOrder {
-  const currency = useSession().organization?.currency ?? '';
+  const { organization } = useSession();
+  const currency = organization?.currency ?? '';
   const [placeOrder, { data: placed }] = usePlaceOrderMutation();
-  const [draft, setDraft] = useState<Draft>(() => ({ orderId: newId(), lines: [], note: '', requestedDate: null }));
-  const change = (fields: Partial<Draft>): void =>
-    setDraft({ ...draft, wasRequoted: false, ...fields, orderId: newId() });
-  const subtotalOf = (cart: Cart): string => priceLines(orderableLines(cart), currency).subtotal;
+  const [draft, setDraft] = useState<Draft>(() => ({ id: newId(), lines: [], note: '', requestedDate: null }));
+  const offers = useOffers(organization?.id ?? '', draft.outlet?.id);
+  const priced = priceCart(draft, offers.discountOf, currency);
+
+  function change(fields: Partial<Draft>): void {
+    const { outlet, lines, note, requestedDate } = draft;
+    setDraft({ outlet, lines, note, requestedDate, ...fields, id: newId() });
+  }
 
   // The retry toast can be tapped after the draft has been edited.
-  const latest = useRef(draft);
+  const latest = useRef({ draft, priced });
   useEffect(() => {
-    latest.current = draft;
+    latest.current = { draft, priced };
   });
 
   function send(): ReturnType<typeof placeOrder> {
-    const { orderId, outlet, note, requestedDate } = latest.current;
-    const lines = orderableLines(latest.current).map(({ productId, qty }) => ({ productId, qty }));
-    return placeOrder({
-      id: orderId,
-      outletId: outlet?.id,
-      lines,
-      note,
-      requestedDate,
-      expectedTotal: subtotalOf(latest.current),
-    });
+    const { id, outlet, note, requestedDate, sentTotal = latest.current.priced.total } = latest.current.draft;
+    const lines = latest.current.priced.lines.map(({ productId, qty }) => ({ productId, qty }));
+    // A second try repeats the first one's total, though the programs may have changed since.
+    setDraft((now) => ({ ...now, sentTotal }));
+    return placeOrder({ id, outletId: outlet?.id, lines, note, requestedDate, expectedTotal: sentTotal });
   }
 
   function onRefused(problem: Problem): boolean {
     if (problem.code !== 'price-changed' && problem.code !== 'product-archived') return false;
-    change({ lines: requoteLines(draft.lines, problem as Problem & Requote), wasRequoted: true });
+    change(requoted(draft, problem as Problem & Requote, draft.sentTotal ?? priced.total));
     return true;
   }
 
@@ -63,7 +66,8 @@ export function usePhonedOrder(): PhonedOrder {
   return {
     draft,
     currency,
-    subtotal: subtotalOf(draft),
+    priced,
+    discountOf: (productId) => discountIn(draft, offers.discountOf, productId),
     placed,
     busy,
     change,

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
+import { useMergedChanges } from '@/hooks/useMergedChanges';
 import { useSession } from '@/hooks/useSession';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useCreateProductMutation, useUpdateProductMutation } from '@/services/api/products';
@@ -21,11 +22,10 @@ import { changedFields, productForm, typedProduct } from './productForm';
 export function ProductEditor({ product }: { product: Product | undefined }): ReactElement {
   const { t } = useTranslation();
   const currency = useSession().organization?.currency ?? '';
-  const [opened] = useState(product);
   const [id] = useState(() => product?.id ?? newId());
   const [saved, setSaved] = useState(false);
   const [uploading, setUploading] = useState(false);
-  const form = useZodForm(productForm(currency), typedProduct(opened));
+  const form = useZodForm(productForm(currency), typedProduct(product));
   const { isDirty } = form.formState;
 
   // Leaves only after a render in which the guard has stood down.
@@ -51,11 +51,20 @@ export function ProductEditor({ product }: { product: Product | undefined }): Re
     },
   });
 
+  const busy = create.busy || update.busy;
+  useMergedChanges({
+    form,
+    stored: typedProduct(product),
+    version: product?.version,
+    quotable: ['name', 'sku', 'unit', 'price', 'barcode', 'orderMultiple'],
+    paused: busy || saved,
+  });
+
   function save(values: NewProduct): void {
-    if (!opened) return void create.run({ ...values, id });
-    const changes = changedFields(opened, values);
+    if (!product) return void create.run({ ...values, id });
+    const changes = changedFields(product, values);
     if (Object.keys(changes).length === 0) setSaved(true);
-    else void update.run({ ...changes, id });
+    else void update.run({ ...changes, id, ifMatch: product.version });
   }
 
   return (
@@ -66,7 +75,7 @@ export function ProductEditor({ product }: { product: Product | undefined }): Re
       footer={
         <Button
           label={t('products.save')}
-          busy={create.busy || update.busy}
+          busy={busy}
           disabled={uploading}
           onPress={() => void form.handleSubmit(save)()}
         />

@@ -8,6 +8,7 @@ import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
+import { useMergedChanges } from '@/hooks/useMergedChanges';
 import { useSession } from '@/hooks/useSession';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useCreateProgramMutation, useProgramQuery, useUpdateProgramMutation } from '@/services/api/programs';
@@ -32,16 +33,21 @@ function ProgramEditor({ program }: { program?: Program }): ReactElement {
   const { t } = useTranslation();
   const { organization } = useSession();
   const [id] = useState(() => program?.id ?? newId());
-  const form = useZodForm(TypedProgram, programValues(program, organization?.timeZone ?? 'UTC'));
+  const stored = programValues(program, organization?.timeZone ?? 'UTC');
+  const form = useZodForm(TypedProgram, stored);
   const [uploading, setUploading] = useState(false);
   const [isSaved, setSaved] = useState(false);
   const [createProgram] = useCreateProgramMutation();
   const [updateProgram] = useUpdateProgramMutation();
-  const { run, busy } = useAction((terms: NewProgram) => (program ? updateProgram : createProgram)({ ...terms, id }), {
+  const send = (terms: NewProgram): ReturnType<typeof createProgram | typeof updateProgram> =>
+    program ? updateProgram({ ...terms, id, ifMatch: program.version }) : createProgram({ ...terms, id });
+  const { run, busy } = useAction(send, {
     form,
     success: t('common.saved'),
     onDone: () => setSaved(true),
   });
+  const quotable = ['title', 'discountPct', 'targetQty'] as const;
+  useMergedChanges({ form, stored, version: program?.version, quotable, paused: busy || isSaved });
   // The field at fault may be out of view.
   const save = form.handleSubmit(run, () => toast.error(t('errors.invalid')));
 

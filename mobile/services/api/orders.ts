@@ -21,7 +21,7 @@ export type OrderFilters = Pick<OrderQuery, 'supplierId' | 'outletId' | 'from' |
 const providesTags = ['order', 'organization'] as const;
 const invalidatesTags = ['order'] as const;
 
-const ordersApi = api.injectEndpoints({
+export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     orders: build.infiniteQuery<Page<OrderSummary>, OrderFilters, Cursor>({
       ...pagedList<OrderFilters>('/orders'),

@@ -19,8 +19,8 @@ export const { useProductsInfiniteQuery, useProductQuery, useCreateProductMutati
         query: (data) => ({ url: '/products', method: 'POST', data }),
         invalidatesTags: ['product'],
       }),
-      updateProduct: build.mutation<Product, ProductPatch & { id: string }>({
-        query: ({ id, ...data }) => ({ url: `/products/${id}`, method: 'PATCH', data }),
+      updateProduct: build.mutation<Product, ProductPatch & { id: string; ifMatch?: number }>({
+        query: ({ id, ifMatch, ...data }) => ({ url: `/products/${id}`, method: 'PATCH', data, ifMatch }),
         invalidatesTags: ['product'],
       }),
     }),

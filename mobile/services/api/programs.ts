@@ -8,9 +8,9 @@ import type {
 } from '@sro/domain/programs/schemas';
 import { allPages } from './allPages';
 import { api } from './api';
-import { pagedList, type Cursor, type Page } from './pagedList';
+import type { Cursor, Page } from './pagedList';
 
-type Filters = Pick<ProgramQuery, 'supplierId' | 'status'>;
+type Filters = Pick<ProgramQuery, 'supplierId' | 'outletId' | 'status'>;
 
 // A program carries the outlet's own registration, and is seen through a link.
 const programTags = ['program', 'registration', 'link'] as const;
@@ -21,16 +21,11 @@ export const {
   useDecideRegistrationMutation,
   useJoinProgramMutation,
   useProgramQuery,
-  useProgramsInfiniteQuery,
   useRegistrationsInfiniteQuery,
   useUpdateProgramMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    programs: build.infiniteQuery<Page<Program>, Filters, Cursor>({
-      ...pagedList<Filters>('/programs'),
-      providesTags: programTags,
-    }),
-    /** Every page at once, for badges and the cart's discount. */
+    /** Every page at once, for the list, badges and the cart's discount. */
     allPrograms: build.query<Program[], Filters>({
       queryFn: (filters, _api, _options, fetchPage) => allPages<Program>(fetchPage, '/programs', filters),
       providesTags: programTags,
@@ -52,8 +47,8 @@ export const {
       query: (data) => ({ url: '/programs', method: 'POST', data }),
       invalidatesTags: ['program'],
     }),
-    updateProgram: build.mutation<Program, ProgramPatch & { id: string }>({
-      query: ({ id, ...data }) => ({ url: `/programs/${id}`, method: 'PATCH', data }),
+    updateProgram: build.mutation<Program, ProgramPatch & { id: string; ifMatch?: number }>({
+      query: ({ id, ifMatch, ...data }) => ({ url: `/programs/${id}`, method: 'PATCH', data, ifMatch }),
       invalidatesTags: ['program'],
     }),
     joinProgram: build.mutation<ProgramRegistration, { programId: string; id: string }>({

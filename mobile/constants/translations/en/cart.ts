@@ -18,7 +18,7 @@ export const cart = {
   place: 'Place order',
   acceptAndPlace: 'Accept changes and place order',
   placed: 'Order {{number}} placed',
-  changed: 'Not ordered yet: the supplier changed some products. Your total was {{before}} and is now {{after}}.',
+  changed: 'Not ordered yet: some products have changed. The total was {{before}} and is now {{after}}.',
   unanswered: 'No answer came, so this order may have arrived. Place it again unchanged: it will not be doubled.',
   was: 'Was {{price}}',
   archived: 'No longer sold',

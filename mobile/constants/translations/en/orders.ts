@@ -5,6 +5,7 @@ export const orders = {
   cardLabel: 'Order {{number}}, {{name}}, {{status}}, {{total}}',
   lineCount_one: '{{count}} product',
   lineCount_other: '{{count}} products',
+  savedOnly: 'With no connection, only the orders saved on this device are searched.',
   wantedOn: 'Wanted on {{date}}',
   status: {
     submitted: 'Submitted',

@@ -9,8 +9,5 @@ export const phonedOrder = {
   noProductsHint: 'Add products in the Products tab first.',
   review_one: 'Review {{count}} product, {{total}}',
   review_other: 'Review {{count}} products, {{total}}',
-  subtotal: 'Subtotal {{total}}',
   note: 'Note',
-  discounts: "The outlet's program discounts are taken off when you place the order.",
-  changed: 'Not ordered yet: some products have changed. Check the lines, then place it again.',
 };

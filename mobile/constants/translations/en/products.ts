@@ -2,7 +2,7 @@ export const products = {
   product: 'Product',
   search: 'Search name, SKU or barcode',
   count_one: '{{count}} product',
-  count_other: '{{count}} products',
+  count_other: '{{count, number}} products',
   countSoFar: 'More than {{count}} products',
   pricePer: '{{price}} / {{unit}}',
   perUnit: 'per {{unit}}',

@@ -62,6 +62,16 @@ test('an outlet sees no draft, and after its link ends only what it registered f
   expect(await register(joined)).toMatchObject(refusal(409, 'link-inactive'));
 });
 
+test("a supplier reads one outlet's registrations with its programs, and another outlet cannot", async () => {
+  const registration = await approvedProgram();
+  const other = await newOutlet(server);
+  await link(supplier, other);
+  const read = async (as, query) => (await as.ok(`GET /programs?${query}`)).items.map((one) => one.registration);
+  expect(await read(supplier, `outletId=${outlet.id}`)).toEqual([registration]);
+  expect(await read(supplier, `outletId=${other.id}`)).toEqual([null]);
+  expect(await read(other, `outletId=${outlet.id}`)).toEqual([null]);
+});
+
 test('an outlet registers once, and only while the program runs', async () => {
   for (const fields of [{ start: '2031-04-01' }, { end: '2031-03-30' }, { status: 'ended' }]) {
     expect(await register(await newProgram(supplier, fields))).toMatchObject(refusal(409, 'program-closed'));

@@ -1,6 +1,7 @@
-import type { Page, PageQuery } from '@sro/domain/fields';
+import type { Page } from '@sro/domain/fields';
 import type { Program, ProgramQuery } from '@sro/domain/programs/schemas';
 import { and, eq, inArray, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
 import { found } from '../../platform/Refusal';
@@ -16,28 +17,33 @@ function isVisibleTo({ side, orgId }: Member): SQL | undefined {
   return and(eq(links.outletId, orgId), ne(programs.status, 'draft'), isOpenOrJoined);
 }
 
-function pageOfPrograms({ db, caller }: Context, page: PageQuery, where: SQL | undefined): Promise<Page<Program>> {
+const registered = alias(organizations, 'registered');
+
+function pageOfPrograms({ db, caller }: Context, page: ProgramQuery, where: SQL | undefined): Promise<Page<Program>> {
+  const outletId = (caller.side === 'supplier' && page.outletId) || caller.orgId;
   const select = db
     .select({
       program: programs,
       supplierName: organizations.name,
       timeZone: sql<string>`${organizations.timeZone}`,
       own: registrations,
+      outletName: registered.name,
       progress: progressQty,
     })
     .from(programs)
     .innerJoin(organizations, eq(organizations.id, programs.supplierId))
     .leftJoin(links, and(eq(links.outletId, caller.orgId), eq(links.supplierId, programs.supplierId)))
-    .leftJoin(registrations, and(eq(registrations.outletId, caller.orgId), eq(registrations.programId, programs.id)));
+    .leftJoin(registrations, and(eq(registrations.outletId, outletId), eq(registrations.programId, programs.id)))
+    .leftJoin(registered, eq(registered.id, registrations.outletId));
   return paginate(select, page, {
     where: and(isVisibleTo(caller), where),
     by: [programs.createdAt, programs.id],
     key: ({ program }) => [program.createdAt, program.id],
     direction: 'desc',
-    view: ({ program, own, progress, ...supplier }) => ({
+    view: ({ program, own, outletName, progress, ...supplier }) => ({
       ...program,
       ...supplier,
-      registration: own && viewRegistration(own, { outletName: caller.organization.name, progressQty: progress }),
+      registration: own && viewRegistration(own, { outletName: outletName ?? '', progressQty: progress }),
     }),
   });
 }
