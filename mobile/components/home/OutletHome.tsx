@@ -2,6 +2,7 @@ import { openStatuses } from '@sro/domain/orders/statuses';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CountRequests } from '@/components/stock/CountRequests';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -31,6 +32,7 @@ export function OutletHome(): ReactElement {
           </Card>
         ) : (
           <>
+            <CountRequests />
             <Group title={t('home.suppliers')}>
               {links.slice(0, SUPPLIERS_SHOWN).map((link) => (
                 <SupplierCard key={link.id} link={link} />

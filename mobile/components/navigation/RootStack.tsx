@@ -32,6 +32,10 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="product/[id]" />
           <Stack.Screen name="suppliers" />
           <Stack.Screen name="usual-items" />
+          <Stack.Screen name="stock-count" />
+          <Stack.Screen name="display-report" />
+          <Stack.Screen name="suggested-order" />
+          <Stack.Screen name="stock-report/[id]" />
           <Stack.Screen name="debt" />
           <Stack.Screen name="first-supplier" />
         </Stack.Protected>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatalogueKeeper } from '@/components/catalogue/CatalogueKeeper';
 import { OrderKeeper } from '@/components/orders/OrderKeeper';
+import { StockKeeper } from '@/components/stock/StockKeeper';
 import { sectionsAt } from '@/constants/sections';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
@@ -17,6 +18,7 @@ export function SectionTabs(): ReactElement {
   return (
     <>
       {side === 'outlet' && <CatalogueKeeper />}
+      {side === 'outlet' && <StockKeeper />}
       <OrderKeeper />
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}

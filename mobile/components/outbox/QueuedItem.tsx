@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { QueuedReportCard } from '@/components/stock/QueuedReportCard';
 import type { OutboxItem } from '@/store/outbox/outboxSlice';
 import { QueuedOrderCard } from './QueuedOrderCard';
 
@@ -6,5 +7,7 @@ export function QueuedItem({ item }: { item: OutboxItem }): ReactElement {
   switch (item.kind) {
     case 'order':
       return <QueuedOrderCard item={item} />;
+    case 'stockReport':
+      return <QueuedReportCard item={item} />;
   }
 }

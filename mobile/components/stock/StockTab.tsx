@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui/Screen';
+import { OutletStockScreen } from './OutletStockScreen';
 
 export function StockTab(): ReactElement {
-  return <Screen section="stock">{null}</Screen>;
+  return <OutletStockScreen />;
 }

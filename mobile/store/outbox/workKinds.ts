@@ -1,4 +1,5 @@
 import type { Order } from '@sro/domain/orders/schemas';
+import type { StockReport } from '@sro/domain/stock/schemas';
 import { i18n } from '@/constants/translations/i18n';
 import { api } from '@/services/api/api';
 import { toast } from '@/utils/toast';
@@ -20,6 +21,13 @@ export const workKinds: Record<Work['kind'], WorkKind> = {
       dispatch(cartActions.orderPlaced({ supplierId: order.supplierId, orderId: order.id }));
       dispatch(api.util.invalidateTags(['order']));
       toast.success(i18n.t('cart.placed', { number: order.number }));
+    },
+  },
+  stockReport: {
+    url: '/stock-reports',
+    onSent: (report: StockReport) => (dispatch) => {
+      dispatch(api.util.invalidateTags(['stockReport']));
+      toast.success(i18n.t('stock.sent', { name: report.supplierName }));
     },
   },
 };

@@ -1,0 +1,1 @@
+export { SentReportScreen as default } from '@/components/stock/SentReportScreen';

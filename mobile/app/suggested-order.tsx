@@ -1,0 +1,1 @@
+export { SuggestedOrderScreen as default } from '@/components/stock/SuggestedOrderScreen';

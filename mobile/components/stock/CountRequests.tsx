@@ -1,0 +1,44 @@
+import type { StockStatus } from '@sro/domain/stock/statusSchemas';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import { useStockStatusQuery } from '@/services/api/stockReports';
+import { formatDate } from '@/utils/format';
+import { CountButton } from './CountButton';
+import { useWaitingCount } from './useQueuedReports';
+
+/** For Home: a card for each supplier that is waiting for a count. */
+export function CountRequests(): ReactElement[] {
+  const statuses = useStockStatusQuery().data?.items ?? [];
+  return statuses.map((status) => <RequestCard key={status.supplierId} status={status} />);
+}
+
+function RequestCard({ status }: { status: StockStatus }): ReactElement | null {
+  const { t } = useTranslation();
+  const { supplierId, supplierName: name, request } = status;
+  const answer = useWaitingCount(supplierId);
+  if (!request || answer) return null;
+
+  return (
+    <Card>
+      <View style={styles.line}>
+        <IconDisc icon="clipboard-outline" color={colors.indigo} />
+        <View style={styles.fill}>
+          <Text variant="strong">{t('stock.requestFrom', { name })}</Text>
+          <Text variant="secondary">{t('stock.requestedOn', { date: formatDate(request.createdAt) })}</Text>
+        </View>
+      </View>
+      {request.note ? <Text>{request.note}</Text> : null}
+      <CountButton status={status} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/hooks/useAction';
+import { isReachable } from '@/services/reachability';
+import { useAppDispatch } from '@/store/hooks';
+import type { ReportWork } from '@/store/outbox/outboxSlice';
+import { queueReport } from '@/store/outbox/queueReport';
+import { sendOutbox } from '@/store/outbox/sendOutbox';
+import { fieldErrorText } from '@/utils/fieldErrorText';
+import { toast } from '@/utils/toast';
+
+/** Queues a form's draft and leaves the form: for the suggested order after a count, if the server can be reached. */
+export function useSendReport(
+  heading: ReportWork['draft'],
+  onInvalid: (message: string) => void,
+): { send: () => void; busy: boolean } {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  const { run, busy } = useAction(() => dispatch(queueReport(heading)), {
+    onDone: (fault) => {
+      if (fault) return onInvalid(fieldErrorText(fault));
+      void dispatch(sendOutbox());
+      if (!isReachable()) toast.info(t('stock.queued'));
+      else if (heading.form === 'count') {
+        return router.replace({ pathname: '/suggested-order', params: { supplierId: heading.supplierId } });
+      }
+      router.dismissTo('/stock');
+    },
+  });
+  return { send: () => void run(undefined), busy };
+}
