@@ -1,7 +1,9 @@
 import { accountRoutes } from './features/accounts/routes';
+import { analyticsRoutes } from './features/analytics/routes';
 import { apiKeyRoutes } from './features/apiKeys/routes';
 import { auditRoutes } from './features/audit/routes';
 import { categoryRoutes } from './features/categories/routes';
+import { deliveryRoutes } from './features/deliveries/routes';
 import { exportRoutes } from './features/exports/routes';
 import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
@@ -12,6 +14,7 @@ import { linkRoutes } from './features/links/routes';
 import { orderRoutes } from './features/orders/routes';
 import { productRoutes } from './features/products/routes';
 import { programRoutes } from './features/programs/routes';
+import { stockRoutes } from './features/stock/routes';
 import { uploadRoutes } from './features/uploads/routes';
 import type { Route } from './platform/http/route';
 
@@ -29,6 +32,9 @@ export const routes: Route[] = [
   ...productRoutes,
   ...programRoutes,
   ...orderRoutes,
+  ...stockRoutes,
+  ...deliveryRoutes,
+  ...analyticsRoutes,
   ...ledgerRoutes,
   ...exportRoutes,
 ];

@@ -9,6 +9,9 @@ const feedKinds = {
   order: { area: 'orders', actions: ['created', 'updated'] },
   program: { area: 'programs', actions: ['created', 'updated'] },
   registration: { area: 'programs', actions: ['created', 'updated'] },
+  stockReport: { area: 'stock', actions: ['created', 'updated'] },
+  countRequest: { area: 'stock', actions: ['created'] },
+  delivery: { area: 'stock', actions: ['created', 'updated'] },
 } as const satisfies Partial<Record<ChangeKind, { area: Area; actions: ChangeAction[] }>>;
 
 export type FeedKind = keyof typeof feedKinds;

@@ -1,21 +1,30 @@
+import { inArray, type SQL } from 'drizzle-orm';
 import { date, index, integer, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
-import { orders } from './orders';
+import { instant } from './columns';
 
-/** What each delivered order brought, by product, for sums over many orders. `deliveredOn` is the supplier's day. */
+/** What each delivered order or outside delivery brought, by product. `deliveredOn` is the supplier's day. */
 export const sellIn = pgTable(
   'sell_in',
   {
-    orderId: uuid()
-      .notNull()
-      .references(() => orders.id),
+    /** The order or the outside delivery. */
+    sourceId: uuid().notNull(),
     productId: uuid().notNull(),
     supplierId: uuid().notNull(),
-    outletId: uuid().notNull(),
-    qty: integer().notNull(),
+    /** The outlet for an order. The link for an outside delivery, which so follows it when it is claimed or released. */
+    receiverId: uuid().notNull(),
+    deliveredAt: instant().notNull(),
     deliveredOn: date().notNull(),
+    /** Negative for a return. */
+    qty: integer().notNull(),
   },
   (t) => [
-    primaryKey({ columns: [t.orderId, t.productId] }),
-    index('sell_in_by_outlet').on(t.outletId, t.supplierId, t.deliveredOn),
+    primaryKey({ columns: [t.sourceId, t.productId] }),
+    index('sell_in_by_receiver').on(t.receiverId, t.supplierId, t.deliveredOn),
+    index('sell_in_by_product').on(t.productId, t.deliveredOn, t.receiverId, t.qty),
+    index('sell_in_by_shelf').on(t.productId, t.receiverId, t.deliveredAt, t.qty),
   ],
 );
+
+/** An outlet has several suppliers, so narrow this by supplier or by product. */
+export const isReceivedBy = ({ outletId, linkId }: { outletId: string; linkId: string }): SQL =>
+  inArray(sellIn.receiverId, [outletId, linkId]);

@@ -1,11 +1,14 @@
 import type { FeedKind } from '@sro/domain/feed/eventTypes';
 import type { Context } from '../../platform/context';
 import { readCategories } from '../categories/service';
+import { readDeliveries } from '../deliveries/readDeliveries';
 import { readLinks } from '../links/queries';
 import { readOrders } from '../orders/readOrders';
 import { readProducts } from '../products/queries';
 import { readPrograms } from '../programs/readPrograms';
 import { readRegistrations } from '../programs/registrations';
+import { readCountRequests } from '../stock/countRequests';
+import { readReports } from '../stock/readReport';
 
 /** Gives the calling supplier's records as their own GET does, in any order, leaving out those that are gone. */
 type Reader = (ctx: Context, ids: string[]) => Promise<{ id: string }[]>;
@@ -17,4 +20,7 @@ export const readers: Record<FeedKind, Reader> = {
   order: readOrders,
   program: readPrograms,
   registration: readRegistrations,
+  stockReport: readReports,
+  countRequest: readCountRequests,
+  delivery: readDeliveries,
 };

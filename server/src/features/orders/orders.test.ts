@@ -209,9 +209,10 @@ test("a delivery's time can be set back to the order's, and an admin can correct
   for (const at of ['2030-05-01T23:54:00Z', '2030-05-03T00:00:00Z']) expect((await deliver(at)).status).toBe(422);
   expect((await deliver('2030-05-02T00:01:00Z')).body.deliveredAt).toBe('2030-05-02T00:01:00.000Z');
   await supplier.ok(`PATCH /orders/${first.id}`, { deliveredAt: '2030-05-01T23:58:00Z' });
-  const { rows } = await server.services.pool.query('select qty, delivered_on::text from sell_in where order_id = $1', [
-    first.id,
-  ]);
+  const { rows } = await server.services.pool.query(
+    'select qty, delivered_on::text from sell_in where source_id = $1',
+    [first.id],
+  );
   expect(rows).toEqual([{ qty: 3, delivered_on: '2030-05-01' }]);
 });
 

@@ -1,23 +1,16 @@
-import { dateIn } from '@sro/domain/dates';
 import type { Order } from '@sro/domain/orders/schemas';
 import { eq } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { logChange } from '../../platform/logChange';
 import { orders } from '../../schema/orders';
-import { sellIn } from '../../schema/sellIn';
+import { recordSellIn } from '../stockLevels/recordSellIn';
 import { orderView, type OrderRow } from './orderViews';
 import { readOrderRow, type FullRow } from './readOrders';
 
-async function recordSellIn({ db }: Context, row: FullRow, deliveredAt: string): Promise<void> {
-  const { id: orderId, supplierId, outletId } = row;
-  const deliveredOn = dateIn(row.timeZone, new Date(deliveredAt));
-  const lines = row.lines.flatMap(({ productId, deliveredQty: qty }) =>
-    qty ? [{ orderId, productId, supplierId, outletId, qty, deliveredOn }] : [],
-  );
-  await db
-    .insert(sellIn)
-    .values(lines)
-    .onConflictDoUpdate({ target: [sellIn.orderId, sellIn.productId], set: { deliveredOn } });
+function recordDelivery({ db }: Context, row: FullRow, deliveredAt: string): Promise<void> {
+  const { id: sourceId, supplierId, outletId: receiverId, timeZone } = row;
+  const lines = row.lines.map(({ productId, deliveredQty }) => ({ productId, qty: deliveredQty ?? 0 }));
+  return recordSellIn(db, { sourceId, supplierId, receiverId, deliveredAt, timeZone, lines });
 }
 
 /** Changes an order under its row lock, so that of two changes that race, the second sees the first. An empty decision changes nothing. */
@@ -35,7 +28,7 @@ export function updateOrder(
     const update = { ...decided, version: before.version + 1, updatedAt: now.toISOString() };
     const row = { ...before, ...update };
     await db.update(orders).set(update).where(eq(orders.id, id));
-    if (update.deliveredAt) await recordSellIn(ctx, row, update.deliveredAt);
+    if (update.deliveredAt) await recordDelivery(ctx, row, update.deliveredAt);
 
     const { supplierId, outletId, status } = row;
     const notice = status === before.status ? null : { number: String(row.number), status };

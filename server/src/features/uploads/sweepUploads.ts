@@ -6,6 +6,7 @@ import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
 import { programs } from '../../schema/programs';
 import { receipts } from '../../schema/receipts';
+import { stockReports } from '../../schema/stock';
 import { uploads } from '../../schema/uploads';
 import { fileNameOf, imageSizes, URL_PREFIX } from './addresses';
 
@@ -20,6 +21,7 @@ export async function sweepUploads(services: Services): Promise<void> {
     .select({ url: organizations.logoUrl })
     .from(organizations)
     .unionAll(db.select({ url: sql<string>`unnest(${products.imageUrls})` }).from(products))
+    .unionAll(db.select({ url: sql<string>`unnest(${stockReports.photoUrls})` }).from(stockReports))
     .unionAll(db.select({ url: programs.imageUrl }).from(programs));
   await db
     .update(uploads)

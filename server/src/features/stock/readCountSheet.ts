@@ -1,0 +1,28 @@
+import type { CountSheet } from '@sro/domain/stock/statusSchemas';
+import { and, eq, gte } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { later } from '../../platform/later';
+import { isReceivedBy, sellIn } from '../../schema/sellIn';
+import { readProducts } from '../products/queries';
+import { readPairCoverage } from '../stockLevels/readCoverage';
+import { readOnOrder } from './readOnOrder';
+import { readPair } from './readPair';
+
+const DAYS_BACK = 365;
+
+export async function readCountSheet(ctx: Context, supplierId: string): Promise<CountSheet> {
+  const pair = await readPair(ctx, { supplierId });
+  const counted = await readPairCoverage(ctx.db, pair);
+  const isRecent = gte(sellIn.deliveredAt, later(ctx.now, { days: -DAYS_BACK }));
+  const delivered = await ctx.db
+    .selectDistinct({ id: sellIn.productId })
+    .from(sellIn)
+    .where(and(isReceivedBy(pair), eq(sellIn.supplierId, supplierId), isRecent));
+  const onOrder = await readOnOrder(ctx, pair);
+  const ids = new Set([...counted.keys(), ...delivered.map(({ id }) => id), ...onOrder.keys()]);
+  const products = await readProducts(ctx, supplierId, [...ids]);
+  const items = products
+    .filter(({ archived }) => !archived)
+    .map((product) => ({ product, lastCount: counted.get(product.id)?.latestCount ?? null }));
+  return { items };
+}

@@ -1,0 +1,18 @@
+import { openStatuses } from '@sro/domain/orders/statuses';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Context } from '../../platform/context';
+import { orders } from '../../schema/orders';
+import type { Pair } from '../stockLevels/readCoverage';
+
+/** Units on open orders, by product. */
+export async function readOnOrder({ db }: Context, { supplierId, outletId }: Pair): Promise<Map<string, number>> {
+  const open = await db
+    .select({ lines: orders.lines })
+    .from(orders)
+    .where(and(eq(orders.outletId, outletId), eq(orders.supplierId, supplierId), inArray(orders.status, openStatuses)));
+  const units = new Map<string, number>();
+  for (const { productId, qty, confirmedQty } of open.flatMap(({ lines }) => lines)) {
+    units.set(productId, (units.get(productId) ?? 0) + (confirmedQty ?? qty));
+  }
+  return units;
+}

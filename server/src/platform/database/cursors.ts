@@ -1,0 +1,13 @@
+import type { z } from 'zod';
+import { invalidField } from '../Refusal';
+
+/** A cursor is the sort key of a page's last row. */
+export const writeCursor = (key: unknown[]): string => Buffer.from(JSON.stringify(key)).toString('base64url');
+
+export function readCursor<Key>(cursor: string, schema: z.ZodType<Key>): Key {
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw invalidField('/cursor', { rule: 'cursor' });
+  }
+}
