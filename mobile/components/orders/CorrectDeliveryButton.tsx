@@ -8,10 +8,12 @@ import { useZodForm } from '@/hooks/useZodForm';
 import { useCorrectDeliveryTimeMutation } from '@/services/api/orders';
 import { DeliveryTimeField } from './DeliveryTimeField';
 
+const Correction = OrderPatch.pick({ deliveredAt: true }).required();
+
 export function CorrectDeliveryButton({ order }: { order: OrderSummary }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const form = useZodForm(OrderPatch, {});
+  const form = useZodForm(Correction, {});
   const [correct] = useCorrectDeliveryTimeMutation();
   const { run, busy } = useAction(correct, { form, success: t('common.saved'), onDone: () => setOpen(false) });
 

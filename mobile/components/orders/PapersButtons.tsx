@@ -29,7 +29,7 @@ export function PapersButtons({ orderIds }: { orderIds: readonly string[] }): Re
   const close = (): void => setOpen(false);
   const { run, busy } = useAction(
     async ({ pageOf, output }: Job) => {
-      const orders = await readFreshOrders(orderIds);
+      const orders = (await readFreshOrders(orderIds)).sort((one, other) => Number(one.number) - Number(other.number));
       if (orders.some(hasGoods)) await output(pageOf(orders));
       else toast.info(t('papers.noGoods'));
     },
