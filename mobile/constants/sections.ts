@@ -21,6 +21,13 @@ export const sections = {
   stock: { route: '/stock', icon: 'clipboard-outline', color: colors.indigo, place: 'tab', sides: both },
   products: { route: '/products', icon: 'cube-outline', color: colors.green, place: 'tab', sides: ['supplier'] },
   menu: { route: '/menu', icon: 'menu-outline', color: colors.green, place: 'tab', sides: both },
+  analytics: {
+    route: '/analytics',
+    icon: 'trending-up-outline',
+    color: colors.green,
+    place: 'business',
+    sides: ['supplier'],
+  },
   programs: { route: '/programs', icon: 'gift-outline', color: colors.amber, place: 'business', sides: both },
   debt: { route: '/debt', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['outlet'] },
   ledger: { route: '/ledger', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['supplier'] },

@@ -33,6 +33,9 @@ const numberFormat = perKey((language) => new Intl.NumberFormat(language));
 const dateFormat = perKey(
   (language) => new Intl.DateTimeFormat(withRegion(language), { day: 'numeric', month: 'short', year: 'numeric' }),
 );
+const dayFormat = perKey(
+  (language) => new Intl.DateTimeFormat(withRegion(language), { day: 'numeric', month: 'short' }),
+);
 const timeFormat = perKey(
   (language) => new Intl.DateTimeFormat(withRegion(language), { hour: 'numeric', minute: '2-digit' }),
 );
@@ -64,6 +67,11 @@ export function formatNumber(value: number): string {
 /** Takes a day (`YYYY-MM-DD`), which stays that day in any zone, or a moment, shown in the device's zone. */
 export function formatDate(iso: string): string {
   return dateFormat().format(parseISO(iso));
+}
+
+/** A date without its year, where room is short. */
+export function formatDay(iso: string): string {
+  return dayFormat().format(parseISO(iso));
 }
 
 export function formatTime(iso: string): string {

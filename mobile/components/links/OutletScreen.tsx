@@ -1,5 +1,5 @@
 import type { Link } from '@sro/domain/links/schemas';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
@@ -26,6 +26,15 @@ export function OutletScreen(): ReactElement {
         {(link) => (
           <>
             <OutletCard link={link} />
+            {link.outletId ? (
+              <Card rows>
+                <Row
+                  icon="trending-up-outline"
+                  title={t('monitor.status.title')}
+                  onPress={() => router.push(`/outlet-status/${link.outletId}`)}
+                />
+              </Card>
+            ) : null}
             {isAdmin ? <LinkControls link={link} /> : <Notice message={t('links.outlets.adminsOnly')} />}
           </>
         )}

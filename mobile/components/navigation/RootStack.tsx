@@ -47,6 +47,11 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="outlet/[id]" />
           <Stack.Screen name="staff" />
           <Stack.Screen name="phoned-order" />
+          <Stack.Screen name="monitor-report/[id]" />
+          <Stack.Screen name="outlet-status/[id]" />
+          <Stack.Screen name="stock-review" />
+          <Stack.Screen name="compliance" />
+          <Stack.Screen name="analytics" />
           <Stack.Screen name="ledger" />
           <Stack.Screen name="balance/[id]" />
           <Stack.Protected guard={isAdmin}>

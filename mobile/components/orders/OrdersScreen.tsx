@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DaysSheet } from '@/components/ui/DaysSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ExportButton } from '@/components/ui/ExportButton';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useSelection } from '@/hooks/useSelection';
 import { useSession } from '@/hooks/useSession';
 import { hasKeyboard } from '@/hooks/useShortcuts';
-import { DaysSheet } from './DaysSheet';
 import { OrderList } from './OrderList';
 import { OrderPane } from './OrderPane';
 import { OrderToolbar } from './OrderToolbar';
@@ -94,7 +94,14 @@ export function OrdersScreen(): ReactElement {
         )}
       </View>
       {moveDialog}
-      <DaysSheet visible={isPickingDays} filters={filters} onClose={() => setPickingDays(false)} />
+      <DaysSheet
+        visible={isPickingDays}
+        title={t('orders.days.title')}
+        from={filters.from}
+        to={filters.to}
+        onChange={filters.setDays}
+        onClose={() => setPickingDays(false)}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { Program } from '@sro/domain/programs/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -48,6 +49,14 @@ function TermsAndRegistrations({ program }: { program: Program }): ReactElement 
       header={
         <>
           <ProgramTerms program={program} />
+          {program.type === 'display' && program.status !== 'draft' && (
+            <Button
+              variant="outlined"
+              icon="ribbon-outline"
+              label={t('review.compliance.title')}
+              onPress={() => router.push({ pathname: '/compliance', params: { programId: program.id } })}
+            />
+          )}
           <Text variant="title" role="heading" aria-level={2}>
             {t('programs.registrations')}
           </Text>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { MonitorScreen } from '@/components/stockMonitor/MonitorScreen';
+import { useSession } from '@/hooks/useSession';
 import { OutletStockScreen } from './OutletStockScreen';
 
 export function StockTab(): ReactElement {
-  return <OutletStockScreen />;
+  return useSession().side === 'supplier' ? <MonitorScreen /> : <OutletStockScreen />;
 }

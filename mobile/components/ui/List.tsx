@@ -13,7 +13,7 @@ import { LoadError } from './LoadError';
 import { Loading } from './Loading';
 
 /** The result of an RTK Query hook, paged or not. */
-interface ListQuery {
+export interface ListQuery {
   error?: unknown;
   fulfilledTimeStamp?: number;
   isFetching: boolean;

@@ -22,6 +22,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   formats: { xlsx: 'Excel workbook (XLSX)', csv: 'Text file (CSV)' },
+  from: 'From',
   hidePassword: 'Hide password',
   increase: 'Increase {{name}}',
   keepEditing: 'Keep editing',
@@ -36,4 +37,11 @@ export const common = {
   saved: 'Saved',
   search: 'Search',
   showPassword: 'Show password',
+  sort: {
+    title: 'Sort by',
+    by: 'Sort: {{name}}',
+    asc: 'Ascending. Reverse the order',
+    desc: 'Descending. Reverse the order',
+  },
+  to: 'To',
 };

@@ -1,13 +1,16 @@
 import { fieldRules } from '@sro/domain/validation';
+import { analytics } from './analytics';
 import { auth } from './auth';
 import { cart } from './cart';
 import { catalogue } from './catalogue';
 import { common } from './common';
+import { coverage } from './coverage';
 import { errors } from './errors';
 import { home } from './home';
 import { ledger } from './ledger';
 import { links } from './links';
 import { menu } from './menu';
+import { monitor } from './monitor';
 import { onboarding } from './onboarding';
 import { orders } from './orders';
 import { papers } from './papers';
@@ -17,6 +20,7 @@ import { photos } from './photos';
 import { products } from './products';
 import { reorder } from './reorder';
 import { programs } from './programs';
+import { review } from './review';
 import { scanning } from './scanning';
 import { sections } from './sections';
 import { settings } from './settings';
@@ -24,16 +28,19 @@ import { staff } from './staff';
 import { stock } from './stock';
 
 export const en = {
+  analytics,
   auth,
   cart,
   catalogue,
   common,
+  coverage,
   errors,
   fieldRules,
   home,
   ledger,
   links,
   menu,
+  monitor,
   onboarding,
   orders,
   papers,
@@ -43,6 +50,7 @@ export const en = {
   products,
   reorder,
   programs,
+  review,
   scanning,
   sections,
   settings,

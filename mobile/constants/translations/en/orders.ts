@@ -67,8 +67,6 @@ export const orders = {
   },
   days: {
     title: 'Filter by date',
-    from: 'From',
-    to: 'To',
     on: 'Placed on {{from}}',
     between: '{{from}} to {{to}}',
     since: 'Placed since {{from}}',

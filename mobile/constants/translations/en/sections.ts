@@ -5,6 +5,7 @@ export const sections = {
   stock: 'Stock',
   products: 'Products',
   menu: 'Menu',
+  analytics: 'Analytics',
   programs: 'Programs',
   debt: 'Debt',
   ledger: 'Ledger',

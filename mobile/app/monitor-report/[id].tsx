@@ -1,0 +1,1 @@
+export { MonitorReportScreen as default } from '@/components/stockMonitor/MonitorReportScreen';

@@ -1,0 +1,1 @@
+export { OutletStatusScreen as default } from '@/components/outletStatus/OutletStatusScreen';

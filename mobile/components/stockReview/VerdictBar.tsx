@@ -1,0 +1,87 @@
+import type { Review, StockReport } from '@sro/domain/stock/schemas';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { layouts } from '@/components/ui/layouts';
+import { Notice } from '@/components/ui/Notice';
+import { useAction } from '@/hooks/useAction';
+import { useReviewMutation } from '@/services/api/stockMonitor';
+import { formatDateTime } from '@/utils/format';
+import { toast } from '@/utils/toast';
+import { ReasonDialog } from './ReasonDialog';
+import { VerdictButtons } from './VerdictButtons';
+
+interface Props {
+  report: StockReport;
+  /** In the queue: moves on, after a verdict or past someone else's. */
+  onNext?: () => void;
+}
+
+/**
+ * Gives or changes a verdict. Each is sent with the version that the reviewer began from, and not the one that a live
+ * update has brought since, so a colleague's verdict is replaced only by pressing "Change verdict" under it.
+ */
+export function VerdictBar({ report, onNext }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { id, version, outletName, verdicts } = report;
+  const [changingFrom, setChangingFrom] = useState<number>();
+  const [typingFrom, setTypingFrom] = useState<number>();
+  const [review] = useReviewMutation();
+  const { run, busy } = useAction(review, {
+    onDone: (_report, { displayStatus }) => {
+      setTypingFrom(undefined);
+      setChangingFrom(undefined);
+      const reopen = onNext && { label: t('review.reopen'), onPress: () => router.push(`/monitor-report/${id}`) };
+      toast.success(t('review.given', { name: outletName, verdict: t(`review.states.${displayStatus}`) }), reopen);
+      onNext?.();
+    },
+    onRefused: ({ code }) => {
+      if (code !== 'stale') return false;
+      setTypingFrom(undefined);
+      toast.error(t('review.overtaken'));
+      return true;
+    },
+  });
+  const give = (verdict: Review): void => void run({ ...verdict, id, version: typingFrom ?? version });
+  const standing = verdicts.at(-1);
+
+  return (
+    <>
+      {standing && changingFrom !== version ? (
+        <>
+          <Notice
+            message={t('review.decided', {
+              name: standing.byName,
+              verdict: t(`review.states.${standing.displayStatus}`),
+              date: formatDateTime(standing.at),
+            })}
+          />
+          <View style={layouts.wrap}>
+            <Button
+              variant="outlined"
+              label={t('review.change')}
+              onPress={() => setChangingFrom(version)}
+              style={layouts.grow}
+            />
+            {onNext && <Button label={t('review.next')} onPress={onNext} style={layouts.grow} />}
+          </View>
+        </>
+      ) : (
+        <>
+          <VerdictButtons
+            hasRepeatedPhoto={report.repeatedPhotos.length > 0}
+            busy={busy}
+            onVerdict={give}
+            onOtherReason={() => setTypingFrom(version)}
+          />
+          {standing && <Button variant="text" label={t('review.keep')} onPress={() => setChangingFrom(undefined)} />}
+        </>
+      )}
+      {typingFrom !== undefined && (
+        <ReasonDialog busy={busy} onConfirm={give} onClose={() => setTypingFrom(undefined)} />
+      )}
+    </>
+  );
+}

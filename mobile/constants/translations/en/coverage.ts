@@ -1,0 +1,23 @@
+export const coverage = {
+  days_one: '{{count, number}} day',
+  days_other: '{{count, number}} days',
+  open: 'Coverage, {{name}}: {{figure}}. Show the working',
+  short: {
+    'too-few-counts': 'Too few counts',
+    'nothing-consumed': 'Nothing consumed',
+    'unexplained-stock': 'Unexplained stock',
+  },
+  previous: 'Previous count',
+  latest: 'Latest count',
+  delivered: 'Delivered between',
+  noDeliveries: 'No deliveries',
+  order: 'Order {{reference}}',
+  outside: 'Outside delivery {{reference}}',
+  return: 'Return {{reference}}',
+  consumption: 'Consumption',
+  consumptionSum: '{{previous, number}} + {{delivered, number}} − {{latest, number}}',
+  daily: 'Consumed a day',
+  dailySum: '{{consumption, number}} ÷ {{days}}',
+  title: 'Coverage',
+  coverageSum: '{{latest, number}} ÷ {{daily, number}} a day',
+};
