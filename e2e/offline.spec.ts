@@ -57,7 +57,9 @@ test('orders placed with no signal outlast a restart, arrive once, and a refused
   await expect(text(page, '7 × £10.00 / case')).toBeVisible();
   await button(page, /^Order again/).click();
   await button(page, 'Place order').click();
-  await button(page, '1 waiting to send').click();
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await page.getByRole('tab', { name: 'Open' }).click();
+  await expect(text(page, '7 × Tea')).toBeVisible();
   await button(page, 'Edit').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Decrease Quantity of Tea' }).click();
   await button(page, 'Place order').click();
@@ -78,7 +80,7 @@ test('orders placed with no signal outlast a restart, arrive once, and a refused
   signal.isOn = true;
   await expect(text(page, 'The total was £10.00 and is now £12.00.')).toBeVisible({ timeout: 30_000 });
   await expect(button(page, /waiting to send/)).toBeHidden();
-  await expect(page.getByText('Order for Harbour Drinks')).toHaveCount(1);
+  await expect(text(page, 'Order for Harbour Drinks')).toHaveCount(1);
 
   await button(page, 'Review in cart').click();
   await expect(page.getByText('Was £10.00', { exact: true })).toBeVisible();

@@ -58,8 +58,7 @@ test('staff filter by outlet and take an order to delivered, without the actions
 
   await cards(desk).click();
   await expect(desk.getByText('3 × £10.00 / case')).toBeVisible();
-  await desk.getByRole('button', { name: 'Confirm, order' }).last().click();
-  await answer(desk, 'Confirm order');
+  await move(desk, 'Confirm', 'Confirm order');
   await expect(cards(desk)).toHaveCount(0);
   await expect(steps(desk).nth(1)).toHaveText(/Confirmed.*Tom Reyes/);
   await expect(desk.getByRole('button', { name: 'Call off this order' })).toBeHidden();

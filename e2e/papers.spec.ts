@@ -55,7 +55,7 @@ test('the desk exports the filtered orders, and prints papers in which names sta
     NAME,
     'case',
     '7',
-    new RegExp(`${order.number}: 3.*${second.number}: 4`),
+    `${order.number}: 3 · ${second.number}: 4`,
     '☐',
   ]);
   await print(desk, 'Delivery notes');

@@ -5,6 +5,6 @@ export async function pickDay(page: Page, label: string, day: string): Promise<v
   const [year, month, date] = day.split('-');
   await page.getByRole('button', { name: `${label}:` }).click();
   await page.getByRole('button', { name: 'Type in date' }).click();
-  await page.getByRole('textbox', { name: label }).fill(`${month}/${date}/${year}`);
+  await page.getByRole('textbox', { name: label }).fill(`${date}/${month}/${year}`);
   await page.getByTestId('react-native-paper-dates-save').click();
 }

@@ -15,7 +15,7 @@ function perKey<Formatter>(make: (language: string, key: string) => Formatter): 
 }
 
 /** The device's own variety of the app's language, which orders day and month as the person expects. */
-function withRegion(language: string): string {
+export function withRegion(language: string): string {
   const region = getLocales().find(({ languageCode }) => languageCode === language)?.regionCode;
   return region && /^[A-Z]{2}$/.test(region) ? `${language}-${region}` : language;
 }

@@ -3,12 +3,15 @@ import type { OrderSummary } from '@sro/domain/orders/schemas';
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueuedOrderCard } from '@/components/outbox/QueuedOrderCard';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { sections } from '@/constants/sections';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { Selection } from '@/hooks/useSelection';
 import { useSession } from '@/hooks/useSession';
+import { useAppSelector } from '@/store/hooks';
 import { MoveButtons, type Move } from './MoveButtons';
 import { OrderCard } from './OrderCard';
 import { useDeskKeys } from './useDeskKeys';
@@ -44,7 +47,12 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
   const { orders, query, isPartial } = useOrderList(filters.request);
   const empty = useEmptyState(filters.view);
   const list = useRef<FlashListRef<OrderSummary>>(null);
-  const hasButtons = side === 'supplier' && !selection.isOn;
+  const outbox = useAppSelector((state) => state.outbox);
+  const isNarrowed = filters.isNarrowed || filters.status !== undefined;
+  const queued = filters.view === 'open' && !isNarrowed ? outbox.filter((item) => item.kind === 'order') : [];
+  // On a wide screen the buttons are beside the list, which leaves room for more orders.
+  const wide = useIsWide();
+  const hasButtons = side === 'supplier' && !selection.isOn && !wide;
   useDeskKeys({
     orders,
     openId: selectedId,
@@ -64,9 +72,15 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
       items={orders}
       query={query}
       dated
-      header={isPartial && <Notice message={t('orders.savedOnly')} />}
+      header={
+        isPartial ? (
+          <Notice message={t('orders.savedOnly')} />
+        ) : (
+          queued.length > 0 && queued.map((item) => <QueuedOrderCard key={item.id} item={item} />)
+        )
+      }
       empty={empty}
-      filtered={filters.isNarrowed || filters.status !== undefined}
+      filtered={isNarrowed}
       onClearFilters={filters.clear}
       renderItem={(order) => (
         <OrderCard

@@ -13,7 +13,7 @@ export function OrderPane({ id, onMove }: { id: string; onMove: (move: Move) => 
   const query = useOrderQuery(id);
   const { side } = useSession();
   return (
-    <QueryState query={query}>
+    <QueryState query={query} showsAge={false}>
       {(order) => (
         <>
           <View style={[styles.fill, readable]}>

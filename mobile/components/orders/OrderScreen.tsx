@@ -23,7 +23,9 @@ export function OrderScreen({ id }: { id: string }): ReactElement {
       scroll={false}
       footer={order && hasButtons(order, side) && <OrderButtons order={order} onMove={askToMove} />}
     >
-      <QueryState query={query}>{(loaded) => <OrderDetail key={id} order={loaded} query={query} />}</QueryState>
+      <QueryState query={query} showsAge={false}>
+        {(loaded) => <OrderDetail key={id} order={loaded} query={query} />}
+      </QueryState>
       {moveDialog}
     </Screen>
   );

@@ -39,6 +39,9 @@ export function OrdersScreen(): ReactElement {
   const select = selection.isOn
     ? ({ icon: 'close', label: t('orders.batch.end'), onPress: selection.end } as const)
     : ({ icon: 'checkbox-outline', label: t('orders.batch.start'), onPress: () => selection.set([]) } as const);
+  const enter = { icon: 'add', label: t('phonedOrder.title'), onPress: () => router.push('/phoned-order') } as const;
+  // A phone's band has no room for a fourth button, and Home offers it too.
+  const deskActions = wide ? [enter, pickDays, select] : [pickDays, select];
 
   return (
     <Screen
@@ -54,7 +57,7 @@ export function OrdersScreen(): ReactElement {
           params={filters.request}
         />
       }
-      actions={side === 'supplier' ? [pickDays, select] : [pickDays]}
+      actions={side === 'supplier' ? deskActions : [pickDays]}
       footer={selection.isOn && <SelectionBar selection={selection} request={filters.request} />}
       headerContent={
         <View style={styles.choices}>

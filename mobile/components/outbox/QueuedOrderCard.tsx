@@ -1,9 +1,9 @@
 import type { Problem } from '@sro/domain/errors';
 import type { Requote } from '@sro/domain/orders/schemas';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { showCart } from '@/components/reorder/showCart';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useAppDispatch } from '@/store/hooks';
@@ -26,7 +26,7 @@ export function QueuedOrderCard({ item }: { item: OutboxItem<OrderWork> }): Reac
   const edit = {
     label: item.problem && t('outbox.review'),
     takeBack: () => dispatch(returnToCart(item)),
-    open: () => router.dismissTo({ pathname: '/catalogue', params: { supplierId, cart: 'open' } }),
+    open: () => showCart(supplierId),
   };
 
   return (

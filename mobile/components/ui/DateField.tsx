@@ -2,12 +2,11 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { DatePickerModal } from 'react-native-paper-dates';
 import { formatDate } from '@/utils/format';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
-
-registerTranslation('en', en);
+import { pickerLocale } from './pickerLocale';
 
 /** Days are written YYYY-MM-DD, as in the API. */
 interface Props extends FieldProps {
@@ -45,7 +44,7 @@ export function DateField({ value, onChange, min, max, placeholder, ...field }: 
         <DatePickerModal
           visible
           mode="single"
-          locale={i18n.language}
+          locale={pickerLocale(i18n.language)}
           label={field.label}
           // The library gives its typed input no accessible name but this.
           placeholder={field.label}

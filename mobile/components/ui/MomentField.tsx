@@ -4,9 +4,11 @@ import { set } from 'date-fns/set';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimePickerModal } from 'react-native-paper-dates';
+import { formatTime } from '@/utils/format';
 import { DateField } from './DateField';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
+import { pickerLocale } from './pickerLocale';
 
 /** Moments are ISO 8601, as in the API, and are picked in the device's zone. */
 interface Props extends FieldProps {
@@ -43,7 +45,7 @@ export function MomentField({ value, onChange, earliest, timeLabel, ...field }: 
       {moment && (
         <PickerField
           label={timeLabel}
-          text={moment.toLocaleTimeString(i18n.language, { hour: 'numeric', minute: '2-digit' })}
+          text={formatTime(moment.toISOString())}
           placeholder={t('common.choose')}
           icon="time-outline"
           onPress={() => setOpen(true)}
@@ -52,7 +54,7 @@ export function MomentField({ value, onChange, earliest, timeLabel, ...field }: 
       {moment && open && (
         <TimePickerModal
           visible
-          locale={i18n.language}
+          locale={pickerLocale(i18n.language)}
           label={timeLabel}
           cancelLabel={t('common.cancel')}
           confirmLabel={t('common.done')}

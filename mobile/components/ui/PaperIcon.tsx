@@ -3,6 +3,7 @@ import { Icon, type IconName } from './Icon';
 
 const ionicons: Record<string, IconName> = {
   calendar: 'calendar-outline',
+  'calendar-blank': 'calendar-outline',
   check: 'checkmark',
   'chevron-down': 'chevron-down',
   'chevron-left': 'chevron-back',

@@ -6,15 +6,17 @@ import { Loading } from './Loading';
 interface Props<Data> {
   /** The result of an RTK Query hook. */
   query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  /** False where what it draws is a List, which says itself how old the data is. */
+  showsAge?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Draws a record once it is there, and goes on showing it while a refresh runs or fails. */
-export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
+export function QueryState<Data>({ query, showsAge = true, children }: Props<Data>): ReactNode {
   if (query.currentData !== undefined) {
     return (
       <>
-        <SavedAt query={query} />
+        {showsAge && <SavedAt query={query} />}
         {children(query.currentData)}
       </>
     );

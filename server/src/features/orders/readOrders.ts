@@ -1,4 +1,5 @@
 import type { Page } from '@sro/domain/fields';
+import { orderNumberIn } from '@sro/domain/orders/findOrders';
 import type { Order, OrderQuery, OrderSummary } from '@sro/domain/orders/schemas';
 import { and, eq, getTableColumns, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -64,8 +65,8 @@ export async function readOrder(ctx: Context, id: string): Promise<Order> {
 
 function matching({ side }: Member, q: string): SQL {
   const byName = hasWords(side === 'supplier' ? outlet.searchText : supplier.searchText, q) ?? sql`true`;
-  const number = /^#?(\d{1,15})$/.exec(q)?.[1];
-  return number ? sql`(${eq(orders.number, Number(number))} or ${byName})` : byName;
+  const number = orderNumberIn(q);
+  return number ? sql`(${eq(orders.number, number)} or ${byName})` : byName;
 }
 
 export function listOrders({ db, caller }: Context, query: OrderQuery): Promise<Page<OrderSummary>> {

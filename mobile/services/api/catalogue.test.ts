@@ -1,0 +1,23 @@
+import { expect, it } from '@jest/globals';
+import { restoreSession, signIn } from '@/store/session';
+import { store } from '@/store/store';
+import { fakeServer, ok, profileOf, tokensOf } from '@/test/fakeServer';
+import { catalogueApi } from './catalogue';
+
+it('takes a cut download up where it stopped, and shows no half catalogue meanwhile', async () => {
+  fakeServer(() => ok(profileOf('ana')));
+  await store.dispatch(restoreSession());
+  await store.dispatch(signIn(tokensOf('ana')));
+  const asked: number[] = [];
+  fakeServer(({ params }) => {
+    const at = Number((params as { cursor?: string }).cursor ?? 0);
+    if (asked.push(at) === 3) return 'no-signal';
+    return ok({ items: [{ id: `p${at}`, name: `Tea ${at}` }], nextCursor: String(at + 1), more: at < 3 });
+  });
+  const download = () =>
+    store.dispatch(catalogueApi.endpoints.savedCatalogue.initiate('harbour', { forceRefetch: true }));
+
+  expect((await download()).data).toBeUndefined();
+  expect((await download()).data?.products.map(({ id }) => id)).toEqual(['p0', 'p1', 'p2', 'p3']);
+  expect(asked).toEqual([0, 1, 2, 2, 3]);
+});
