@@ -57,6 +57,17 @@ export const fieldRules = {
   'reversal-amount': 'A reversal of this entry must be {{amount}}.',
   repeated: 'Each one must differ from the others.',
   number: 'Use a number, such as 12 or 2.5.',
+  'other-outlet': 'The link id and the back-office id are those of different outlets.',
+  'unread-amount': '{{value}} cannot be read as an amount in your currency.',
+  'unread-date': '{{value}} cannot be read as a date. Write it as YYYY-MM-DD.',
+  'unread-whole': '{{value}} is not a whole number.',
+  'unread-flag': '{{value}} is neither yes nor no.',
+  'date-cell': 'The spreadsheet has turned this into a date. Format the column as text, and type it again.',
+  'digits-lost': 'The spreadsheet has shortened this to {{value}}. Format the column as text, and type it again.',
+  'formula-fault': 'This cell holds a formula that gave no value ({{value}}).',
+  'wrong-encoding': 'Some letters could not be read. Choose another text encoding, or save the file as XLSX.',
+  'extra-cells': 'This row has more cells than there are headings. Put quotes around a value that holds the separator.',
+  'too-many-photo-questions': 'A survey can ask for {{max}} photos at most.',
   'not-allowed': 'This field does not apply here.',
 } as const;
 

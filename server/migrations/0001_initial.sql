@@ -72,6 +72,15 @@ CREATE TABLE "deliveries" (
 	CONSTRAINT "deliveries_external_id" UNIQUE("supplier_id","external_id")
 );
 --> statement-breakpoint
+CREATE TABLE "import_progress" (
+	"supplier_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"done" integer NOT NULL,
+	"total" integer NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "import_progress_supplier_id_id_pk" PRIMARY KEY("supplier_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL

@@ -7,6 +7,7 @@ import { deliveryRoutes } from './features/deliveries/routes';
 import { exportRoutes } from './features/exports/routes';
 import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
+import { importRoutes } from './features/imports/routes';
 import { memberRoutes } from './features/members/routes';
 import { organizationRoutes } from './features/organizations/routes';
 import { ledgerRoutes } from './features/ledger/routes';
@@ -37,4 +38,5 @@ export const routes: Route[] = [
   ...analyticsRoutes,
   ...ledgerRoutes,
   ...exportRoutes,
+  ...importRoutes,
 ];

@@ -53,6 +53,7 @@ export class ApiClient {
       await this.refresh(this.tokens);
       response = await this.send(method, path, body);
     }
+    if (response.headers.has('content-disposition')) return (await response.blob()) as Reply;
     const text = await response.text();
     if (response.status === 429) throw new Error('The server limits calls. Start it with RATE_LIMITS=off.');
     if (!response.ok) throw new Error(`${method} ${path} answered ${response.status}: ${text}`);

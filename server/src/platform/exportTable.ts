@@ -1,10 +1,9 @@
 import { mediaTypes, type ExportFormat } from '@sro/domain/exports/schemas';
 import type { FastifyReply } from 'fastify';
 import Papa from 'papaparse';
-import writeXlsxFile, { type Cell as XlsxCell } from 'write-excel-file/node';
-
-/** A string is always text, whatever it looks like. An exact figure, such as an amount, is a `decimal`. */
-type Cell = string | number | { decimal: string } | null;
+import { inParts } from './inParts';
+import { guardFormulas } from './spreadsheets/formulaGuard';
+import { writeXlsx, type Cell } from './spreadsheets/writeXlsx';
 
 export interface Column<Row> {
   heading: string;
@@ -13,7 +12,7 @@ export interface Column<Row> {
   cell: (row: Row) => Cell;
 }
 
-interface Table<Row> {
+export interface Table<Row> {
   name: string;
   columns: Column<Row>[];
   rows: Row[];
@@ -21,39 +20,26 @@ interface Table<Row> {
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
-/** A spreadsheet that splits on semicolons ignores our quotes, so a cell can also start in the middle of a text. */
-const FORMULA_START = /(^|[;\t\r\n])(?=[ "']*[=+\-@])/g;
-/** A spreadsheet keeps this many digits of a number. */
-const EXACT_DIGITS = 15;
 
 function csvCell(cell: Cell): string | number | null {
-  if (typeof cell === 'string') return cell.replace(FORMULA_START, "$1'");
+  if (typeof cell === 'string') return guardFormulas(cell);
   return cell !== null && typeof cell === 'object' ? cell.decimal : cell;
 }
 
-function xlsxCell(cell: Cell): XlsxCell {
-  if (cell === null || typeof cell === 'number') return cell;
-  if (typeof cell === 'string') return cell ? { type: String, value: cell, format: '@' } : null;
-  const { decimal } = cell;
-  if (decimal.replace(/\D/g, '').length > EXACT_DIGITS) return xlsxCell(decimal);
-  return { type: Number, value: Number(decimal), format: decimal.includes('.') ? '0.00' : '0' };
+async function* cellsOf<Row>({ columns, rows }: Table<Row>): AsyncGenerator<Cell[][]> {
+  for await (const part of inParts(rows)) yield part.map((row) => columns.map(({ cell }) => cell(row)));
 }
 
-function toCsv<Row>({ columns, rows }: Table<Row>): Buffer {
-  const body = rows.map((row) => columns.map(({ cell }) => csvCell(cell(row))));
-  return Buffer.from(`${BYTE_ORDER_MARK}${Papa.unparse([columns.map(({ heading }) => heading), ...body])}\r\n`);
-}
-
-function toXlsx<Row>({ name, columns, rows }: Table<Row>): Promise<Buffer> {
-  const headings = columns.map(({ heading }): XlsxCell => ({ value: heading, fontWeight: 'bold' }));
-  const body = rows.map((row) => columns.map(({ cell }) => xlsxCell(cell(row))));
-  const widths = columns.map(({ width = 14 }) => ({ width }));
-  return writeXlsxFile([headings, ...body], { sheet: name, columns: widths, stickyRowsCount: 1 }).toBuffer();
+async function toCsv<Row>(table: Table<Row>): Promise<Buffer> {
+  const lines = (rows: Cell[][]): Buffer => Buffer.from(`${Papa.unparse(rows.map((row) => row.map(csvCell)))}\r\n`);
+  const pieces = [Buffer.from(BYTE_ORDER_MARK), lines([table.columns.map(({ heading }) => heading)])];
+  for await (const part of cellsOf(table)) pieces.push(lines(part));
+  return Buffer.concat(pieces);
 }
 
 /** Every export goes through here, so that no text in any of them can run as a formula. Gives the reply's body. */
 export async function exportTable<Row>(reply: FastifyReply, format: ExportFormat, table: Table<Row>): Promise<Buffer> {
-  const file = format === 'csv' ? toCsv(table) : await toXlsx(table);
+  const file = await (format === 'csv' ? toCsv(table) : writeXlsx(table, cellsOf(table)));
   void reply.type(mediaTypes[format]).header('content-disposition', `attachment; filename="${table.name}.${format}"`);
   return file;
 }

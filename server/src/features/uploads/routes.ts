@@ -1,7 +1,8 @@
+import { limits } from '@sro/domain/limits';
 import { IdParams } from '@sro/domain/fields';
 import { ImageQuery, Upload, UploadQuery } from '@sro/domain/uploads/schemas';
 import { anyone, signedIn } from '../../platform/http/access';
-import { readSentFile } from '../../platform/http/readSentFile';
+import { readSentForm } from '../../platform/http/readSentForm';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { assertMayUpload } from './purposes';
 import { createUpload, readImage } from './service';
@@ -22,7 +23,7 @@ export const uploadRoutes: Route[] = [
     errors: ['bad-request', 'too-large', 'not-an-image', 'no-organization', 'forbidden', 'missing-scope'],
     async handle(ctx, { query, request }) {
       assertMayUpload(ctx.caller, query.purpose);
-      return createUpload(ctx, query, await readSentFile(request));
+      return createUpload(ctx, query, (await readSentForm(request, limits.photoBytes)).file);
     },
   }),
   route({

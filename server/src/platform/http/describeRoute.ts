@@ -37,7 +37,10 @@ export function describeRoute(route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
-    ...(route.multipart && { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) }),
+    ...(route.multipart && {
+      consumes: ['multipart/form-data'],
+      body: z.object({ ...(route.multipart !== true && route.multipart.shape), file: z.file() }),
+    }),
     response,
   };
 }

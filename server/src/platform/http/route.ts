@@ -22,8 +22,8 @@ interface Declaration<Caller, Params, Query, Body, Answer, Result> {
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
-  /** The body is a multipart form with one `file`, which the handler reads from `request`. */
-  multipart?: boolean;
+  /** The body is a multipart form with one `file` and any fields given here, which the handler reads from `request`. */
+  multipart?: true | z.ZodObject;
   /** Left out where the answer is empty or is not JSON. */
   response?: z.ZodType<Answer>;
   /** By default 200, or 204 with no `response`. */

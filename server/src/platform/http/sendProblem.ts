@@ -10,7 +10,6 @@ const megabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
 
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (error.code === 'FST_REQ_FILE_TOO_LARGE') return new Refusal('too-large', { limit: megabytes(limits.photoBytes) });
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE')
     return new Refusal('too-large', { limit: megabytes(limits.jsonBytes) });
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad-request', { cause: error.message });
