@@ -29,6 +29,8 @@ export const sections = {
     sides: ['supplier'],
   },
   programs: { route: '/programs', icon: 'gift-outline', color: colors.amber, place: 'business', sides: both },
+  posts: { route: '/posts', icon: 'newspaper-outline', color: colors.primary, place: 'business', sides: ['supplier'] },
+  surveys: { route: '/surveys', icon: 'clipboard-outline', color: colors.amber, place: 'business', sides: both },
   debt: { route: '/debt', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['outlet'] },
   ledger: { route: '/ledger', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['supplier'] },
   suppliers: {

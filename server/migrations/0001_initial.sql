@@ -189,6 +189,16 @@ CREATE TABLE "organizations" (
 	CONSTRAINT "organizations_money" CHECK ("organizations"."kind" <> 'supplier' or ("organizations"."currency", "organizations"."time_zone") is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text DEFAULT '' NOT NULL,
+	"image_url" text,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -327,6 +337,29 @@ CREATE TABLE "stock_settings" (
 	"cover_days" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "survey_responses" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"survey_id" uuid NOT NULL,
+	"outlet_id" uuid NOT NULL,
+	"answers" jsonb NOT NULL,
+	"photo_urls" text[] NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "survey_responses_once" UNIQUE("outlet_id","survey_id")
+);
+--> statement-breakpoint
+CREATE TABLE "surveys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"status" text NOT NULL,
+	"questions" jsonb NOT NULL,
+	"closes_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "surveys_status" CHECK ("surveys"."status" in ('draft', 'published', 'closed'))
+);
+--> statement-breakpoint
 CREATE TABLE "throttles" (
 	"key" text PRIMARY KEY NOT NULL,
 	"tries" integer NOT NULL,
@@ -364,6 +397,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "members" ADD CONSTRAINT "members_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "programs" ADD CONSTRAINT "programs_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -376,6 +410,9 @@ ALTER TABLE "stock_reports" ADD CONSTRAINT "stock_reports_supplier_id_organizati
 ALTER TABLE "stock_reports" ADD CONSTRAINT "stock_reports_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_reports" ADD CONSTRAINT "stock_reports_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_settings" ADD CONSTRAINT "stock_settings_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_survey_id_surveys_id_fk" FOREIGN KEY ("survey_id") REFERENCES "public"."surveys"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "survey_responses" ADD CONSTRAINT "survey_responses_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "surveys" ADD CONSTRAINT "surveys_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "upload_shares" ADD CONSTRAINT "upload_shares_upload_id_uploads_id_fk" FOREIGN KEY ("upload_id") REFERENCES "public"."uploads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_org_id_organizations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -397,6 +434,7 @@ CREATE UNIQUE INDEX "orders_external_id" ON "orders" USING btree ("supplier_id",
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("supplier_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date");--> statement-breakpoint
 CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number");--> statement-breakpoint
+CREATE INDEX "posts_by_supplier" ON "posts" USING btree ("supplier_id","published_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_id" ON "products" USING btree ("supplier_id","id");--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_category" ON "products" USING btree ("category_id","sort_name","id");--> statement-breakpoint
@@ -414,4 +452,7 @@ CREATE INDEX "stock_reports_by_pair" ON "stock_reports" USING btree ("outlet_id"
 CREATE INDEX "stock_reports_by_program" ON "stock_reports" USING btree ("program_id","outlet_id","counted_at","arrival") WHERE "stock_reports"."program_id" is not null;--> statement-breakpoint
 CREATE INDEX "stock_reports_waiting" ON "stock_reports" USING btree ("supplier_id","arrival") WHERE "stock_reports"."display_status" = 'unreviewed' and "stock_reports"."photo_urls" <> '{}';--> statement-breakpoint
 CREATE INDEX "stock_reports_by_photo" ON "stock_reports" USING gin ("photo_digests");--> statement-breakpoint
+CREATE INDEX "survey_responses_by_survey" ON "survey_responses" USING btree ("survey_id","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "survey_responses_by_supplier" ON "survey_responses" USING btree ("supplier_id","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "surveys_by_supplier" ON "surveys" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");

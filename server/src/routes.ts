@@ -13,9 +13,11 @@ import { organizationRoutes } from './features/organizations/routes';
 import { ledgerRoutes } from './features/ledger/routes';
 import { linkRoutes } from './features/links/routes';
 import { orderRoutes } from './features/orders/routes';
+import { postRoutes } from './features/posts/routes';
 import { productRoutes } from './features/products/routes';
 import { programRoutes } from './features/programs/routes';
 import { stockRoutes } from './features/stock/routes';
+import { surveyRoutes } from './features/surveys/routes';
 import { uploadRoutes } from './features/uploads/routes';
 import type { Route } from './platform/http/route';
 
@@ -37,6 +39,8 @@ export const routes: Route[] = [
   ...deliveryRoutes,
   ...analyticsRoutes,
   ...ledgerRoutes,
+  ...postRoutes,
+  ...surveyRoutes,
   ...exportRoutes,
   ...importRoutes,
 ];

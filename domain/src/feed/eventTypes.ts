@@ -12,6 +12,10 @@ const feedKinds = {
   stockReport: { area: 'stock', actions: ['created', 'updated'] },
   countRequest: { area: 'stock', actions: ['created'] },
   delivery: { area: 'stock', actions: ['created', 'updated'] },
+  ledger: { area: 'ledger', actions: ['created'] },
+  post: { area: 'posts', actions: ['created', 'updated', 'deleted'] },
+  survey: { area: 'surveys', actions: ['created', 'updated'] },
+  surveyResponse: { area: 'surveys', actions: ['created'] },
 } as const satisfies Partial<Record<ChangeKind, { area: Area; actions: ChangeAction[] }>>;
 
 export type FeedKind = keyof typeof feedKinds;

@@ -76,6 +76,9 @@ export const ProgramQuery = PageQuery.extend({
 });
 export type ProgramQuery = z.infer<typeof ProgramQuery>;
 
+export const RegistrationQuery = PageQuery.extend({ status: z.enum(registrationStatuses).optional() });
+export type RegistrationQuery = z.infer<typeof RegistrationQuery>;
+
 export const NewRegistration = z.strictObject({ id: id.optional() });
 
 export const RegistrationPatch = z.strictObject({ status: z.enum(['approved', 'rejected']) });

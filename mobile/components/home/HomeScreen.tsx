@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { useSession } from '@/hooks/useSession';
-import { api } from '@/services/api/api';
+import { api, markAllStale } from '@/services/api/api';
 import { useAppDispatch } from '@/store/hooks';
 import { OutletHome } from './OutletHome';
 import { SupplierHome } from './SupplierHome';
@@ -11,7 +11,7 @@ export function HomeScreen(): ReactElement {
   const dispatch = useAppDispatch();
 
   function refresh(): Promise<unknown> {
-    dispatch(api.util.invalidateTags(['order', 'link', 'product']));
+    dispatch(markAllStale);
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   }
 

@@ -9,7 +9,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Group } from '@/components/ui/Group';
 import { QueryState } from '@/components/ui/QueryState';
 import { useAllLinksQuery } from '@/services/api/links';
+import { ActivePrograms } from './ActivePrograms';
 import { LatestOrders } from './LatestOrders';
+import { News } from './News';
+import { OpenSurveys } from './OpenSurveys';
 import { SupplierCard } from './SupplierCard';
 
 const SUPPLIERS_SHOWN = 4;
@@ -41,6 +44,9 @@ export function OutletHome(): ReactElement {
                 <Button variant="text" label={t('home.allSuppliers')} onPress={() => router.push('/suppliers')} />
               )}
             </Group>
+            <OpenSurveys />
+            <News />
+            <ActivePrograms supplierIds={links.map(({ supplierId }) => supplierId)} />
             <LatestOrders
               title={t('home.openOrders')}
               statuses={openStatuses}

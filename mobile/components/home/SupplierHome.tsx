@@ -21,6 +21,12 @@ export function SupplierHome(): ReactElement {
           <OrderFigures counts={counts} />
           <Card rows>
             <Row
+              icon="newspaper-outline"
+              title={t('posts.add')}
+              subtitle={t('posts.addHint')}
+              onPress={() => router.push('/post-editor')}
+            />
+            <Row
               icon="call-outline"
               title={t('phonedOrder.title')}
               subtitle={t('phonedOrder.hint')}

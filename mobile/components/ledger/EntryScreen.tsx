@@ -1,9 +1,9 @@
 import type { Link } from '@sro/domain/links/schemas';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { LeaveWhenSaved } from '@/components/ui/LeaveWhenSaved';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -36,11 +36,6 @@ function EntryEditor({ link: { id: linkId, name, supplier } }: { link: Link }): 
   const { run, busy } = useAction(postEntry, { form, success: t('ledger.posted'), onDone: () => setPosted(true) });
   const post = form.handleSubmit((entry) => run({ ...entry, id }));
 
-  // Leaves only once the guard has been lifted.
-  useEffect(() => {
-    if (isPosted) router.dismissTo(`/balance/${linkId}`);
-  }, [isPosted, linkId]);
-
   return (
     <Screen
       section="ledger"
@@ -51,7 +46,7 @@ function EntryEditor({ link: { id: linkId, name, supplier } }: { link: Link }): 
     >
       <EntryFields control={form.control} linkId={linkId} currency={supplier.currency} />
       <Text variant="secondary">{t('ledger.form.final')}</Text>
-      <DiscardGuard when={form.formState.isDirty && !isPosted} />
+      <LeaveWhenSaved isDirty={form.formState.isDirty} isSaved={isPosted} to={`/balance/${linkId}`} />
     </Screen>
   );
 }

@@ -20,6 +20,7 @@ export function LedgerList({ linkId, emptyHint, onReverse }: Props): ReactElemen
   return (
     <List
       variant="rows"
+      dated
       query={query}
       items={itemsOf(query.currentData)}
       renderItem={(line) => <LedgerRow line={line} onReverse={onReverse} />}

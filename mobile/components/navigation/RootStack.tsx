@@ -23,6 +23,10 @@ export function RootStack(): ReactElement | null {
         <Stack.Screen name="order/[id]" />
         <Stack.Screen name="programs" />
         <Stack.Screen name="program/[id]" />
+        <Stack.Screen name="posts" />
+        <Stack.Screen name="post/[id]" />
+        <Stack.Screen name="surveys" />
+        <Stack.Screen name="survey/[id]" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="outbox" />
         <Stack.Protected guard={isAdmin}>
@@ -42,6 +46,9 @@ export function RootStack(): ReactElement | null {
         <Stack.Protected guard={side === 'supplier'}>
           <Stack.Screen name="product-editor" />
           <Stack.Screen name="program-editor" />
+          <Stack.Screen name="registrations" />
+          <Stack.Screen name="post-editor" />
+          <Stack.Screen name="survey-editor" />
           <Stack.Screen name="categories" />
           <Stack.Screen name="outlets" />
           <Stack.Screen name="outlet/[id]" />

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CatalogueKeeper } from '@/components/catalogue/CatalogueKeeper';
+import { DebtKeeper } from '@/components/ledger/DebtKeeper';
 import { OrderKeeper } from '@/components/orders/OrderKeeper';
 import { StockKeeper } from '@/components/stock/StockKeeper';
 import { sectionsAt } from '@/constants/sections';
@@ -18,6 +19,7 @@ export function SectionTabs(): ReactElement {
   return (
     <>
       {side === 'outlet' && <CatalogueKeeper />}
+      {side === 'outlet' && <DebtKeeper />}
       {side === 'outlet' && <StockKeeper />}
       <OrderKeeper />
       <Tabs

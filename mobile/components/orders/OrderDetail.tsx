@@ -3,6 +3,7 @@ import { mayCallOff } from '@sro/domain/orders/statuses';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { OverdueNotice } from '@/components/ledger/OverdueNotice';
 import { List } from '@/components/ui/List';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Text } from '@/components/ui/Text';
@@ -49,6 +50,7 @@ export function OrderDetail({ order, query }: Props): ReactElement {
       header={
         <>
           <OrderFacts order={order} />
+          {side === 'supplier' && <OverdueNotice outletId={order.outletId} />}
           {!linesFirst && timeline}
           <View style={styles.heading}>
             <Text variant="title" role="heading" aria-level={2}>

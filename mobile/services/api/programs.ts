@@ -8,7 +8,7 @@ import type {
 } from '@sro/domain/programs/schemas';
 import { allPages } from './allPages';
 import { api } from './api';
-import type { Cursor, Page } from './pagedList';
+import { pagedList, type Cursor, type Page } from './pagedList';
 
 type Filters = Pick<ProgramQuery, 'supplierId' | 'outletId' | 'status'>;
 
@@ -20,6 +20,7 @@ export const {
   useCreateProgramMutation,
   useDecideRegistrationMutation,
   useJoinProgramMutation,
+  usePendingRegistrationsInfiniteQuery,
   useProgramQuery,
   useRegistrationsInfiniteQuery,
   useUpdateProgramMutation,
@@ -42,6 +43,10 @@ export const {
         params: { cursor: pageParam },
       }),
       providesTags: [...programTags, 'order'],
+    }),
+    pendingRegistrations: build.infiniteQuery<Page<ProgramRegistration>, void, Cursor>({
+      ...pagedList<void>('/registrations?status=pending'),
+      providesTags: programTags,
     }),
     createProgram: build.mutation<Program, NewProgram>({
       query: (data) => ({ url: '/programs', method: 'POST', data }),

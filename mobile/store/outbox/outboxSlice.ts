@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Problem } from '@sro/domain/errors';
 import type { NewOrder } from '@sro/domain/orders/schemas';
 import type { NewStockReport } from '@sro/domain/stock/schemas';
+import type { Answers, NewSurveyResponse } from '@sro/domain/surveys/schemas';
 import type { UploadPurpose } from '@sro/domain/uploads/schemas';
 import type { Cart } from '../carts';
 import type { ReportSubject } from '../reportDrafts';
@@ -20,8 +21,10 @@ interface WorkOf<Kind, Body, Draft> {
 export type OrderWork = WorkOf<'order', NewOrder, { currency: string; total: string; cart: Cart }>;
 export type ReportWork = WorkOf<'stockReport', NewStockReport, ReportSubject & { programTitle?: string }>;
 
+export type SurveyWork = WorkOf<'surveyResponse', NewSurveyResponse & { answers: Answers }, { title: string }>;
+
 /** A new kind also joins `workKinds` and `QueuedItem`. */
-export type Work = OrderWork | ReportWork;
+export type Work = OrderWork | SurveyWork | ReportWork;
 
 export type OutboxItem<Kind extends Work = Work> = Kind & {
   queuedAt: string;

@@ -1,7 +1,9 @@
 import type { Order } from '@sro/domain/orders/schemas';
 import type { StockReport } from '@sro/domain/stock/schemas';
+import type { SurveyResponse } from '@sro/domain/surveys/schemas';
 import { i18n } from '@/constants/translations/i18n';
 import { api } from '@/services/api/api';
+import { surveysApi } from '@/services/api/surveys';
 import { toast } from '@/utils/toast';
 import { cartActions } from '../carts';
 import type { AppThunk } from '../store';
@@ -28,6 +30,15 @@ export const workKinds: Record<Work['kind'], WorkKind> = {
     onSent: (report: StockReport) => (dispatch) => {
       dispatch(api.util.invalidateTags(['stockReport']));
       toast.success(i18n.t('stock.sent', { name: report.supplierName }));
+    },
+  },
+  surveyResponse: {
+    url: '/survey-responses',
+    onSent: (response: SurveyResponse) => (dispatch) => {
+      // Otherwise the empty form would show again until the survey has been reloaded.
+      dispatch(surveysApi.util.updateQueryData('survey', response.surveyId, (survey) => ({ ...survey, response })));
+      dispatch(api.util.invalidateTags(['surveyResponse']));
+      toast.success(i18n.t('surveys.sent'));
     },
   },
 };

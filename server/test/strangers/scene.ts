@@ -35,7 +35,7 @@ export async function setScene(server) {
   const registration = await outlet.ok(`POST /programs/${program.id}/registrations`);
 
   const isOnShow = ({ table, row, text }) =>
-    ['organizations', 'categories', 'products', 'programs', 'uploads'].includes(table) &&
+    ['organizations', 'categories', 'products', 'programs', 'posts', 'surveys', 'uploads'].includes(table) &&
     text.includes(supplier.id) &&
     row.status !== 'draft';
   const outsiders = {

@@ -15,6 +15,10 @@ export const home = {
   nothingWaiting: 'No orders to confirm',
   nothingWaitingHint: 'New orders show here as they come in.',
   seeAll: 'See all',
+  seeAllOf: 'See all: {{title}}',
+  openSurveys: 'Open surveys',
+  activePrograms: 'Active programs',
+  noPending: 'No registrations are waiting',
   figures: {
     today: 'New orders today',
     submitted: 'To confirm',

@@ -17,6 +17,7 @@ import { papers } from './papers';
 import { phonedOrder } from './phonedOrder';
 import { outbox } from './outbox';
 import { photos } from './photos';
+import { posts } from './posts';
 import { products } from './products';
 import { reorder } from './reorder';
 import { programs } from './programs';
@@ -25,6 +26,7 @@ import { scanning } from './scanning';
 import { sections } from './sections';
 import { settings } from './settings';
 import { staff } from './staff';
+import { surveys } from './surveys';
 import { stock } from './stock';
 
 export const en = {
@@ -47,6 +49,7 @@ export const en = {
   phonedOrder,
   outbox,
   photos,
+  posts,
   products,
   reorder,
   programs,
@@ -55,5 +58,6 @@ export const en = {
   sections,
   settings,
   staff,
+  surveys,
   stock,
 };

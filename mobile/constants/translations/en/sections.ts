@@ -7,6 +7,8 @@ export const sections = {
   menu: 'Menu',
   analytics: 'Analytics',
   programs: 'Programs',
+  posts: 'Posts',
+  surveys: 'Surveys',
   debt: 'Debt',
   ledger: 'Ledger',
   suppliers: 'Suppliers',

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@sro/domain/fields';
 import type { LedgerEntry } from '@sro/domain/ledger/schemas';
 import { formatAmount, parseAmount } from '@sro/domain/money';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
 import { found } from '../../platform/Refusal';
@@ -36,6 +36,8 @@ export function pageOfEntries(
   });
 }
 
-export async function readEntry(ctx: Context, id: string): Promise<LedgerEntry> {
-  return found((await pageOfEntries(ctx, { limit: 1 }, eq(ledgerEntries.id, id))).items);
+export async function readEntries(ctx: Context, ids: string[]): Promise<LedgerEntry[]> {
+  return (await pageOfEntries(ctx, { limit: ids.length }, inArray(ledgerEntries.id, ids))).items;
 }
+
+export const readEntry = async (ctx: Context, id: string): Promise<LedgerEntry> => found(await readEntries(ctx, [id]));

@@ -1,7 +1,7 @@
 import { dateIn } from '@sro/domain/dates';
 import type { Page, PageQuery } from '@sro/domain/fields';
 import { isRunning } from '@sro/domain/programs/discounts';
-import type { ProgramRegistration, RegistrationPatch } from '@sro/domain/programs/schemas';
+import type { ProgramRegistration, RegistrationPatch, RegistrationQuery } from '@sro/domain/programs/schemas';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
@@ -17,7 +17,7 @@ import { progressQty, viewRegistration } from './registrationViews';
 const isOwn = ({ caller: { side, orgId } }: Context): SQL =>
   eq(side === 'supplier' ? registrations.supplierId : registrations.outletId, orgId);
 
-function pageOfRegistrations(ctx: Context, page: PageQuery, where: SQL): Promise<Page<ProgramRegistration>> {
+function pageOfRegistrations(ctx: Context, page: PageQuery, where?: SQL): Promise<Page<ProgramRegistration>> {
   const select = ctx.db
     .select({ registration: registrations, outletName: organizations.name, progressQty })
     .from(registrations)
@@ -43,6 +43,10 @@ export async function listRegistrations(
 ): Promise<Page<ProgramRegistration>> {
   await readProgram(ctx, programId);
   return pageOfRegistrations(ctx, page, eq(registrations.programId, programId));
+}
+
+export function listAllRegistrations(ctx: Context, query: RegistrationQuery): Promise<Page<ProgramRegistration>> {
+  return pageOfRegistrations(ctx, query, query.status && eq(registrations.status, query.status));
 }
 
 export function register(

@@ -7,12 +7,19 @@ import {
   ProgramQuery,
   ProgramRegistration,
   RegistrationPatch,
+  RegistrationQuery,
 } from '@sro/domain/programs/schemas';
 import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { programs, registrations } from '../../schema/programs';
 import { listPrograms, readProgram } from './readPrograms';
-import { decideRegistration, listRegistrations, readRegistration, register } from './registrations';
+import {
+  decideRegistration,
+  listAllRegistrations,
+  listRegistrations,
+  readRegistration,
+  register,
+} from './registrations';
 import { createProgram, updateProgram } from './writePrograms';
 
 const supplier = member({ area: 'programs', side: 'supplier' });
@@ -75,6 +82,15 @@ export const programRoutes: Route[] = [
     query: PageQuery,
     response: pageOf(ProgramRegistration),
     handle: (ctx, { params, query }) => listRegistrations(ctx, params.id, query),
+  }),
+  route({
+    method: 'GET',
+    url: '/registrations',
+    summary: 'List the registrations for all programs, newest first',
+    access: member({ area: 'programs' }),
+    query: RegistrationQuery,
+    response: pageOf(ProgramRegistration),
+    handle: (ctx, { query }) => listAllRegistrations(ctx, query),
   }),
   route({
     method: 'GET',

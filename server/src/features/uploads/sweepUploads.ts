@@ -3,10 +3,12 @@ import type { Services } from '../../platform/context';
 import { fileStore } from '../../platform/fileStore';
 import { later } from '../../platform/later';
 import { organizations } from '../../schema/organizations';
+import { posts } from '../../schema/posts';
 import { products } from '../../schema/products';
 import { programs } from '../../schema/programs';
 import { receipts } from '../../schema/receipts';
 import { stockReports } from '../../schema/stock';
+import { surveyResponses } from '../../schema/surveys';
 import { uploads } from '../../schema/uploads';
 import { fileNameOf, imageSizes, URL_PREFIX } from './addresses';
 
@@ -20,6 +22,8 @@ export async function sweepUploads(services: Services): Promise<void> {
   const inUse = db
     .select({ url: organizations.logoUrl })
     .from(organizations)
+    .unionAll(db.select({ url: posts.imageUrl }).from(posts))
+    .unionAll(db.select({ url: sql<string>`unnest(${surveyResponses.photoUrls})` }).from(surveyResponses))
     .unionAll(db.select({ url: sql<string>`unnest(${products.imageUrls})` }).from(products))
     .unionAll(db.select({ url: sql<string>`unnest(${stockReports.photoUrls})` }).from(stockReports))
     .unionAll(db.select({ url: programs.imageUrl }).from(programs));

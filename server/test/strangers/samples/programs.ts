@@ -22,6 +22,7 @@ export const samples = {
     ];
   },
   'GET /programs/:id/registrations': ({ program: { id } }) => ({ id, may: browsers }),
+  'GET /registrations': () => ({ may: members }),
   'GET /registrations/:id': ({ registration: { id } }) => ({ id, may: staff }),
   'PATCH /registrations/:id': ({ registration: { id }, supplierStaff: by }) => ({
     id,

@@ -1,0 +1,1 @@
+export { PostEditorScreen as default } from '@/components/posts/PostEditorScreen';

@@ -1,0 +1,1 @@
+export { PendingRegistrationsScreen as default } from '@/components/programs/PendingRegistrationsScreen';

@@ -1,0 +1,1 @@
+export { SurveyEditorScreen as default } from '@/components/surveys/SurveyEditorScreen';

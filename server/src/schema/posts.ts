@@ -1,0 +1,19 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, version } from './columns';
+import { organizations } from './organizations';
+
+export const posts = pgTable(
+  'posts',
+  {
+    id: uuid().primaryKey(),
+    supplierId: uuid()
+      .notNull()
+      .references(() => organizations.id),
+    title: text().notNull(),
+    body: text().notNull().default(''),
+    imageUrl: text(),
+    publishedAt: instant().notNull(),
+    version: version(),
+  },
+  (t) => [index('posts_by_supplier').on(t.supplierId, t.publishedAt, t.id)],
+);
