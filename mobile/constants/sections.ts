@@ -54,6 +54,13 @@ export const sections = {
     place: 'business',
     sides: ['supplier'],
   },
+  spreadsheets: {
+    route: '/spreadsheets',
+    icon: 'swap-vertical-outline',
+    color: colors.green,
+    place: 'business',
+    sides: ['supplier'],
+  },
   staff: { route: '/staff', icon: 'people-outline', color: colors.violet, place: 'business', sides: ['supplier'] },
   settings: { route: '/settings', icon: 'settings-outline', color: colors.grey, place: 'account', sides: both },
 } as const satisfies Record<string, Section>;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { spreadsheetsAction } from '@/components/imports/spreadsheetsAction';
 import { List } from '@/components/ui/List';
 import { PartyCard } from '@/components/ui/PartyCard';
 import { Pill } from '@/components/ui/Pill';
@@ -20,6 +21,7 @@ export function BalancesScreen(): ReactElement {
     <Screen
       section="ledger"
       back
+      actions={[spreadsheetsAction('ledger')]}
       scroll={false}
       toolbar={<SearchBox value={search} onChangeText={setSearch} placeholder={t('ledger.search')} />}
     >

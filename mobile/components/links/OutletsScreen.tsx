@@ -2,6 +2,7 @@ import { linkStatuses, type Link, type LinkStatus } from '@sro/domain/links/sche
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { spreadsheetsAction } from '@/components/imports/spreadsheetsAction';
 import { Chips } from '@/components/ui/Chips';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -49,7 +50,7 @@ export function OutletsScreen(): ReactElement {
       back
       scroll={false}
       toolbar={toolbar}
-      actions={addAction && [{ icon: 'add', ...addAction }]}
+      actions={[spreadsheetsAction('outlets'), ...(addAction ? [{ icon: 'add' as const, ...addAction }] : [])]}
     >
       <List
         query={query}

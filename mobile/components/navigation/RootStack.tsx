@@ -53,6 +53,7 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="outlets" />
           <Stack.Screen name="outlet/[id]" />
           <Stack.Screen name="staff" />
+          <Stack.Screen name="spreadsheets" />
           <Stack.Screen name="phoned-order" />
           <Stack.Screen name="monitor-report/[id]" />
           <Stack.Screen name="outlet-status/[id]" />

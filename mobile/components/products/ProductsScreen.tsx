@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { spreadsheetsAction } from '@/components/imports/spreadsheetsAction';
 import { HeaderPill } from '@/components/ui/HeaderPill';
 import { List } from '@/components/ui/List';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -28,6 +29,7 @@ export function ProductsScreen(): ReactElement {
       scroll={false}
       toolbar={toolbar}
       actions={[
+        spreadsheetsAction('products'),
         { icon: 'pricetags-outline', label: t('sections.categories'), onPress: () => router.push('/categories') },
         { icon: 'add', ...create },
       ]}

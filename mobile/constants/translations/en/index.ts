@@ -7,6 +7,7 @@ import { common } from './common';
 import { coverage } from './coverage';
 import { errors } from './errors';
 import { home } from './home';
+import { imports } from './imports';
 import { ledger } from './ledger';
 import { links } from './links';
 import { menu } from './menu';
@@ -39,6 +40,7 @@ export const en = {
   errors,
   fieldRules,
   home,
+  imports,
   ledger,
   links,
   menu,

@@ -14,6 +14,7 @@ export const sections = {
   suppliers: 'Suppliers',
   outlets: 'Outlets',
   categories: 'Categories',
+  spreadsheets: 'Import and export',
   staff: 'Staff',
   settings: 'Settings',
 };

@@ -1,0 +1,1 @@
+export { SpreadsheetsScreen as default } from '@/components/imports/SpreadsheetsScreen';
