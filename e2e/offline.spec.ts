@@ -2,29 +2,11 @@ import type { Page } from '@playwright/test';
 import type { Order } from '@sro/domain/orders/schemas';
 import { expect, test } from './support/fixtures';
 import { cards } from './support/orderScreens';
+import { savedOnDevice } from './support/savedOnDevice';
+import { signalSwitch } from './support/signalSwitch';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const text = (page: Page, words: string | RegExp) => page.getByText(words).filter({ visible: true });
-
-/** Cuts the API and the socket but not the page itself, which a phone has installed. */
-async function signalSwitch(page: Page) {
-  const signal = { isOn: true };
-  await page.route(
-    (url) => !url.pathname.startsWith('/app'),
-    (route) => (signal.isOn ? route.fallback() : route.abort()),
-  );
-  await page.routeWebSocket(/socket\.io/, (socket) => (signal.isOn ? socket.connectToServer() : socket.close()));
-  return signal;
-}
-
-/** The keys in the app's storage, one a line. */
-const savedKeys = (page: Page) =>
-  page.evaluate(`new Promise((done) => {
-    indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-      target.result.transaction('keyval').objectStore('keyval').getAllKeys().onsuccess = (read) =>
-        done(read.target.result.join('\\n'));
-    };
-  })`);
 
 async function order(page: Page, product: string) {
   await button(page, `Add ${product} to cart`).click();
@@ -44,7 +26,7 @@ test('orders placed with no signal outlast a restart, arrive once, and a refused
   await given.order(outlet, supplier, [{ productId: tea!.id, qty: 2 }]);
   const page = await openApp(outlet);
   const signal = await signalSwitch(page);
-  await expect.poll(() => savedKeys(page)).toMatch(new RegExp(`order\\("${earlier.id}"\\)/time`));
+  await savedOnDevice(page, `order("${earlier.id}")/time`);
   await page.getByRole('tab', { name: 'Catalogue' }).click();
   await expect(text(page, /^Last updated/)).toBeVisible();
 

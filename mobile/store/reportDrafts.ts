@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
 
 /** Which form a draft belongs to. A supplier has one count, and a photo report for each display program or for none. */
 export interface ReportSubject {
@@ -29,8 +29,13 @@ function draftOf(drafts: Drafts, subject: ReportSubject): ReportDraft {
   return (drafts[keyOf(subject)] ??= { counts: {}, photoUrls: [], note: '' });
 }
 
+const isFilled = (text: string): boolean => text.trim() !== '';
+
+// Several parts of the screen ask at each keystroke, and a sheet can hold thousands of counts.
+const filledIn = weakMapMemoize((counts: ReportDraft['counts']) => Object.values(counts).filter(isFilled).length);
+
 export function countedIn({ counts }: ReportDraft): number {
-  return Object.values(counts).filter((text) => text.trim() !== '').length;
+  return filledIn(counts);
 }
 
 export const reportDrafts = createSlice({
@@ -45,7 +50,7 @@ export const reportDrafts = createSlice({
     photosChanged(drafts, { payload }: DraftAction<{ photoUrls: string[]; at: number }>) {
       const draft = draftOf(drafts, payload.subject);
       draft.photoUrls = payload.photoUrls;
-      if (countedIn(draft) === 0) draft.observedAt = payload.at;
+      if (!Object.values(draft.counts).some(isFilled)) draft.observedAt = payload.at;
     },
     noteTyped(drafts, { payload }: DraftAction<{ note: string }>) {
       draftOf(drafts, payload.subject).note = payload.note;
@@ -53,7 +58,7 @@ export const reportDrafts = createSlice({
     /** A report comes back from the outbox. Whatever has been entered since is newer, and wins. */
     reportReturned(drafts, { payload: { subject, returned } }: DraftAction<{ returned: ReportDraft }>) {
       const since = drafts[keyOf(subject)] ?? emptyDraft;
-      const newer = Object.entries(since.counts).filter(([, text]) => text.trim() !== '');
+      const newer = Object.entries(since.counts).filter(([, text]) => isFilled(text));
       drafts[keyOf(subject)] = {
         ...(newer.length > 0 ? since : returned),
         counts: { ...returned.counts, ...Object.fromEntries(newer) },

@@ -1,11 +1,12 @@
 import type { StockStatus } from '@sro/domain/stock/statusSchemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { layouts } from '@/components/ui/layouts';
 import { Text } from '@/components/ui/Text';
-import { colors, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { useStockStatusQuery } from '@/services/api/stockReports';
 import { formatDate } from '@/utils/format';
 import { CountButton } from './CountButton';
@@ -25,9 +26,9 @@ function RequestCard({ status }: { status: StockStatus }): ReactElement | null {
 
   return (
     <Card>
-      <View style={styles.line}>
+      <View style={layouts.line}>
         <IconDisc icon="clipboard-outline" color={colors.indigo} />
-        <View style={styles.fill}>
+        <View style={layouts.fill}>
           <Text variant="strong">{t('stock.requestFrom', { name })}</Text>
           <Text variant="secondary">{t('stock.requestedOn', { date: formatDate(request.createdAt) })}</Text>
         </View>
@@ -37,8 +38,3 @@ function RequestCard({ status }: { status: StockStatus }): ReactElement | null {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
-});

@@ -2,9 +2,9 @@ import { limits } from '@sro/domain/limits';
 import type { Product } from '@sro/domain/products/schemas';
 import { readCount } from '@sro/domain/stock/readCounts';
 import type { Count } from '@sro/domain/stock/schemas';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type FocusEvent } from 'react-native';
 import { useStore } from 'react-redux';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -16,17 +16,19 @@ import type { RootState } from '@/store/store';
 import { formatDate, formatNumber } from '@/utils/format';
 import { toast } from '@/utils/toast';
 
+const isWeb = Platform.OS === 'web';
+
 interface Props {
   product: Product;
   lastCount: Count | null | undefined;
   /** The field takes the focus when this turns true. */
   isWanted: boolean;
-  isLast: boolean;
+  nextId: string | undefined;
   onFocus: () => void;
-  onNext: () => void;
+  onNext: (nextId: string | undefined) => void;
 }
 
-export function CountRow({ product, lastCount, isWanted, isLast, onFocus, onNext }: Props): ReactElement {
+export const CountRow = memo(function CountRow({ product, lastCount, isWanted, nextId, onFocus, onNext }: Props): ReactElement {
   const { t } = useTranslation();
   const store = useStore<RootState>();
   const { id: productId, supplierId, name, sku, unit } = product;
@@ -44,6 +46,12 @@ export function CountRow({ product, lastCount, isWanted, isLast, onFocus, onNext
       return toast.error(t('stock.sheet.full', { max: formatNumber(limits.reportLines) }));
     }
     store.dispatch(draftActions.countTyped({ subject, productId, text: next, at: Date.now() }));
+  }
+
+  function focus({ target }: FocusEvent): void {
+    // The web build's `selectTextOnFocus` selects a moment later, by when it can swallow a quick first digit.
+    if (isWeb) (target as unknown as HTMLInputElement).select();
+    onFocus();
   }
 
   // From blank, minus says "none" and plus says "one".
@@ -81,15 +89,15 @@ export function CountRow({ product, lastCount, isWanted, isLast, onFocus, onNext
           aria-invalid={count === 'invalid'}
           value={text}
           onChangeText={type}
-          onFocus={onFocus}
-          onSubmitEditing={onNext}
+          onFocus={focus}
+          onSubmitEditing={() => onNext(nextId)}
           // React Native's newer `submitBehavior` means nothing to the web build.
-          blurOnSubmit={isLast}
-          enterKeyHint={isLast ? 'done' : 'next'}
+          blurOnSubmit={!nextId}
+          enterKeyHint={nextId ? 'next' : 'done'}
           inputMode="numeric"
           maxLength={12}
           maxFontSizeMultiplier={1.2}
-          selectTextOnFocus
+          selectTextOnFocus={!isWeb}
           style={[styles.field, count === 'invalid' && styles.invalid]}
         />
         <IconButton
@@ -107,7 +115,7 @@ export function CountRow({ product, lastCount, isWanted, isLast, onFocus, onNext
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingVertical: spacing.md, borderWidth: 1, borderColor: colors.card },

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Product } from '@sro/domain/products/schemas';
 import type { StockStatus } from '@sro/domain/stock/statusSchemas';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductFilters } from '@/components/products/useProductFilters';
 import { Button } from '@/components/ui/Button';
@@ -47,11 +47,13 @@ function CountSheet({ status }: { status: StockStatus }): ReactElement {
     setWantedId(productId);
   }
 
-  function moveOn(index: number): void {
-    const next = products[index + 1];
-    if (next) setWantedId(next.id);
-    else if (filters.q) listProps.onClearFilters();
-  }
+  // Rows are memoised, so their handlers stay the same. After a search's last row, the whole sheet comes back.
+  const endSearch = useRef<() => void>(undefined);
+  useEffect(() => {
+    endSearch.current = filters.q ? listProps.onClearFilters : undefined;
+  });
+  const moveOn = useCallback((nextId?: string) => (nextId ? setWantedId(nextId) : endSearch.current?.()), []);
+  const stopWanting = useCallback(() => setWantedId(undefined), []);
 
   return (
     <Screen
@@ -87,9 +89,9 @@ function CountSheet({ status }: { status: StockStatus }): ReactElement {
             product={product}
             lastCount={lastCounts.get(product.id)}
             isWanted={product.id === wantedId || product.id === scannedId}
-            isLast={index === products.length - 1}
-            onFocus={() => setWantedId(undefined)}
-            onNext={() => moveOn(index)}
+            nextId={products[index + 1]?.id}
+            onFocus={stopWanting}
+            onNext={moveOn}
           />
         )}
       />

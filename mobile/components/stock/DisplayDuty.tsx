@@ -1,13 +1,13 @@
 import type { Display } from '@sro/domain/stock/statusSchemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
+import { layouts } from '@/components/ui/layouts';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { formatDate } from '@/utils/format';
 import { openReportForm } from './openReportForm';
 import { useQueuedReports } from './useQueuedReports';
@@ -31,8 +31,8 @@ export function DisplayDuty({ supplierId, display }: { supplierId: string; displ
   return (
     <>
       <Divider />
-      <View style={styles.line}>
-        <View style={styles.fill}>
+      <View style={layouts.line}>
+        <View style={layouts.fill}>
           <Text variant="strong">{title}</Text>
           <Text variant="caption">{t('stock.display.until', { date: formatDate(end) })}</Text>
         </View>
@@ -49,8 +49,3 @@ export function DisplayDuty({ supplierId, display }: { supplierId: string; displ
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
-});

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { findProducts } from '@sro/domain/products/savedCatalogue';
 import type { Product } from '@sro/domain/products/schemas';
 import type { Count } from '@sro/domain/stock/schemas';
@@ -7,6 +8,7 @@ import { useSavedCatalogueQuery } from '@/services/api/catalogue';
 import { useCountSheetQuery } from '@/services/api/stockReports';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/reportDrafts';
+import type { RootState } from '@/store/store';
 
 interface SheetProducts {
   /** Those that the outlet buys, then others that it has typed a count for. */
@@ -29,10 +31,6 @@ export function useSheetProducts(
   const sheet = sheetQuery.currentData?.items;
   // Waiting for the sheet keeps the rows from changing places under a thumb.
   const catalogue = sheet || sheetQuery.error ? catalogueQuery.currentData?.products : undefined;
-  const typedIds = useAppSelector(
-    (state) => Object.keys(selectDraft(state, { supplierId, form: 'count' }).counts),
-    shallowEqual,
-  );
 
   const lastCounts = useMemo(() => new Map(sheet?.map((item) => [item.product.id, item.lastCount])), [sheet]);
   const all = useMemo(
@@ -42,10 +40,19 @@ export function useSheetProducts(
     ],
     [sheet, catalogue, lastCounts],
   );
+  // Only a count of something that the outlet does not buy changes the list, so other keystrokes redraw one row.
+  const selectAdded = useMemo(
+    () =>
+      createSelector([(state: RootState) => selectDraft(state, { supplierId, form: 'count' }).counts], (counts) =>
+        lastCounts.size === 0 ? [] : Object.keys(counts).filter((id) => !lastCounts.has(id)),
+      ),
+    [supplierId, lastCounts],
+  );
+  const addedIds = useAppSelector(selectAdded, shallowEqual);
   const listed = useMemo(() => {
-    const typed = new Set(typedIds);
-    return lastCounts.size === 0 ? all : all.filter(({ id }) => lastCounts.has(id) || typed.has(id));
-  }, [all, lastCounts, typedIds]);
+    const added = new Set(addedIds);
+    return lastCounts.size === 0 ? all : all.filter(({ id }) => lastCounts.has(id) || added.has(id));
+  }, [all, lastCounts, addedIds]);
   const found = useMemo(() => (q || categoryId ? findProducts(all, { q, categoryId }) : all), [all, q, categoryId]);
 
   const source = sheet?.length ? sheetQuery : catalogueQuery;

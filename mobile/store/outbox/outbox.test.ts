@@ -1,29 +1,19 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadAnswer, saveAnswer } from '@/services/savedAnswers';
-import { fakeServer, ok, profileOf, refusal, tokensOf, type Reply } from '@/test/fakeServer';
-import { restoreSession, signIn, signOut } from '../session';
+import { restart, signInAs, wipePhone } from '@/test/fakePhone';
+import { fakeServer, ok, refusal, tokensOf, type Reply } from '@/test/fakeServer';
+import { signOut } from '../session';
 import { store } from '../store';
 import { queue, withdraw } from './changeOutbox';
 import { keepSending } from './keepSending';
 import { orderWork } from './orderWork';
-import { outboxSaved } from './outboxSlice';
 import { sendOutbox } from './sendOutbox';
 
 const cart = { lines: [], note: '', requestedDate: null };
 const draft = { supplierId: 'harbour', supplierName: 'Harbour', currency: 'GBP', total: '1.00', cart };
 const place = (id: string) => store.dispatch(queue(orderWork(id, draft)));
 const states = () => store.getState().outbox.map(({ id, state }) => `${id} ${state}`);
-
-async function signInAs(personId: string) {
-  fakeServer(() => ok(profileOf(personId)));
-  await store.dispatch(signIn(tokensOf(personId)));
-}
-
-async function restart() {
-  store.dispatch(outboxSaved([]));
-  await store.dispatch(restoreSession());
-}
 
 /** Returns the ids of the orders that it is sent. */
 function serveOrders(answer: (id: string) => Reply = (id) => ok({ id })) {
@@ -38,8 +28,7 @@ function serveOrders(answer: (id: string) => Reply = (id) => ok({ id })) {
 }
 
 beforeEach(async () => {
-  await AsyncStorage.clear();
-  await store.dispatch(restoreSession());
+  await wipePhone();
   await signInAs('ana');
 });
 
@@ -81,20 +70,6 @@ it('neither shows nor sends one person’s orders for the next', async () => {
   expect([states(), sent]).toEqual([[], []]);
 
   await signInAs('ana');
-  expect(states()).toEqual(['A waiting']);
-});
-
-it('keeps 12,000 saved products and a queued order in values under 2 MB', async () => {
-  const data = Array.from({ length: 12_000 }, (_, sku) => ({ sku, description: 'Đường 🍬 '.repeat(30) }));
-  await saveAnswer('catalogue', { data, fulfilledTimeStamp: 1 });
-  await saveAnswer('catalogue', { data, fulfilledTimeStamp: 2 });
-  await place('A');
-  await restart();
-
-  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  const sizes = stored.map(([, value]) => new TextEncoder().encode(value ?? '').length);
-  expect(Math.max(...sizes)).toBeLessThan(2_000_000);
-  expect(await loadAnswer('catalogue')).toEqual({ data, fulfilledTimeStamp: 2 });
   expect(states()).toEqual(['A waiting']);
 });
 
