@@ -28,7 +28,14 @@ interface Props {
   onNext: (nextId: string | undefined) => void;
 }
 
-export const CountRow = memo(function CountRow({ product, lastCount, isWanted, nextId, onFocus, onNext }: Props): ReactElement {
+export const CountRow = memo(function CountRow({
+  product,
+  lastCount,
+  isWanted,
+  nextId,
+  onFocus,
+  onNext,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const store = useStore<RootState>();
   const { id: productId, supplierId, name, sku, unit } = product;
@@ -62,9 +69,9 @@ export const CountRow = memo(function CountRow({ product, lastCount, isWanted, n
       <Text variant="strong" numberOfLines={2}>
         {name}
       </Text>
+      <Text variant="caption" color={colors.grey} numberOfLines={1}>{`${unit} · ${sku}`}</Text>
       <View style={styles.line}>
         <View style={styles.fill}>
-          <Text variant="caption" color={colors.grey} numberOfLines={1}>{`${sku} · ${unit}`}</Text>
           <Text variant="secondary" color={colors.grey}>
             {lastCount ? t('stock.sheet.last', { qty: formatNumber(lastCount.qty) }) : t('stock.sheet.neverCounted')}
           </Text>
@@ -118,7 +125,7 @@ export const CountRow = memo(function CountRow({ product, lastCount, isWanted, n
 });
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.md, borderWidth: 1, borderColor: colors.card },
+  card: { gap: 0, paddingVertical: spacing.md, borderWidth: 1, borderColor: colors.card },
   filled: { backgroundColor: tint(colors.indigo), borderColor: colors.indigo },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },

@@ -1,5 +1,7 @@
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { StockReportSummary } from '@sro/domain/stock/schemas';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/ui/Chips';
 import { Group } from '@/components/ui/Group';
@@ -23,6 +25,15 @@ export function OutletStockScreen(): ReactElement {
   const queued = useQueuedReports();
   const refetch = (): unknown => Promise.all([statusQuery.refetch(), reportsQuery.refetch()]);
   const suppliers = statuses.map((status) => ({ value: status.supplierId, label: status.supplierName }));
+
+  // A report that has just been queued shows at the top, with its upload's progress.
+  const list = useRef<FlashListRef<StockReportSummary>>(null);
+  const newestId = queued.at(-1)?.id;
+  useFocusEffect(
+    useCallback(() => {
+      if (newestId) list.current?.scrollToOffset({ offset: 0 });
+    }, [newestId]),
+  );
 
   const header = (
     <>
@@ -50,6 +61,7 @@ export function OutletStockScreen(): ReactElement {
   return (
     <Screen section="stock" scroll={false}>
       <List
+        ref={list}
         variant="rows"
         items={reports}
         query={{ ...(statusQuery.data ? reportsQuery : statusQuery), refetch }}

@@ -37,7 +37,7 @@ export const stock = {
   sent: 'Report sent to {{name}}',
   note: 'Note (optional)',
   sheet: {
-    hint: 'Leave a product blank to skip it. Enter 0 if you have none.',
+    hint: 'Leave blank to skip. Enter 0 if you have none.',
     onHand: 'On hand: {{name}}',
     last: 'Last: {{qty}}',
     neverCounted: 'No earlier count',
