@@ -21,18 +21,23 @@ async function holdBarcodeToCamera(page: Page): Promise<void> {
   }; undefined`);
 }
 
-test('a supplier scans a barcode into a product, and an outlet finds the product by it with no signal', async ({
+test('a scanned-in barcode reaches the outlet as the only change, and scanning and search work with no signal', async ({
   given,
   openApp,
 }) => {
   const { supplier, outlet } = await given.linkedPair();
   const { id } = await given.product(supplier);
-  await given.product(supplier, { name: 'Orange juice' });
+  await given.product(supplier, { name: 'Đường', description: 'Fine cane sugar.' });
   const [desk, shop] = await Promise.all([
     openApp(supplier, `/product-editor?id=${id}`),
     openApp(outlet, '/catalogue'),
   ]);
 
+  await expect(shop.getByText('2 products')).toBeVisible();
+  const sent: string[] = [];
+  shop.on('response', async (response) => {
+    if (response.url().includes('/catalogue/changes')) sent.push(await response.text().catch(() => ''));
+  });
   const decoder = shop.waitForResponse(/\.wasm$/);
   await holdBarcodeToCamera(desk);
   await desk.getByRole('button', { name: 'Scan a barcode' }).click();
@@ -40,7 +45,8 @@ test('a supplier scans a barcode into a product, and an outlet finds the product
   await desk.getByRole('button', { name: /^Save/ }).click();
   await expect.poll(async () => (await supplier.api.get<Product>(`/products/${id}`)).barcode).toBe(barcode);
 
-  await expect(shop.getByText('Orange juice')).toBeVisible();
+  await expect.poll(() => sent.join()).toContain(barcode);
+  expect(sent.join()).not.toContain('Đường');
   await (await decoder).finished();
   await shop.context().setOffline(true);
   await shop.getByRole('button', { name: 'Scan a barcode' }).click();
@@ -49,6 +55,10 @@ test('a supplier scans a barcode into a product, and an outlet finds the product
 
   await holdBarcodeToCamera(shop);
   await shop.getByRole('button', { name: 'Scan a barcode' }).click();
-  await expect(shop.getByText('Orange juice')).toBeHidden();
+  await expect(shop.getByText('Đường')).toBeHidden();
   await expect(shop.getByText('Sparkling water')).toBeVisible();
+
+  await shop.getByRole('searchbox').fill('duong');
+  await shop.getByRole('button', { name: /^Đường/ }).click();
+  await expect(shop.getByText('Fine cane sugar.')).toBeVisible();
 });

@@ -1,8 +1,11 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 import { restoreSession, signIn } from '@/store/session';
 import { store } from '@/store/store';
 import { fakeServer, ok, profileOf, tokensOf } from '@/test/fakeServer';
 import { catalogueApi } from './catalogue';
+
+// The cache's own timers would outlive the test.
+jest.useFakeTimers();
 
 it('takes a cut download up where it stopped, and shows no half catalogue meanwhile', async () => {
   fakeServer(() => ok(profileOf('ana')));
