@@ -2,6 +2,7 @@ import { findOrders } from '@sro/domain/orders/findOrders';
 import type { OrderSummary } from '@sro/domain/orders/schemas';
 import type { ComponentProps } from 'react';
 import type { List } from '@/components/ui/List';
+import { useIsReachable } from '@/hooks/useIsReachable';
 import { useSession } from '@/hooks/useSession';
 import { isNetworkError } from '@/services/api/ApiError';
 import { useOrdersInfiniteQuery, type OrderFilters } from '@/services/api/orders';
@@ -20,7 +21,9 @@ export function useOrderList(request: OrderFilters): OrderList {
   const query = useOrdersInfiniteQuery(request);
   const open = useOrdersInfiniteQuery(viewRequest('open'));
   const history = useOrdersInfiniteQuery(viewRequest('history'));
-  const isPartial = !query.currentData && isNetworkError(query.error) && open.currentData !== undefined;
+  // On a signal that carries nothing, the request would take its whole timeout to fail.
+  const isCutOff = !useIsReachable() || isNetworkError(query.error);
+  const isPartial = isCutOff && !query.currentData && open.currentData !== undefined;
   if (!isPartial) return { orders: itemsOf(query.currentData), query, isPartial };
 
   // An order that closed between the two refreshes is in both lists.

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing, tones } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
-import { isReachable, watchReachability } from '@/services/reachability';
+import { useIsReachable } from '@/hooks/useIsReachable';
+import { isReachable } from '@/services/reachability';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectWaitingCount } from '@/store/outbox/outboxSlice';
 import { sendEverything } from '@/store/outbox/sendOutbox';
@@ -18,7 +19,7 @@ import { toast } from '@/utils/toast';
 export function ConnectionBars(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const reachable = useSyncExternalStore(watchReachability, isReachable);
+  const reachable = useIsReachable();
   const waiting = useAppSelector(selectWaitingCount);
   const refused = useAppSelector((state) => state.outbox.length) - waiting;
   const { run, busy } = useAction<void, unknown>(() => dispatch(sendEverything()), {

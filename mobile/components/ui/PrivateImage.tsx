@@ -1,10 +1,10 @@
 import { Image, type ImageProps, type ImageSource } from 'expo-image';
-import { useEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { privateSource } from '@/services/photos/privateSource';
-import { isReachable, watchReachability } from '@/services/reachability';
+import { useIsReachable } from '@/hooks/useIsReachable';
 import { Icon } from './Icon';
 
 interface Attempt {
@@ -16,7 +16,7 @@ interface Attempt {
 /** An image that needs the bearer token. It tries once more with a new token, and again when the connection returns. */
 export function PrivateImage({ url, ...image }: { url: string } & ImageProps): ReactElement | null {
   const { t } = useTranslation();
-  const reachable = useSyncExternalStore(watchReachability, isReachable);
+  const reachable = useIsReachable();
   const [attempt, setAttempt] = useState<Attempt>();
   const [needsSource, setNeedsSource] = useState(true);
   const [wasReachable, setWasReachable] = useState(reachable);

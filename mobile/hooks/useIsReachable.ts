@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { isReachable, watchReachability } from '@/services/reachability';
+
+export function useIsReachable(): boolean {
+  return useSyncExternalStore(watchReachability, isReachable);
+}
