@@ -8,8 +8,9 @@ import { Platform, StyleSheet, TextInput, View, type FocusEvent } from 'react-na
 import { useStore } from 'react-redux';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { inputStyles } from '@/components/ui/inputStyles';
 import { Text } from '@/components/ui/Text';
-import { colors, fonts, radius, sizes, spacing, tint, typography } from '@/constants/theme';
+import { colors, sizes, spacing, tint } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import { countedIn, draftActions, selectDraft } from '@/store/reportDrafts';
 import type { RootState } from '@/store/store';
@@ -105,7 +106,7 @@ export const CountRow = memo(function CountRow({
           maxLength={12}
           maxFontSizeMultiplier={1.2}
           selectTextOnFocus={!isWeb}
-          style={[styles.field, count === 'invalid' && styles.invalid]}
+          style={[inputStyles.quantity, styles.field, count === 'invalid' && styles.invalid]}
         />
         <IconButton
           icon="add"
@@ -129,19 +130,6 @@ const styles = StyleSheet.create({
   filled: { backgroundColor: tint(colors.indigo), borderColor: colors.indigo },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   fill: { flex: 1 },
-  field: {
-    width: 84,
-    height: sizes.control,
-    padding: 0,
-    textAlign: 'center',
-    fontFamily: fonts.medium,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radius.control,
-    outlineColor: colors.indigo,
-  },
+  field: { width: 84, height: sizes.control, borderColor: colors.outline, outlineColor: colors.indigo },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 });

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, fonts, radius, sizes, spacing, typography } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { useAccent } from './accent';
 import { IconButton } from './IconButton';
+import { inputStyles } from './inputStyles';
 
 interface Props {
   value: number;
@@ -57,7 +58,7 @@ export function Stepper({ value, onChange, label, min = 0, max = 9999, step = 1,
         maxLength={String(max).length}
         maxFontSizeMultiplier={1.2}
         selectTextOnFocus
-        style={[styles.field, { outlineColor: accent }]}
+        style={[inputStyles.quantity, styles.field, { outlineColor: accent }]}
       />
       <IconButton
         icon="add"
@@ -72,17 +73,5 @@ export function Stepper({ value, onChange, label, min = 0, max = 9999, step = 1,
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  field: {
-    width: 56,
-    height: sizes.touch,
-    padding: 0,
-    textAlign: 'center',
-    fontFamily: fonts.medium,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.control,
-  },
+  field: { width: 56, height: sizes.touch, borderColor: colors.border },
 });

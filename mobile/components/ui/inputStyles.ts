@@ -23,6 +23,17 @@ export const inputStyles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  /** A quantity between two round buttons. */
+  quantity: {
+    padding: 0,
+    textAlign: 'center',
+    fontFamily: fonts.medium,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
   leading: { paddingLeft: spacing.md },
   invalid: { borderColor: colors.danger },
 });
