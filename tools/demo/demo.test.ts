@@ -27,6 +27,12 @@ test('the demo is made once, and its sign-ins open three months of orders and pi
   );
   expect(Date.parse(orders[0].createdAt) - Date.parse(orders.at(-1).createdAt)).toBeGreaterThan(84 * DAY);
 
+  const { counts } = await api.get('/stock-monitor');
+  expect(Math.min(...Object.values(counts))).toBeGreaterThan(0);
+  const queue = await api.list('/review-queue');
+  expect(queue.filter(({ late }) => late)).toHaveLength(1);
+  expect(queue.filter(({ repeatedPhotos }) => repeatedPhotos.length > 0)).toHaveLength(1);
+
   const [product] = await api.list('/products');
   expect((await fetch(server.url + product.imageUrls[0])).headers.get('content-type')).toMatch(/^image\//);
 }, 240_000);

@@ -27,10 +27,13 @@ function render(colour: string, drawing: string): Promise<Buffer> {
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
+export const drawnPack = (shape: Shape, colour: string): string =>
+  `<g color="${colour}" fill="${colour}">${shapes[shape]}<circle cx="50" cy="56" r="11.5" fill="#fff"/>${LEAF}</g>`;
+
 export function drawProduct(shape: Shape, colour: string): Promise<Buffer> {
   const ground =
     '<rect width="100" height="100" opacity=".12"/><ellipse cx="51" cy="88" rx="30" ry="3" opacity=".25"/>';
-  return render(colour, `${ground}${shapes[shape]}<circle cx="50" cy="56" r="11.5" fill="#fff"/>${LEAF}`);
+  return render(colour, ground + drawnPack(shape, colour));
 }
 
 export function drawLogo(colour: string): Promise<Buffer> {

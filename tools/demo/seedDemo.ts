@@ -1,6 +1,8 @@
 import { createOwner, link, randomWord, type Member } from '../support/people';
 import { outlets, suppliers } from './businesses';
+import { planCounts } from './planCounts';
 import { DAY, HISTORY_DAYS, planOrders, type Step } from './planOrders';
+import { seedDisplays } from './seedDisplays';
 import { seedPrograms } from './seedPrograms';
 import { seedSupplier, type SeededSupplier } from './seedSupplier';
 
@@ -21,6 +23,7 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
 
   const steps: Step[] = [];
   const enrolments = await Promise.all(sellers.map((seller) => seedPrograms(seller, now)));
+  const displays = await Promise.all(sellers.slice(0, 1).map((seller) => seedDisplays(seller, now)));
   for (const [index, { name, kind, address, owner, suppliers: linked }] of outlets.entries()) {
     const identifier = `${/^\w+/.exec(name.toLowerCase())?.[0]}@example.com`;
     const outlet = await createOwner(url, { kind, name, address }, { name: owner, identifier, password });
@@ -29,7 +32,9 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
       await link(seller.owner, outlet);
       steps.push(...(enrolments[rank]?.(outlet) ?? []));
       // The lags leave today's lists with orders in every open status.
-      steps.push(...planOrders(seller, outlet, (index + rank) % 4, now));
+      const orders = planOrders(seller, outlet, (index + rank) % 4, now);
+      steps.push(...planCounts(seller, outlet, { orders, place: index, rank, now }));
+      steps.push(...(displays[rank]?.(outlet, index) ?? []));
     }
   }
 

@@ -1,7 +1,9 @@
 import type { Order } from '@sro/domain/orders/schemas';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { logChange } from '../../platform/logChange';
+import { Refusal } from '../../platform/Refusal';
+import { deliveries } from '../../schema/deliveries';
 import { orders } from '../../schema/orders';
 import { recordSellIn } from '../stockLevels/recordSellIn';
 import { orderView, type OrderRow } from './orderViews';
@@ -11,6 +13,12 @@ function recordDelivery({ db }: Context, row: FullRow, deliveredAt: string): Pro
   const { id: sourceId, supplierId, outletId: receiverId, timeZone } = row;
   const lines = row.lines.map(({ productId, deliveredQty }) => ({ productId, qty: deliveredQty ?? 0 }));
   return recordSellIn(db, { sourceId, supplierId, receiverId, deliveredAt, timeZone, lines });
+}
+
+/** An order and an outside delivery with one back-office id are one sale, which would count twice. */
+async function assertNoDelivery({ db }: Context, supplierId: string, externalId: string): Promise<void> {
+  const isTwin = and(eq(deliveries.supplierId, supplierId), eq(deliveries.externalId, externalId));
+  if (await db.$count(deliveries, isTwin)) throw new Refusal('external-id-taken');
 }
 
 /** Changes an order under its row lock, so that of two changes that race, the second sees the first. An empty decision changes nothing. */
@@ -24,6 +32,8 @@ export function updateOrder(
     const before = await readOrderRow(ctx, id, { lock: true });
     const decided = decide(before);
     if (Object.keys(decided).length === 0) return { order: orderView(before, caller.side), changed: false };
+
+    if (decided.externalId) await assertNoDelivery(ctx, before.supplierId, decided.externalId);
 
     const update = { ...decided, version: before.version + 1, updatedAt: now.toISOString() };
     const row = { ...before, ...update };
