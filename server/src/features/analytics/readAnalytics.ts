@@ -1,7 +1,7 @@
 import { lowCoverDays } from '@sro/domain/analytics/coverage';
 import type { Analytics, AnalyticsQuery, AnalyticsRow } from '@sro/domain/analytics/schemas';
 import { seriesOf, turnoverOf, type Delivered } from '@sro/domain/analytics/turnover';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql, sum } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/Refusal';
 import { links } from '../../schema/links';
@@ -13,20 +13,33 @@ import { readCoverage } from '../stockLevels/readCoverage';
 import { matchesOutlet } from './matchesOutlet';
 import { pageOfOutlets } from './pageOfOutlets';
 
-type Day = Delivered & { day: string };
+interface Sums {
+  byReceiver: Map<string, Delivered>;
+  byDay: (Delivered & { day: string })[];
+}
 
-/** The product's deliveries in the range, by whoever received them. */
-async function readDeliveries({ db }: Context, { productId, from, to }: AnalyticsQuery): Promise<Map<string, Day[]>> {
+/** Sums the product's deliveries in the range both ways, in one pass. */
+async function sumDeliveries({ db }: Context, query: AnalyticsQuery, receiverIds: string[]): Promise<Sums> {
   const rows = await db
     .select({
-      receiverId: sellIn.receiverId,
-      days: sql<Day[]>`json_agg(json_build_object(
-        'day', ${sellIn.deliveredOn}, 'sellIn', ${sellIn.qty}, 'orders', (${sellIn.qty} > 0)::int))`,
+      receiverId: sql<string | null>`${sellIn.receiverId}`,
+      day: sellIn.deliveredOn,
+      orders: sql<number>`count(*) filter (where ${sellIn.qty} > 0)::int`,
+      sellIn: sum(sellIn.qty).mapWith(Number),
     })
     .from(sellIn)
-    .where(and(eq(sellIn.productId, productId), between(sellIn.deliveredOn, from, to)))
-    .groupBy(sellIn.receiverId);
-  return new Map(rows.map(({ receiverId, days }) => [receiverId, days]));
+    .where(
+      and(
+        eq(sellIn.productId, query.productId),
+        between(sellIn.deliveredOn, query.from, query.to),
+        sql`${sellIn.receiverId} = any(${sql.param(receiverIds)}::uuid[])`,
+      ),
+    )
+    .groupBy(sql`grouping sets (${sellIn.receiverId}, ${sellIn.deliveredOn})`);
+  return {
+    byReceiver: new Map(rows.flatMap((row) => (row.receiverId ? [[row.receiverId, row]] : []))),
+    byDay: rows.filter(({ receiverId }) => !receiverId),
+  };
 }
 
 /** Lists every active outlet, and one whose link has ended only for a range in which it was delivered to. */
@@ -50,25 +63,23 @@ export async function readAnalytics(ctx: Context, query: AnalyticsQuery): Promis
       and(eq(links.supplierId, caller.orgId), outletId ? eq(links.outletId, outletId) : undefined, matchesOutlet(q)),
     );
   const shelves = linked.map((link) => ({ ...link, productId }));
-  const [covered, deliveries, schedule] = await Promise.all([
+  const receiverIds = linked.flatMap((link) => [link.outletId, link.linkId]);
+  const [covered, { byReceiver, byDay }, schedule] = await Promise.all([
     readCoverage(db, shelves, query.to),
-    readDeliveries(ctx, query),
+    sumDeliveries(ctx, query, receiverIds),
     readSchedule(ctx, caller.orgId),
   ]);
 
-  const rows: AnalyticsRow[] = [];
-  const allDays: Day[][] = [];
-  for (const { shelf, coverage } of covered) {
-    const days = [shelf.outletId, shelf.linkId].flatMap((id) => deliveries.get(id) ?? []);
-    if (shelf.status !== 'active' && days.length === 0) continue;
+  const rows = covered.flatMap(({ shelf, coverage }): AnalyticsRow[] => {
+    const delivered = [shelf.outletId, shelf.linkId].flatMap((id) => byReceiver.get(id) ?? []);
+    if (shelf.status !== 'active' && delivered.length === 0) return [];
     const outlet = { outletId: shelf.outletId, outletName: shelf.outletName, externalId: shelf.externalId };
-    rows.push({ ...outlet, ...turnoverOf(days, query), ...coverage });
-    allDays.push(days);
-  }
+    return [{ ...outlet, ...turnoverOf(delivered, query), ...coverage }];
+  });
   const figure = sort === 'outletName' ? undefined : (row: AnalyticsRow): number | null => row[sort];
   return {
     ...pageOfOutlets(rows, query, { figure, direction }),
-    series: seriesOf(allDays.flat(), query),
+    series: seriesOf(byDay, query),
     totals: { ...turnoverOf(rows, query), outlets: rows.length },
     lowCoverDays: lowCoverDays(schedule),
   };
