@@ -13,7 +13,8 @@ const CHUNK = 2000;
 
 /**
  * Gives committed changes their positions. The lock is a statement of its own so that the update sees what the
- * lock's last holder wrote; sent as one text, the two form one transaction.
+ * lock's last holder wrote; sent as one text, the two form one transaction. The update joins by id alone: with a test of
+ * `position` too, the planner reads all the waiting rows again for each one after a large import.
  */
 const NUMBER_CHANGES = `
   select pg_advisory_xact_lock(${locks.changeNumbers});
@@ -22,7 +23,7 @@ const NUMBER_CHANGES = `
     select id, row_number() over (order by id) + (select coalesce(max(position), 0) from changes) as position
     from (select id from changes where position is null order by id limit ${CHUNK}) as waiting
   ) as numbered
-  where changes.id = numbered.id and changes.position is null`;
+  where changes.id = numbered.id`;
 
 /** Call this outside a transaction, which would keep the lock. */
 export async function numberChanges(db: Db): Promise<void> {

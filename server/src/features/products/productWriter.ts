@@ -1,6 +1,6 @@
 import { checkDecimals, formatAmount, parseAmount } from '@sro/domain/money';
 import { NewProduct, ProductItem } from '@sro/domain/products/schemas';
-import { and, eq, or } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/isAnyOf';
@@ -43,6 +43,14 @@ const DEFAULTS = {
 
 const Essentials = NewProduct.pick({ sku: true, name: true, price: true }).strip();
 
+/** One index probe a value. Given a plain list, the planner reads all the products of a supplier that it thinks small. */
+function idsBy(key: 'sku' | 'externalId', supplierId: string, items: ProductItem[]): SQL {
+  const values = items.flatMap((item) => item[key] ?? []);
+  return sql`array(
+    select (select id from ${products} where ${products.supplierId} = ${supplierId} and ${products[key]} = wanted)
+    from unnest(${sql.param(values)}::text[]) as wanted)`;
+}
+
 /** A SKU finds a product only where that does not take it from another back-office id. */
 function matcher(stored: Row[], isFree: (row: Row) => boolean): (item: ProductItem) => Row | undefined {
   const bySku = new Map(stored.map((row) => [row.sku, row]));
@@ -65,17 +73,17 @@ async function plan(
   const supplierId = ctx.caller.orgId;
   const currency = await lockCurrency(ctx);
   const categories = await batchCategories(ctx);
-  const valuesOf = (key: 'id' | 'sku' | 'externalId'): ProductItem['externalId'][] => items.map((item) => item[key]);
-  const isNamed = or(isAnyOf(products.sku, valuesOf('sku')), isAnyOf(products.externalId, valuesOf('externalId')));
-  const stored = await ctx.db
-    .select()
-    .from(products)
-    .where(and(eq(products.supplierId, supplierId), isNamed))
-    .for('no key update');
+  const isNamed = sql`${products.id} = any(${idsBy('sku', supplierId, items)} || ${idsBy('externalId', supplierId, items)})`;
+  const stored = await ctx.db.select().from(products).where(isNamed).for('no key update');
   const used = await ctx.db
     .select({ id: products.id })
     .from(products)
-    .where(isAnyOf(products.id, valuesOf('id')));
+    .where(
+      isAnyOf(
+        products.id,
+        items.map(({ id }) => id),
+      ),
+    );
   const usedIds = new Set(used.map(({ id }) => id));
   const match = matcher(stored, isFree);
 
