@@ -13,6 +13,8 @@ export function currencyDecimals(currency: string): number {
   return decimalsByCode.get(currency) ?? 2;
 }
 
+export const wholeCurrencies: string[] = [...decimalsByCode.keys()].filter((code) => currencyDecimals(code) === 0);
+
 /** Reads a decimal string that has passed `checkDecimals`. */
 export function parseAmount(text: string): bigint {
   const [whole = '0', fraction = ''] = text.split('.');
@@ -24,6 +26,12 @@ export function formatAmount(hundredths: bigint, currency: string): string {
   const digits = (hundredths < 0n ? -hundredths : hundredths).toString().padStart(3, '0');
   const whole = (hundredths < 0n ? '-' : '') + digits.slice(0, -2);
   return currencyDecimals(currency) === 0 ? whole : `${whole}.${digits.slice(-2)}`;
+}
+
+/** The API's spelling of a decimal string, such as a stored one, which has two decimals in every currency. */
+export function respellAmount(text: string, currency: string): string {
+  const [whole = '0', fraction = ''] = text.split('.');
+  return currencyDecimals(currency) === 0 ? whole : `${whole}.${fraction.padEnd(2, '0').slice(0, 2)}`;
 }
 
 /** An amount finer than its currency is refused, never rounded. */

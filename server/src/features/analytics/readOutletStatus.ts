@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import { found } from '../../platform/Refusal';
 import { isReceivedBy, sellIn } from '../../schema/sellIn';
 import { readLink } from '../links/queries';
-import { listOrders } from '../orders/readOrders';
+import { listOrders } from '../orders/listOrders';
 import { listDisplays } from '../stock/displays';
 import { readSchedule } from '../stock/settings';
 import type { Pair } from '../stockLevels/readCoverage';

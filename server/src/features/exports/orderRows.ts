@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import type { Column } from '../../platform/exportTable';
 import { Refusal } from '../../platform/Refusal';
 import { orders } from '../../schema/orders';
-import { listOrders } from '../orders/readOrders';
+import { listOrders } from '../orders/listOrders';
 
 interface OrderRow {
   order: OrderSummary;

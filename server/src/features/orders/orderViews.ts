@@ -1,4 +1,4 @@
-import { formatAmount, parseAmount } from '@sro/domain/money';
+import { respellAmount } from '@sro/domain/money';
 import type { Order, OrderSummary } from '@sro/domain/orders/schemas';
 import { nextStatuses } from '@sro/domain/orders/statuses';
 import type { Side } from '@sro/domain/organizations/schemas';
@@ -6,11 +6,11 @@ import type { orders } from '../../schema/orders';
 
 export type OrderRow = typeof orders.$inferSelect;
 
-type SummaryRow = Omit<OrderRow, 'note' | 'lines' | 'events'> &
+export type SummaryRow = Omit<OrderRow, 'note' | 'lines' | 'events'> &
   Pick<OrderSummary, 'supplierName' | 'outletName' | 'currency'>;
 
 export function summaryView(row: SummaryRow, side: Side): OrderSummary {
-  const money = (stored: string): string => formatAmount(parseAmount(stored), row.currency);
+  const money = (stored: string): string => respellAmount(stored, row.currency);
   return {
     id: row.id,
     version: row.version,

@@ -1,5 +1,5 @@
 import type { FieldError } from '@sro/domain/errors';
-import { formatAmount, parseAmount } from '@sro/domain/money';
+import { parseAmount, respellAmount } from '@sro/domain/money';
 import { checkQuantity, missingToMinimum, priceLines, type Priced } from '@sro/domain/orders/pricing';
 import type { NewOrder, OrderLine, Requote } from '@sro/domain/orders/schemas';
 import type { LineDiscount } from '@sro/domain/programs/discounts';
@@ -44,7 +44,7 @@ export function quoteOrder(
     const [, sku, name, unit, price, multiple, isArchived] = product;
     const breach = checkQuantity(qty, multiple);
     if (breach && !isArchived) errors.push(fieldError(`/lines/${index}/qty`, breach));
-    const unitPrice = formatAmount(parseAmount(price), currency);
+    const unitPrice = respellAmount(price, currency);
     (isArchived ? archived : lines).push({
       productId,
       sku,
@@ -69,7 +69,7 @@ export function quoteOrder(
   }
   const missing = missingToMinimum(quote.total, minOrderTotal, currency);
   if (minOrderTotal && missing) {
-    throw new Refusal('below-minimum', { minimum: formatAmount(parseAmount(minOrderTotal), currency), missing });
+    throw new Refusal('below-minimum', { minimum: respellAmount(minOrderTotal, currency), missing });
   }
   return quote;
 }

@@ -14,9 +14,10 @@ import { member } from '../../platform/http/access';
 import { creationRoute, route, type Route } from '../../platform/http/route';
 import { orders } from '../../schema/orders';
 import { countOrders } from './countOrders';
+import { listOrders } from './listOrders';
 import { callOffOrder, moveOrder, moveOrders, patchOrder } from './moveOrder';
 import { placeOrder } from './placeOrder';
-import { listOrders, readOrder } from './readOrders';
+import { readOrder } from './readOrders';
 
 export const orderRoutes: Route[] = [
   creationRoute({

@@ -1,54 +1,91 @@
 import type { Page, PageQuery } from '@sro/domain/fields';
-import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import { invalidField } from '../Refusal';
+import { invalidField, type Refusal } from '../Refusal';
 import { causeOf } from './failures';
+import type { Db } from './openDatabase';
+import { statement, type Built, type Marks, type Values } from './statement';
 
-interface Pageable<Row> {
-  where(condition: SQL | undefined): { orderBy(...order: SQL[]): { limit(rows: number): PromiseLike<Row[]> } };
+type Key = (string | number)[];
+
+interface Pageable<Query> {
+  where(condition: SQL | undefined): { orderBy(...order: SQL[]): { limit(rows: number | Placeholder): Query } };
 }
 
-interface Listing<Row, Item> {
+interface Ordering {
   where: SQL | undefined;
-  /** Columns that together tell any two rows of the list apart, and their values in a row. */
+  /** Columns that together tell any two rows of the list apart. */
   by: PgColumn[];
-  key: (row: Row) => (string | number)[];
   direction: 'asc' | 'desc';
+}
+
+interface Reading<Row, Item> {
+  /** A row's values of the `by` columns. */
+  key: (row: Row) => Key;
   view: (row: Row) => Item;
 }
 
-const Key = z.array(z.union([z.string(), z.number()]));
+const Key = z.array(z.union([z.string(), z.number()])).max(10);
 
-function readCursor(cursor: string, length: number): SQL {
+const badCursor = (): Refusal => invalidField('/cursor', { rule: 'cursor' });
+
+function readCursor(cursor: string): Key {
   try {
-    const values = Key.length(length).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-    return sql`${values}`;
+    return Key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw invalidField('/cursor', { rule: 'cursor' });
+    throw badCursor();
   }
 }
 
-/** One page of a select, by keyset, so that a late page costs what the first does. */
-export async function paginate<Row, Item>(
-  select: Pageable<Row>,
-  { limit, cursor }: PageQuery,
-  { where, by, key, direction, view }: Listing<Row, Item>,
-): Promise<Page<Item>> {
-  const after = cursor
-    ? sql`${by} ${sql.raw(direction === 'asc' ? '>' : '<')} ${readCursor(cursor, by.length)}`
-    : undefined;
-  const rows = await select
-    .where(and(where, after))
+function selectPage<Query>(
+  select: Pageable<Query>,
+  { where, by, direction }: Ordering,
+  after: unknown[] | undefined,
+  rows: number | Placeholder,
+): Query {
+  if (after && after.length !== by.length) throw badCursor();
+  return select
+    .where(and(where, after && sql`${by} ${sql.raw(direction === 'asc' ? '>' : '<')} ${after}`))
     .orderBy(...by.map((column) => (direction === 'asc' ? asc(column) : desc(column))))
-    .limit(limit + 1)
-    .then(undefined, (error: unknown) => {
-      const isBadValue = cursor && causeOf(error).code?.startsWith('22');
-      throw isBadValue ? invalidField('/cursor', { rule: 'cursor' }) : error;
-    });
+    .limit(rows);
+}
+
+async function readPage<Row, Item>(
+  { limit, cursor }: PageQuery,
+  { key, view }: Reading<Row, Item>,
+  read: (after: Key | undefined, rows: number) => PromiseLike<Row[]>,
+): Promise<Page<Item>> {
+  const rows = await read(cursor ? readCursor(cursor) : undefined, limit + 1).then(undefined, (error: unknown) => {
+    throw cursor && causeOf(error).code?.startsWith('22') ? badCursor() : error;
+  });
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(view),
     nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(key(last))).toString('base64url'),
   };
+}
+
+/** One page of a select, by keyset, so that a late page costs what the first does. */
+export function paginate<Row, Item>(
+  select: Pageable<PromiseLike<Row[]>>,
+  page: PageQuery,
+  listing: Ordering & Reading<Row, Item>,
+): Promise<Page<Item>> {
+  return readPage(page, listing, (after, rows) => selectPage(select, listing, after, rows));
+}
+
+type Listing<Row> = Ordering & Omit<Built<Row>, 'query'> & { select: Pageable<Built<Row>['query']> };
+
+/** As `paginate`, through a `statement`, for the busiest lists. */
+export function pagedStatement<Filters extends Values, Row>(
+  name: string,
+  build: (db: Db, filters: Marks<Filters>) => Listing<Row>,
+): <Item>(db: Db, page: PageQuery, filters: Filters, reading: Reading<Row, Item>) => Promise<Page<Item>> {
+  const read = statement(name, (db, { after, rows, ...filters }: Marks<{ after: Key | undefined; rows: number }>) => {
+    const listing = build(db, filters as Marks<Filters>);
+    return { ...listing, query: selectPage(listing.select, listing, after, rows) };
+  });
+  return (db, page, filters, reading) =>
+    readPage(page, reading, (after, rows) => read(db, { ...filters, after, rows }));
 }

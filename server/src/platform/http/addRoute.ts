@@ -7,6 +7,7 @@ import { readInput, Refusal } from '../Refusal';
 import { admit } from './access';
 import { describeRoute, statusOf } from './describeRoute';
 import { ifMatch } from './ifMatch';
+import { toJson } from './JsonText';
 import type { Route } from './route';
 
 declare module 'fastify' {
@@ -46,7 +47,7 @@ export function addRoute(app: FastifyInstance, services: Services, route: Route)
     schema: describeRoute(route),
     // The schemas above are for the document: input is checked below, in the words that the app's forms use.
     validatorCompiler: () => () => true,
-    serializerCompiler: () => JSON.stringify,
+    serializerCompiler: () => toJson,
     preParsing: async (request) => void callerOf(request),
     async handler(request, reply) {
       const ctx = { services, db: services.db, now: services.clock(), caller: callerOf(request) };

@@ -1,5 +1,4 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -10,6 +9,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Person, Services } from '../context';
 import { Refusal } from '../Refusal';
 import { addRoute } from './addRoute';
+import { addSecurityHeaders } from './addSecurityHeaders';
 import type { Route } from './route';
 import { sendProblem } from './sendProblem';
 import { serveWebApp } from './serveWebApp';
@@ -31,20 +31,7 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
     throw new Refusal('not-found');
   });
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        fontSrc: ["'self'"],
-        // The barcode decoder is WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        // Plain HTTP must work on a local network.
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
+  app.addHook('onRequest', (request, reply, done) => addSecurityHeaders(request.raw, reply.raw, () => done()));
   await app.register(cookie, { hook: false });
   await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 10 } });
   await app.register(swagger, {

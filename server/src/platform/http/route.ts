@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Creation } from '../createOnce';
 import type { Access } from './access';
 import type { VersionedTable } from './ifMatch';
+import type { JsonText } from './JsonText';
 
 interface Input<Params, Query, Body> {
   params: Params;
@@ -40,7 +41,7 @@ interface Declaration<Caller, Params, Query, Body, Answer, Result> {
 export type Route = Declaration<unknown, unknown, unknown, unknown, unknown, unknown> & { creates?: boolean };
 
 export function route<Caller, Params, Query, Body, Answer>(
-  declaration: Declaration<Caller, Params, Query, Body, Answer, NoInfer<Answer>>,
+  declaration: Declaration<Caller, Params, Query, Body, Answer, NoInfer<Answer | JsonText<Answer>>>,
 ): Route {
   return declaration;
 }

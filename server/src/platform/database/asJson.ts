@@ -1,0 +1,20 @@
+import { is, SQL, sql, type GetColumnData } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+type Field = PgColumn | SQL;
+type ValueOf<F> = F extends PgColumn ? GetColumnData<F> : F extends SQL<infer Value> ? Value : never;
+
+function valueOf(field: Field): SQL {
+  if (is(field, SQL)) return field;
+  const type = field.getSQLType();
+  if (type.startsWith('timestamp')) return sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  return type.startsWith('numeric') && field.dataType === 'string' ? sql`${field}::text` : sql`${field}`;
+}
+
+/** Many columns as one, with the values that Drizzle would give. Reading a page cell by cell takes twice as long. */
+export function asJson<Fields extends Record<string, Field>>(
+  fields: Fields,
+): SQL<{ [Key in keyof Fields]: ValueOf<Fields[Key]> }> {
+  const named = Object.entries(fields).map(([key, field]) => sql`${valueOf(field)} as ${sql.identifier(key)}`);
+  return sql`(select row_to_json(fields) from (select ${sql.join(named, sql`, `)}) as fields)`;
+}
