@@ -1,3 +1,6 @@
+import type { Problem } from './errors';
+import type { ChatEvents } from './issues/events';
+
 export const changeKinds = [
   'organization',
   'member',
@@ -19,6 +22,9 @@ export const changeKinds = [
   'countRequest',
   'stockSettings',
   'delivery',
+  'issue',
+  'message',
+  'badge',
 ] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 export type ChangeAction = 'created' | 'updated' | 'deleted';
@@ -36,6 +42,8 @@ export interface ChangeEvent {
   notice: Notice | null;
 }
 
-export interface ServerEvents {
+export interface ServerEvents extends ChatEvents {
   changes: (events: ChangeEvent[]) => void;
+  /** Why an event that asked for no acknowledgement was turned down. */
+  refused: (problem: Problem) => void;
 }

@@ -42,6 +42,7 @@ export const errors = {
   'survey-published': { status: 409, text: 'A published survey keeps its questions, and cannot become a draft again.' },
   'survey-closed': { status: 409, text: 'This survey has closed.' },
   'already-answered': { status: 409, text: 'Your business has already answered this survey.' },
+  'issue-closed': { status: 409, text: 'This issue is closed. Open a new one to write more.' },
   'too-large': { status: 413, text: 'This is larger than the limit of {{limit}}.' },
   'export-too-large': { status: 413, text: 'An export holds at most {{limit}} rows. Choose fewer days.' },
   'unpacks-too-large': { status: 413, text: 'This workbook unpacks to more than the limit of {{limit}}.' },

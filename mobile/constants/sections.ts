@@ -33,6 +33,7 @@ export const sections = {
   surveys: { route: '/surveys', icon: 'clipboard-outline', color: colors.amber, place: 'business', sides: both },
   debt: { route: '/debt', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['outlet'] },
   ledger: { route: '/ledger', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['supplier'] },
+  issues: { route: '/issues', icon: 'chatbubbles-outline', color: colors.violet, place: 'business', sides: both },
   suppliers: {
     route: '/suppliers',
     icon: 'business-outline',

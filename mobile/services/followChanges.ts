@@ -1,12 +1,15 @@
 import type { ChangeEvent, ServerEvents } from '@sro/domain/changes';
+import type { ClientEvents } from '@sro/domain/issues/events';
 import { AppState } from 'react-native';
 import { io, type Socket } from 'socket.io-client';
 import { renewAccessToken, unexpiredAccessToken, type Credentials } from './api/credentials';
 import { serverAnswers } from './api/serverAnswers';
+import type { ChatSocket } from './chat/ChatSocket';
 import { serverAddress } from './serverAddress';
 
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 15_000;
+const ANSWER_WAIT_MS = 15_000;
 
 interface Listeners {
   onChanges: (events: ChangeEvent[]) => void;
@@ -14,15 +17,21 @@ interface Listeners {
   onGap: () => void;
 }
 
-/** Keeps a socket open until the returned function is called. */
-export function followChanges(credentials: Credentials, { onChanges, onGap }: Listeners): () => void {
+interface Following {
+  socket: ChatSocket;
+  stop: () => void;
+}
+
+/** Keeps a socket open until `stop` is called. */
+export function followChanges(credentials: Credentials, { onChanges, onGap }: Listeners): Following {
   // Socket.IO's own reconnection stops once the server refuses or drops a client, as it does for an expired
   // token. One loop here covers that and a lost signal alike.
-  const socket: Socket<ServerEvents> = io(serverAddress(), {
+  const socket: Socket<ServerEvents, ClientEvents> = io(serverAddress(), {
     transports: ['websocket'],
     autoConnect: false,
     reconnection: false,
     forceNew: true,
+    ackTimeout: ANSWER_WAIT_MS,
   });
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -71,10 +80,11 @@ export function followChanges(credentials: Credentials, { onChanges, onGap }: Li
   });
 
   void connect();
-  return () => {
+  function stop(): void {
     stopped = true;
     clearTimeout(timer);
     foreground.remove();
     socket.disconnect();
-  };
+  }
+  return { socket, stop };
 }

@@ -49,3 +49,7 @@ export async function loadPersonalSlices(personId: string): Promise<Record<strin
 export function savePersonalSlice(personId: string, name: string, value: unknown): Promise<void> {
   return save(sliceKey(personId, name), value);
 }
+
+export function erasePersonalSlices(personId: string): Promise<unknown> {
+  return Promise.all(personalSliceNames.map((name) => removeStored(sliceKey(personId, name))));
+}

@@ -8,6 +8,7 @@ import {
 import { i18n } from '@/constants/translations/i18n';
 import { api } from '@/services/api/api';
 import { toast } from '@/utils/toast';
+import { socketState } from './chat/socketState';
 import { outboxSaved } from './outbox/outboxSlice';
 import { uploadProgress } from './outbox/uploadProgress';
 import { personalReducers } from './personal';
@@ -19,6 +20,7 @@ const slices = combineReducers({
   ...personalReducers,
   uploadProgress: uploadProgress.reducer,
   session: sessionSlice.reducer,
+  socket: socketState.reducer,
   [api.reducerPath]: api.reducer,
 });
 
@@ -26,7 +28,8 @@ export type RootState = ReturnType<typeof slices>;
 
 /** Swaps the personal slices in the same step as the person, so that no render mixes two people. */
 function reducer(state: RootState | undefined, action: UnknownAction): RootState {
-  if (sessionOpened.match(action)) return slices({ ...action.payload.saved, api: state?.api }, action);
+  if (sessionOpened.match(action))
+    return slices({ ...action.payload.saved, api: state?.api, socket: state?.socket }, action);
   if (sessionClosed.match(action)) return slices({ api: state?.api }, action);
   if (state && answerLoaded.match(action)) return withAnswer(state, action);
   return slices(state, action);

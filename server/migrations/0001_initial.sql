@@ -86,6 +86,44 @@ CREATE TABLE "installation" (
 	"value" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "issues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"outlet_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"order_id" uuid,
+	"status" text NOT NULL,
+	"message_count" integer DEFAULT 0 NOT NULL,
+	"active_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "issues_status" CHECK ("issues"."status" in ('open', 'closed')),
+	CONSTRAINT "issues_closed" CHECK (("issues"."status" = 'closed') = ("issues"."closed_at" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"outlet_id" uuid NOT NULL,
+	"issue_id" uuid NOT NULL,
+	"timetoken" integer NOT NULL,
+	"sender" uuid NOT NULL,
+	"sender_name" text NOT NULL,
+	"sender_side" text NOT NULL,
+	"text" text NOT NULL,
+	"image_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_in_thread" UNIQUE("issue_id","timetoken")
+);
+--> statement-breakpoint
+CREATE TABLE "read_markers" (
+	"user_id" uuid NOT NULL,
+	"issue_id" uuid NOT NULL,
+	"timetoken" integer NOT NULL,
+	CONSTRAINT "read_markers_user_id_issue_id_pk" PRIMARY KEY("user_id","issue_id")
+);
+--> statement-breakpoint
 CREATE TABLE "ledger_entries" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"serial" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -259,6 +297,14 @@ CREATE TABLE "receipts" (
 	"fingerprint" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "seen_news" (
+	"user_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"record_id" uuid,
+	"up_to" bigint NOT NULL,
+	CONSTRAINT "seen_news_once" UNIQUE NULLS NOT DISTINCT("user_id","topic","record_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sell_in" (
 	"source_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
@@ -388,6 +434,12 @@ ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_supplier_id_organizations_id_fk"
 ALTER TABLE "categories" ADD CONSTRAINT "categories_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "issues" ADD CONSTRAINT "issues_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_issue_id_issues_id_fk" FOREIGN KEY ("issue_id") REFERENCES "public"."issues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_issue_id_issues_id_fk" FOREIGN KEY ("issue_id") REFERENCES "public"."issues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_link_id_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."links"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -403,6 +455,7 @@ ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FO
 ALTER TABLE "programs" ADD CONSTRAINT "programs_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_program_id_programs_id_fk" FOREIGN KEY ("program_id") REFERENCES "public"."programs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_outlet_id_organizations_id_fk" FOREIGN KEY ("outlet_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seen_news" ADD CONSTRAINT "seen_news_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "asked_outlets" ADD CONSTRAINT "asked_outlets_request_id_count_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."count_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "count_requests" ADD CONSTRAINT "count_requests_supplier_id_organizations_id_fk" FOREIGN KEY ("supplier_id") REFERENCES "public"."organizations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_lines" ADD CONSTRAINT "stock_lines_report_id_stock_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."stock_reports"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -420,9 +473,14 @@ CREATE INDEX "api_keys_by_supplier" ON "api_keys" USING btree ("supplier_id","cr
 CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes"."position" is null;--> statement-breakpoint
 CREATE INDEX "changes_of_products" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."kind" = 'product';--> statement-breakpoint
 CREATE INDEX "changes_by_supplier" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."position" is not null;--> statement-breakpoint
+CREATE INDEX "changes_news_for_supplier" ON "changes" USING btree ("supplier_id","kind","position") WHERE "changes"."position" is not null and "changes"."notice" is not null and "changes"."by_org_id" <> "changes"."supplier_id";--> statement-breakpoint
+CREATE INDEX "changes_news_for_outlet" ON "changes" USING btree ("outlet_id","kind","position") WHERE "changes"."position" is not null and "changes"."notice" is not null and "changes"."by_org_id" <> "changes"."outlet_id";--> statement-breakpoint
 CREATE UNIQUE INDEX "changes_position" ON "changes" USING btree ("position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "deliveries_by_supplier" ON "deliveries" USING btree ("supplier_id","delivered_at","id");--> statement-breakpoint
 CREATE INDEX "deliveries_by_link" ON "deliveries" USING btree ("link_id","delivered_at","id");--> statement-breakpoint
+CREATE INDEX "issues_by_supplier" ON "issues" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "issues_by_activity" ON "issues" USING btree ("supplier_id","active_at","id");--> statement-breakpoint
+CREATE INDEX "issues_by_outlet" ON "issues" USING btree ("outlet_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_by_supplier" ON "ledger_entries" USING btree ("supplier_id","posted_on","serial");--> statement-breakpoint
 CREATE INDEX "ledger_by_ref" ON "ledger_entries" USING btree ("link_id","ref");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_external_id" ON "ledger_entries" USING btree ("supplier_id","external_id") WHERE "ledger_entries"."external_id" is not null;--> statement-breakpoint

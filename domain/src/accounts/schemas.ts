@@ -50,6 +50,13 @@ export type InviteAcceptance = z.infer<typeof InviteAcceptance>;
 export const PasswordChange = z.strictObject({ password: newPassword, currentPassword: typedPassword.optional() });
 export type PasswordChange = z.infer<typeof PasswordChange>;
 
+/** A sole owner must also send `closeOrganization`, since the organisation closes with their account. */
+export const AccountDeletion = z.strictObject({
+  currentPassword: typedPassword,
+  closeOrganization: z.boolean().optional(),
+});
+export type AccountDeletion = z.infer<typeof AccountDeletion>;
+
 /** Whether this server can send one-time codes. If not, its operator issues them. */
 export const AuthOptions = z.object({ codeByEmail: z.boolean(), codeBySms: z.boolean() });
 export type AuthOptions = z.infer<typeof AuthOptions>;

@@ -16,6 +16,8 @@ const feedKinds = {
   post: { area: 'posts', actions: ['created', 'updated', 'deleted'] },
   survey: { area: 'surveys', actions: ['created', 'updated'] },
   surveyResponse: { area: 'surveys', actions: ['created'] },
+  issue: { area: 'issues', actions: ['created', 'updated'] },
+  message: { area: 'issues', actions: ['created'] },
 } as const satisfies Partial<Record<ChangeKind, { area: Area; actions: ChangeAction[] }>>;
 
 export type FeedKind = keyof typeof feedKinds;

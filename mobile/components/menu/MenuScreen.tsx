@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSectionBadges } from '@/components/notifications/useSectionBadges';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
@@ -13,6 +14,7 @@ import { SignOutRow } from './SignOutRow';
 export function MenuScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, organization, side } = useSession();
+  const badgeOf = useSectionBadges();
 
   return (
     <Screen section="menu">
@@ -36,6 +38,8 @@ export function MenuScreen(): ReactElement {
                 title={t(`sections.${name}`)}
                 icon={sections[name].icon}
                 color={sections[name].color}
+                count={badgeOf(name).count}
+                accessibilityLabel={badgeOf(name).label}
                 onPress={() => router.push(sections[name].route)}
               />
             ))}

@@ -8,10 +8,12 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
+import { Notifier } from '@/components/notifications/Notifier';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { paperTheme } from '@/constants/paperTheme';
 import { i18n } from '@/constants/translations/i18n';
 import { StoreProvider } from '@/store/StoreProvider';
+import { LinkKeeper } from './LinkKeeper';
 import { RootStack } from './RootStack';
 
 void preventAutoHideAsync();
@@ -22,7 +24,15 @@ export function AppRoot(): ReactElement {
     <I18nextProvider i18n={i18n}>
       <StoreProvider>
         <StatusBar style="light" />
-        <PaperProvider theme={paperTheme}>{(fontsLoaded || fontError) && <RootStack />}</PaperProvider>
+        <PaperProvider theme={paperTheme}>
+          {(fontsLoaded || fontError) && (
+            <>
+              <RootStack />
+              <LinkKeeper />
+              <Notifier />
+            </>
+          )}
+        </PaperProvider>
         <ToastHost />
       </StoreProvider>
     </I18nextProvider>

@@ -27,6 +27,8 @@ export function RootStack(): ReactElement | null {
         <Stack.Screen name="post/[id]" />
         <Stack.Screen name="surveys" />
         <Stack.Screen name="survey/[id]" />
+        <Stack.Screen name="issues" />
+        <Stack.Screen name="issue/[id]" />
         <Stack.Screen name="settings" />
         <Stack.Screen name="outbox" />
         <Stack.Protected guard={isAdmin}>

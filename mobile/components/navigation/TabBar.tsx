@@ -2,6 +2,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSectionBadges } from '@/components/notifications/useSectionBadges';
+import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,6 +22,7 @@ export function tabRouteName(name: SectionName): string {
 
 export function TabBar({ state, navigation, insets, tabs, rail }: Props): ReactElement {
   const { t } = useTranslation();
+  const badgeOf = useSectionBadges();
   const current = state.routes[state.index]?.name;
   const clearance = rail
     ? { paddingTop: insets.top + spacing.lg, marginLeft: insets.left }
@@ -30,17 +33,20 @@ export function TabBar({ state, navigation, insets, tabs, rail }: Props): ReactE
       {tabs.map((name) => {
         const route = state.routes.find((candidate) => candidate.name === tabRouteName(name));
         const active = current === route?.name;
+        const { count, label } = badgeOf(name);
         const ink = active ? colors.primary : colors.secondary;
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={active}
+            aria-label={label}
             onPress={() => route && navigation.navigate(route.name, route.params)}
             style={[styles.tab, !rail && styles.barTab]}
           >
             <View style={[styles.marker, active && styles.activeMarker]}>
               <Icon name={sections[name].icon} size={22} color={ink} />
+              <CountBadge count={count} style={styles.badge} />
             </View>
             <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
               {t(`sections.${name}`)}
@@ -59,5 +65,6 @@ const styles = StyleSheet.create({
   barTab: { flex: 1 },
   marker: { paddingHorizontal: spacing.lg, paddingVertical: 2, borderRadius: radius.round },
   activeMarker: { backgroundColor: tint(colors.primary) },
+  badge: { position: 'absolute', top: -spacing.xs, left: spacing.xxl },
   label: { fontFamily: fonts.medium },
 });

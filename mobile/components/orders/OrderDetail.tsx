@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OverdueNotice } from '@/components/ledger/OverdueNotice';
+import { OrderIssues } from '@/components/issues/OrderIssues';
 import { List } from '@/components/ui/List';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Text } from '@/components/ui/Text';
@@ -31,10 +32,13 @@ export function OrderDetail({ order, query }: Props): ReactElement {
   // The desk decides by the lines, but a long order would bury its timeline.
   const linesFirst = side === 'supplier' && !searchBox;
   const timeline = (
-    <OrderTimeline order={order}>
-      {mayAmend && mayCallOff(order.status) && <CallOffButton order={order} />}
-      {mayAmend && order.status === 'delivered' && <CorrectDeliveryButton order={order} />}
-    </OrderTimeline>
+    <>
+      <OrderTimeline order={order}>
+        {mayAmend && mayCallOff(order.status) && <CallOffButton order={order} />}
+        {mayAmend && order.status === 'delivered' && <CorrectDeliveryButton order={order} />}
+      </OrderTimeline>
+      <OrderIssues order={order} />
+    </>
   );
 
   return (

@@ -1,19 +1,22 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignOutRow } from '@/components/menu/SignOutRow';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { sections } from '@/constants/sections';
 import { useSession } from '@/hooks/useSession';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { NotificationSwitches } from './NotificationSwitches';
 import { PasswordDialog } from './PasswordDialog';
 import { ProfileDialog } from './ProfileDialog';
 
 export function SettingsScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { user, organization, side, isAdmin } = useSession();
-  const [dialog, setDialog] = useState<'profile' | 'password'>();
+  const [dialog, setDialog] = useState<'profile' | 'password' | 'deletion'>();
   const close = (): void => setDialog(undefined);
   if (!user || !organization) return null;
   const partners = side === 'supplier' ? 'outlets' : 'suppliers';
@@ -47,6 +50,12 @@ export function SettingsScreen(): ReactElement | null {
           />
         </Card>
       </Group>
+      <NotificationSwitches />
+      <Card rows>
+        <SignOutRow />
+        <Row danger icon="trash-outline" title={t('settings.deletion.action')} onPress={() => setDialog('deletion')} />
+      </Card>
+      {dialog === 'deletion' && <DeleteAccountDialog onClose={close} />}
       {dialog === 'profile' && <ProfileDialog name={user.name} onClose={close} />}
       {dialog === 'password' && <PasswordDialog onClose={close} />}
     </Screen>

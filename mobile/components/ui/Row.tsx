@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, tint } from '@/constants/theme';
 import { useAccent } from './accent';
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -20,6 +21,8 @@ interface Props {
   selected?: boolean;
   /** Any number of the choices may be selected, so the row is a checkbox and not a radio. */
   multiple?: boolean;
+  /** Shown as a badge. Say it in `accessibilityLabel` too. */
+  count?: number;
   danger?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
@@ -34,6 +37,7 @@ export function Row({
   right,
   selected,
   multiple,
+  count = 0,
   danger,
   onPress,
   accessibilityLabel,
@@ -56,6 +60,7 @@ export function Row({
       </View>
       {selected && <Icon name={multiple ? 'checkbox' : 'checkmark-circle'} size={22} color={accent} />}
       {multiple && !selected && <Icon name="square-outline" size={22} color={colors.outline} />}
+      <CountBadge count={count} />
       {onPress && !right && !isChoice && !danger && <Icon name="chevron-forward" size={18} />}
     </>
   );

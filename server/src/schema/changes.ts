@@ -29,8 +29,14 @@ export const changes = pgTable(
       .on(t.supplierId, t.position)
       .where(sql`${t.kind} = 'product'`),
     index('changes_by_supplier')
-.on(t.supplierId, t.position)
-.where(sql`${t.position} is not null`),
+      .on(t.supplierId, t.position)
+      .where(sql`${t.position} is not null`),
+    // The news that badges count. A row enters these when it is numbered, so writing it costs no more.
+    ...[t.supplierId, t.outletId].map((orgId, side) =>
+      index(side === 0 ? 'changes_news_for_supplier' : 'changes_news_for_outlet')
+        .on(orgId, t.kind, t.position)
+        .where(sql`${t.position} is not null and ${t.notice} is not null and ${t.byOrgId} <> ${orgId}`),
+    ),
     uniqueIndex('changes_position')
       .on(t.position)
       .where(sql`${t.position} is not null`),

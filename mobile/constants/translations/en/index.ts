@@ -9,9 +9,11 @@ import { errors } from './errors';
 import { home } from './home';
 import { imports } from './imports';
 import { ledger } from './ledger';
+import { issues } from './issues';
 import { links } from './links';
 import { menu } from './menu';
 import { monitor } from './monitor';
+import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { orders } from './orders';
 import { papers } from './papers';
@@ -42,9 +44,11 @@ export const en = {
   home,
   imports,
   ledger,
+  issues,
   links,
   menu,
   monitor,
+  notifications,
   onboarding,
   orders,
   papers,

@@ -11,6 +11,7 @@ export const sections = {
   surveys: 'Surveys',
   debt: 'Debt',
   ledger: 'Ledger',
+  issues: 'Issues',
   suppliers: 'Suppliers',
   outlets: 'Outlets',
   categories: 'Categories',

@@ -19,12 +19,15 @@ async function assertCurrent({ db, caller }: Context<Person>, typed: string): Pr
     throw invalidField('/currentPassword', { rule: 'wrong-password' });
 }
 
+/** Refuses a wrong password, which counts as a guess. Call this outside a transaction. */
+export function confirmPassword(ctx: Context<Person>, typed: string, address: string): Promise<void> {
+  return throttle(ctx, { subject: `password ${ctx.caller.identifier}`, address }, () => assertCurrent(ctx, typed));
+}
+
 export async function changePassword(outer: Context<Person>, input: PasswordChange, address: string): Promise<void> {
-  const { userId, sessionId, identifier } = outer.caller;
+  const { userId, sessionId } = outer.caller;
   const { password, currentPassword } = input;
-  await (currentPassword
-    ? throttle(outer, { subject: `password ${identifier}`, address }, () => assertCurrent(outer, currentPassword))
-    : assertMayReset(outer));
+  await (currentPassword ? confirmPassword(outer, currentPassword, address) : assertMayReset(outer));
   const passwordHash = await hashSecret(password);
   await inTransaction(outer, async (ctx) => {
     await ctx.db.update(users).set({ passwordHash }).where(eq(users.id, userId));

@@ -1,24 +1,19 @@
 import type { Server as HttpServer } from 'node:http';
-import type { ChangeEvent, ServerEvents } from '@sro/domain/changes';
+import type { ChangeEvent } from '@sro/domain/changes';
 import { kindsOpenTo } from '@sro/domain/feed/eventTypes';
-import { Server, type DefaultEventsMap } from 'socket.io';
-import type { Person, Services } from '../../platform/context';
+import { Server } from 'socket.io';
+import type { Services } from '../../platform/context';
 import type { Identify } from '../../platform/http/buildHttp';
 import type { Repeater } from '../../platform/repeat';
+import { announceChat } from './announceChat';
+import { answerSocket } from './answerSocket';
 import { eventsByOrganization } from './eventsByOrganization';
 import { followChanges, type LoggedChange } from './followChanges';
+import { keysRoom, personRoom, roomsFor, staffRoom, type SocketServer } from './sockets';
 
-interface Listener {
-  token: string;
-  person: Person;
-}
-
-/** Tells this process's sockets what the change log says. A socket's rooms are its person's and organisation's ids. */
+/** Tells this process's sockets what the change log says. */
 export async function serveSockets(services: Services, http: HttpServer, identify: Identify): Promise<Repeater> {
-  const io = new Server<DefaultEventsMap, ServerEvents, DefaultEventsMap, Listener>(http, {
-    transports: ['websocket'],
-    serveClient: false,
-  });
+  const io: SocketServer = new Server(http, { transports: ['websocket'], serveClient: false });
 
   io.use((socket, next) => {
     const token = String(socket.handshake.auth.token);
@@ -32,13 +27,12 @@ export async function serveSockets(services: Services, http: HttpServer, identif
     );
   });
   io.on('connection', (socket) => {
-    const { userId, organization, scopes } = socket.data.person;
-    void socket.join(`person:${userId}`);
-    if (organization) void socket.join(`${scopes ? 'keys' : 'org'}:${organization.id}`);
+    void socket.join(roomsFor(socket.data.person));
+    answerSocket(services, socket, identify);
   });
 
   async function dropIfChanged(userId: string): Promise<void> {
-    for (const socket of await io.in(`person:${userId}`).fetchSockets()) {
+    for (const socket of await io.in(personRoom(userId)).fetchSockets()) {
       const { token, person: before } = socket.data;
       const now = await identify(token);
       if (!now || now.role !== before.role || now.organization?.id !== before.organization?.id) socket.disconnect(true);
@@ -47,7 +41,7 @@ export async function serveSockets(services: Services, http: HttpServer, identif
 
   /** An API key hears only of the kinds that its scopes let it read. */
   async function tellKeys(orgId: string, events: ChangeEvent[]): Promise<void> {
-    for (const socket of await io.in(`keys:${orgId}`).fetchSockets()) {
+    for (const socket of await io.in(keysRoom(orgId)).fetchSockets()) {
       const kinds: string[] = kindsOpenTo(socket.data.person.scopes);
       const open = events.filter(({ kind }) => kinds.includes(kind));
       if (open.length > 0) socket.emit('changes', open);
@@ -59,11 +53,18 @@ export async function serveSockets(services: Services, http: HttpServer, identif
       if (['member', 'session', 'apiKey'].includes(kind)) await dropIfChanged(recordId);
     const { rooms } = io.sockets.adapter;
     if (rooms.size === 0) return;
-    const events = await eventsByOrganization(services.db, changes, (orgId) => rooms.has(`org:${orgId}`) || rooms.has(`keys:${orgId}`));
+    const events = await eventsByOrganization(services.db, changes, (orgId) =>
+      [staffRoom(orgId), keysRoom(orgId)].some((room) => rooms.has(room)),
+    );
+    // Every read comes before the first emit: a failed read is tried again, and must not repeat what was said.
+    await announceChat(services.db, io, changes);
     for (const [orgId, own] of events) {
-io.to(`org:${orgId}`).emit('changes', own);
-await tellKeys(orgId, own);
-}
+      io.to(staffRoom(orgId)).emit('changes', own);
+      await tellKeys(orgId, own);
+    }
+    // A badge change names the person who has read something, and is for their own devices alone.
+    for (const { kind, recordId: id, action, byOrgId } of changes)
+      if (kind === 'badge') io.to(personRoom(id)).emit('changes', [{ kind, action, id, byOrgId, notice: null }]);
   }
 
   const follower = await followChanges(services, announce);

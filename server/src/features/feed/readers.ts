@@ -3,6 +3,8 @@ import type { Context } from '../../platform/context';
 import { readCategories } from '../categories/service';
 import { readDeliveries } from '../deliveries/readDeliveries';
 import { readEntries } from '../ledger/readEntries';
+import { readMessages } from '../issues/messages';
+import { readIssues } from '../issues/readIssues';
 import { readLinks } from '../links/queries';
 import { readOrders } from '../orders/readOrders';
 import { readPosts } from '../posts/readPosts';
@@ -24,6 +26,8 @@ export const readers: Record<FeedKind, Reader> = {
   order: readOrders,
   program: readPrograms,
   registration: readRegistrations,
+  issue: readIssues,
+  message: readMessages,
   ledger: readEntries,
   post: readPosts,
   survey: readSurveys,

@@ -2,6 +2,7 @@ import { eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Services } from '../../platform/context';
 import { fileStore } from '../../platform/fileStore';
 import { later } from '../../platform/later';
+import { messages } from '../../schema/issues';
 import { organizations } from '../../schema/organizations';
 import { posts } from '../../schema/posts';
 import { products } from '../../schema/products';
@@ -22,6 +23,7 @@ export async function sweepUploads(services: Services): Promise<void> {
   const inUse = db
     .select({ url: organizations.logoUrl })
     .from(organizations)
+    .unionAll(db.select({ url: messages.imageUrl }).from(messages))
     .unionAll(db.select({ url: posts.imageUrl }).from(posts))
     .unionAll(db.select({ url: sql<string>`unnest(${surveyResponses.photoUrls})` }).from(surveyResponses))
     .unionAll(db.select({ url: sql<string>`unnest(${products.imageUrls})` }).from(products))

@@ -1,0 +1,32 @@
+export const notifications = {
+  title: 'Notifications',
+  topics: { orders: 'Order updates', reviews: 'Stock and display', chat: 'Chat messages' },
+  hint: 'These show while the app is open, and count on its icon. The counts on the tabs always stay.',
+  open: 'View',
+  badged_one: '{{name}}, {{count}} new',
+  badged_other: '{{name}}, {{count}} new',
+  order: {
+    submitted: 'New order {{number}}',
+    confirmed: 'Order {{number}} was confirmed',
+    shipping: 'Order {{number}} is on its way',
+    delivered: 'Order {{number}} was delivered',
+    cancelled: 'Order {{number}} was cancelled',
+    rejected: 'Order {{number}} was rejected',
+  },
+  stock: {
+    reported: '{{outletName}} sent a stock report',
+    compliant: '{{supplierName}} marked your display compliant',
+    non_compliant: '{{supplierName}} marked your display not compliant',
+    requested: '{{supplierName}} asks for a stock count',
+  },
+  issue: { opened: '{{from}} opened “{{subject}}”', closed: '{{from}} closed “{{subject}}”' },
+  message: '{{from}} wrote in “{{subject}}”',
+  several: {
+    orders_one: 'There is news of {{count}} order',
+    orders_other: 'There is news of {{count}} orders',
+    reviews_one: 'There is news of {{count}} stock report',
+    reviews_other: 'There is news of {{count}} stock reports',
+    chat_one: 'There is news in {{count}} issue',
+    chat_other: 'There is news in {{count}} issues',
+  },
+};
