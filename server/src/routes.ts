@@ -7,6 +7,7 @@ import { deliveryRoutes } from './features/deliveries/routes';
 import { exportRoutes } from './features/exports/routes';
 import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
+import { homeRoutes } from './features/home/routes';
 import { importRoutes } from './features/imports/routes';
 import { memberRoutes } from './features/members/routes';
 import { organizationRoutes } from './features/organizations/routes';
@@ -41,6 +42,7 @@ export const routes: Route[] = [
   ...ledgerRoutes,
   ...postRoutes,
   ...surveyRoutes,
+  ...homeRoutes,
   ...exportRoutes,
   ...importRoutes,
 ];

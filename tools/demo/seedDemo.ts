@@ -3,8 +3,11 @@ import { outlets, suppliers } from './businesses';
 import { planCounts } from './planCounts';
 import { DAY, HISTORY_DAYS, planOrders, type Step } from './planOrders';
 import { seedDisplays } from './seedDisplays';
+import { seedLedger } from './seedLedger';
+import { planPosts } from './seedPosts';
 import { seedPrograms } from './seedPrograms';
 import { seedSupplier, type SeededSupplier } from './seedSupplier';
+import { seedSurveys } from './seedSurveys';
 
 const signInLine = (label: string, { identifier, organization }: Member): string =>
   `  ${label.padEnd(16)}${identifier.padEnd(34)}${organization.name}`;
@@ -22,6 +25,9 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
   ]);
 
   const steps: Step[] = [];
+  steps.push(...sellers.flatMap((seller, index) => planPosts(seller, now - index * DAY)));
+  const surveys = await Promise.all(sellers.map((seller) => seedSurveys(seller, now)));
+  steps.push(...surveys.flatMap((survey) => survey.steps));
   const enrolments = await Promise.all(sellers.map((seller) => seedPrograms(seller, now)));
   const displays = await Promise.all(sellers.slice(0, 1).map((seller) => seedDisplays(seller, now)));
   for (const [index, { name, kind, address, owner, suppliers: linked }] of outlets.entries()) {
@@ -31,6 +37,7 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
     for (const [rank, seller] of sellers.slice(0, linked).entries()) {
       await link(seller.owner, outlet);
       steps.push(...(enrolments[rank]?.(outlet) ?? []));
+      steps.push(...(surveys[rank]?.planAnswers(outlet, index) ?? []));
       // The lags leave today's lists with orders in every open status.
       const orders = planOrders(seller, outlet, (index + rank) % 4, now);
       steps.push(...planCounts(seller, outlet, { orders, place: index, rank, now }));
@@ -42,5 +49,6 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
     setTime(at);
     await run();
   }
+  for (const seller of sellers) await seedLedger(seller, now);
   return [`Sign in as any of these, with the password ${password}`, ...signIns].join('\n');
 }

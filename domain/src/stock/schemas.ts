@@ -107,6 +107,8 @@ export const NewStockReport = z
 export type NewStockReport = z.infer<typeof NewStockReport>;
 
 export const StockReportQuery = PageQuery.extend({
+  /** Only those that arrived in the last 7 days. */
+  recent: z.stringbool().optional(),
   supplierId: id.optional(),
   outletId: id.optional(),
   programId: id.optional(),

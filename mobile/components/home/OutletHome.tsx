@@ -14,6 +14,7 @@ import { LatestOrders } from './LatestOrders';
 import { News } from './News';
 import { OpenSurveys } from './OpenSurveys';
 import { SupplierCard } from './SupplierCard';
+import { UnreadChats } from './UnreadChats';
 
 const SUPPLIERS_SHOWN = 4;
 
@@ -35,6 +36,7 @@ export function OutletHome(): ReactElement {
           </Card>
         ) : (
           <>
+            <UnreadChats />
             <CountRequests />
             <Group title={t('home.suppliers')}>
               {links.slice(0, SUPPLIERS_SHOWN).map((link) => (

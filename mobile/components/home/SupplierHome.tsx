@@ -5,9 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { useOrderCountsQuery } from '@/services/api/orders';
+import { Figures } from './Figures';
 import { FirstSteps } from './FirstSteps';
 import { LatestOrders } from './LatestOrders';
-import { OrderFigures } from './OrderFigures';
 
 export function SupplierHome(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function SupplierHome(): ReactElement {
       {(counts) => (
         <>
           <FirstSteps />
-          <OrderFigures counts={counts} />
+          <Figures counts={counts} />
           <Card rows>
             <Row
               icon="newspaper-outline"

@@ -49,6 +49,7 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="product-editor" />
           <Stack.Screen name="program-editor" />
           <Stack.Screen name="registrations" />
+          <Stack.Screen name="recent-reports" />
           <Stack.Screen name="post-editor" />
           <Stack.Screen name="survey-editor" />
           <Stack.Screen name="categories" />

@@ -12,6 +12,7 @@ import { LeaveWhenSaved } from '@/components/ui/LeaveWhenSaved';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
+import { useMergedChanges } from '@/hooks/useMergedChanges';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useCreatePostMutation, usePostQuery, useUpdatePostMutation } from '@/services/api/posts';
 import { newId } from '@/utils/newId';
@@ -30,12 +31,14 @@ export function PostEditorScreen(): ReactElement {
 
 function PostEditor({ post }: { post?: Post }): ReactElement {
   const { t } = useTranslation();
-  const [{ id, version }] = useState(() => ({ id: post?.id ?? newId(), version: post?.version }));
-  const form = useZodForm(NewPost, {
+  const [id] = useState(() => post?.id ?? newId());
+  const version = post?.version;
+  const stored = {
     title: post?.title ?? '',
     body: post?.body ?? '',
     imageUrl: post?.imageUrl ?? null,
-  });
+  };
+  const form = useZodForm(NewPost, stored);
   const { field: image } = useController({ control: form.control, name: 'imageUrl' });
   const [uploading, setUploading] = useState(false);
   const [isSaved, setSaved] = useState(false);
@@ -45,6 +48,7 @@ function PostEditor({ post }: { post?: Post }): ReactElement {
     (fields: NewPost) => (version ? updatePost({ ...fields, id, version }) : createPost({ ...fields, id })),
     { form, success: t(post ? 'common.saved' : 'posts.published'), onDone: () => setSaved(true) },
   );
+  useMergedChanges<NewPost>({ form, stored, version, quotable: ['title'], paused: busy || isSaved });
   const save = form.handleSubmit(run);
   const label = t(post ? 'common.save' : 'posts.form.publish');
 

@@ -16,6 +16,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
+import { useMergedChanges } from '@/hooks/useMergedChanges';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useCreateSurveyMutation, useSurveyQuery, useUpdateSurveyMutation } from '@/services/api/surveys';
 import { newId } from '@/utils/newId';
@@ -39,8 +40,10 @@ export function SurveyEditorScreen(): ReactElement {
 
 function SurveyEditor({ survey }: { survey?: Survey }): ReactElement {
   const { t } = useTranslation();
-  const [{ id, version }] = useState(() => ({ id: survey?.id ?? newId(), version: survey?.version }));
-  const form = useZodForm(TypedSurvey, typedSurvey(survey));
+  const [id] = useState(() => survey?.id ?? newId());
+  const version = survey?.version;
+  const stored = typedSurvey(survey);
+  const form = useZodForm(TypedSurvey, stored);
   const { field: closesAt } = useController({ control: form.control, name: 'closesAt' });
   const [isSaved, setSaved] = useState(false);
   const [createSurvey] = useCreateSurveyMutation();
@@ -53,6 +56,7 @@ function SurveyEditor({ survey }: { survey?: Survey }): ReactElement {
         : createSurvey({ ...fields, questions, id }),
     { form, success: t('common.saved'), onDone: () => setSaved(true) },
   );
+  useMergedChanges({ form, stored, version, quotable: ['title'], paused: busy || isSaved });
   // The field at fault may be out of view.
   const save = form.handleSubmit(run, () => toast.error(t('errors.invalid')));
 

@@ -24,6 +24,18 @@ export const home = {
     submitted: 'To confirm',
     confirmed: 'To ship',
     shipping: 'On the way',
+    programs: 'Pending registrations',
+    stock: 'Stock reports, last 7 days',
+    issues: 'Open issues',
+  },
+  unread_one: '{{count}} unread message',
+  unread_other: '{{count}} unread messages',
+  noUnread: 'No unread messages',
+  reports: {
+    title: 'Stock reports',
+    period: 'Last 7 days',
+    empty: 'No reports in the last 7 days',
+    openStock: 'Go to Stock',
   },
   steps: {
     title: 'Get ready for orders',

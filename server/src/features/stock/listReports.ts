@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@sro/domain/fields';
 import type { ReviewQueue, ReviewQueueQuery, StockReportQuery, StockReportSummary } from '@sro/domain/stock/schemas';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
@@ -16,6 +16,8 @@ const outlet = alias(organizations, 'outlet');
 
 export const isOwnReport = ({ side, orgId }: Member): SQL =>
   eq(side === 'supplier' ? stockReports.supplierId : stockReports.outletId, orgId);
+
+export const isRecent = (now: Date): SQL => gt(stockReports.submittedAt, later(now, { days: -7 }));
 
 function viewOf(
   { report, ...names }: { report: typeof stockReports.$inferSelect } & Names,
@@ -65,6 +67,7 @@ export function listReports(ctx: Context, query: StockReportQuery): Promise<Page
     supplierId ? eq(stockReports.supplierId, supplierId) : undefined,
     outletId ? eq(stockReports.outletId, outletId) : undefined,
     programId ? eq(stockReports.programId, programId) : undefined,
+    query.recent ? isRecent(ctx.now) : undefined,
     displayStatus && and(eq(stockReports.displayStatus, displayStatus), hasPhotos),
   );
   return pageOfReports(ctx, query, where);

@@ -61,7 +61,7 @@ test('a draft is unseen and editable, a published survey keeps its questions, an
 });
 
 test('each answer must fit its question, and a blank is no answer', async () => {
-  const { supplier, answer } = await surveyed();
+  const { answer } = await surveyed();
   for (const [answers, pointer, rule] of [
     [{ size: ' ' }, '/answers/size', 'required'],
     [{ fridges: null }, '/answers/fridges', 'required'],
@@ -69,7 +69,7 @@ test('each answer must fit its question, and a blank is no answer', async () => 
     [{ days: ['Mon', 'Sun'] }, '/answers/days', 'one-of'],
     [{ fridges: '2' }, '/answers/fridges', 'number'],
     [{ note: 'a\0' }, '/answers/note', 'bad-character'],
-    [{ front: (await newUpload(supplier, 'survey')).url }, '/answers/front', 'upload'],
+    [{ front: (await newUpload(await newOutlet(server), 'survey')).url }, '/answers/front', 'upload'],
     [{ other: 'x' }, '/answers', 'unknown-field'],
   ]) {
     expect(await answer({ ...enough, ...answers })).toMatchObject(fieldRefusal(pointer, rule));

@@ -1,7 +1,7 @@
 import { browsers, members, repeated, staff } from '../sampleParts';
 
 const surveyInput = (status = 'published') => ({
-  title: 'Victim Survey',
+  title: `Victim ${status} survey`,
   status,
   questions: [{ id: 'note', kind: 'text', label: 'Note', required: false }],
 });

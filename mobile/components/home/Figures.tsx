@@ -8,6 +8,7 @@ import { FigureCard } from '@/components/ui/FigureCard';
 import { colors, spacing, tones } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { formatNumber } from '@/utils/format';
+import { OtherFigures } from './OtherFigures';
 
 const figures = [
   { name: 'today', icon: 'today-outline', color: colors.orange },
@@ -16,7 +17,7 @@ const figures = [
   { name: 'shipping', icon: 'car-outline', color: tones.warning.text },
 ] as const;
 
-export function OrderFigures({ counts }: { counts: OrderCounts }): ReactElement {
+export function Figures({ counts }: { counts: OrderCounts }): ReactElement {
   const { t } = useTranslation();
   const timeZone = useSession().organization?.timeZone ?? 'UTC';
 
@@ -36,6 +37,7 @@ export function OrderFigures({ counts }: { counts: OrderCounts }): ReactElement 
           onPress={() => openList(name)}
         />
       ))}
+      <OtherFigures />
     </View>
   );
 }

@@ -1,0 +1,1 @@
+export { RecentReportsScreen as default } from '@/components/home/RecentReportsScreen';

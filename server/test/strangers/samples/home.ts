@@ -1,0 +1,6 @@
+export const samples = {
+  'GET /home/counts': () => ({
+    may: ['otherSupplier', 'supplierStaff'],
+    sees: { pendingRegistrations: 0, recentStockReports: 0 },
+  }),
+};
