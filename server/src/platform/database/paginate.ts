@@ -2,7 +2,7 @@ import type { Page, PageQuery } from '@sro/domain/fields';
 import { and, asc, desc, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
-import { invalidField, type Refusal } from '../Refusal';
+import { badCursor, readCursor, writeCursor } from './cursors';
 import { causeOf } from './failures';
 import type { Db } from './openDatabase';
 import { statement, type Built, type Marks, type Values } from './statement';
@@ -28,16 +28,6 @@ interface Reading<Row, Item> {
 
 const Key = z.array(z.union([z.string(), z.number()])).max(10);
 
-const badCursor = (): Refusal => invalidField('/cursor', { rule: 'cursor' });
-
-function readCursor(cursor: string): Key {
-  try {
-    return Key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw badCursor();
-  }
-}
-
 function selectPage<Query>(
   select: Pageable<Query>,
   { where, by, direction }: Ordering,
@@ -56,13 +46,13 @@ async function readPage<Row, Item>(
   { key, view }: Reading<Row, Item>,
   read: (after: Key | undefined, rows: number) => PromiseLike<Row[]>,
 ): Promise<Page<Item>> {
-  const rows = await read(cursor ? readCursor(cursor) : undefined, limit + 1).then(undefined, (error: unknown) => {
+  const rows = await read(cursor ? readCursor(cursor, Key) : undefined, limit + 1).then(undefined, (error: unknown) => {
     throw cursor && causeOf(error).code?.startsWith('22') ? badCursor() : error;
   });
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(view),
-    nextCursor: last === undefined ? null : Buffer.from(JSON.stringify(key(last))).toString('base64url'),
+    nextCursor: last === undefined ? null : writeCursor(key(last)),
   };
 }
 
