@@ -5,16 +5,25 @@ import { twoDecimals } from './twoDecimals';
 
 /** The counts must be of two different days. */
 export function coverageOf(previousCount: Count | null, latestCount: Count | null, delivered: number): Coverage {
-  const counts = { latestStock: latestCount?.qty ?? null, latestCount, previousCount };
   if (!latestCount || !previousCount) {
     const unknown = { deliveredBetween: null, daysBetween: null, consumption: null, dailyConsumption: null };
-    return { ...counts, ...unknown, coverageDays: null, noCoverageReason: 'too-few-counts' };
+    const latestStock = latestCount?.qty ?? null;
+    return {
+      latestStock,
+      latestCount,
+      previousCount,
+      ...unknown,
+      coverageDays: null,
+      noCoverageReason: 'too-few-counts',
+    };
   }
   const days = daysBetween(previousCount.countedOn, latestCount.countedOn);
   const consumption = previousCount.qty + delivered - latestCount.qty;
   const reason: NoCoverageReason = consumption === 0 ? 'nothing-consumed' : 'unexplained-stock';
   return {
-    ...counts,
+    latestStock: latestCount.qty,
+    latestCount,
+    previousCount,
     deliveredBetween: delivered,
     daysBetween: days,
     consumption,

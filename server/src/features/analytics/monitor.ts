@@ -83,10 +83,10 @@ export async function readMonitorRows(
     countWaiting(ctx),
   ]);
   return rows.map((row) => ({
+    waitingReviews: waiting.get(row.outletId) ?? 0,
     ...row,
     ...countStatusOf(row, schedule),
     ...(levels.get(row.outletId) ?? NO_LEVELS),
-    waitingReviews: waiting.get(row.outletId) ?? 0,
   }));
 }
 

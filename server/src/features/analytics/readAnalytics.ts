@@ -62,7 +62,7 @@ export async function readAnalytics(ctx: Context, query: AnalyticsQuery): Promis
     .where(
       and(eq(links.supplierId, caller.orgId), outletId ? eq(links.outletId, outletId) : undefined, matchesOutlet(q)),
     );
-  const shelves = linked.map((link) => ({ ...link, productId }));
+  const shelves = linked.map((link) => ({ productId, ...link }));
   const receiverIds = linked.flatMap((link) => [link.outletId, link.linkId]);
   const [covered, { byReceiver, byDay }, schedule] = await Promise.all([
     readCoverage(db, shelves, query.to),
@@ -73,8 +73,9 @@ export async function readAnalytics(ctx: Context, query: AnalyticsQuery): Promis
   const rows = covered.flatMap(({ shelf, coverage }): AnalyticsRow[] => {
     const delivered = [shelf.outletId, shelf.linkId].flatMap((id) => byReceiver.get(id) ?? []);
     if (shelf.status !== 'active' && delivered.length === 0) return [];
-    const outlet = { outletId: shelf.outletId, outletName: shelf.outletName, externalId: shelf.externalId };
-    return [{ ...outlet, ...turnoverOf(delivered, query), ...coverage }];
+    const { outletId: id, outletName, externalId } = shelf;
+    // V8 builds an object that opens with a spread several times more slowly, which shows over thousands of outlets.
+    return [{ outletId: id, outletName, externalId, ...turnoverOf(delivered, query), ...coverage }];
   });
   const figure = sort === 'outletName' ? undefined : (row: AnalyticsRow): number | null => row[sort];
   return {
