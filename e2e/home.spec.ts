@@ -56,3 +56,27 @@ test("the other side's screens lead Home, and signing out leads to Sign-in", asy
   await page.goto('/app/orders');
   await expect(page).toHaveURL(/sign-in$/);
 });
+
+test("a supplier's Home counts registrations, stock reports and issues, and opens each", async ({ given, openApp }) => {
+  const { supplier, outlet } = await given.linkedPair();
+  const supplierId = supplier.organization.id;
+  const productId = (await given.product(supplier)).id;
+  const terms = { type: 'reward', title: 'Hamper', body: '', start: '2020-01-01', end: '2999-01-01', productIds: [] };
+  const program = await supplier.api.post<{ id: string }>('/programs', { ...terms, status: 'active' });
+  await outlet.api.post(`/programs/${program.id}/registrations`, {});
+  await outlet.api.post('/stock-reports', { supplierId, lines: [{ productId, qtyOnHand: 4 }] });
+  await outlet.api.post('/issues', { supplierId, subject: 'Dented cans' });
+  const page = await openApp(supplier);
+  const button = (name: string | RegExp) => page.getByRole('button', { name });
+
+  await button('Pending registrations: 1').click();
+  await button(/^Approve.*Corner Shop/).click();
+  await expect(page.getByText('No registrations are waiting')).toBeVisible();
+  await page.goBack();
+  await expect(button('Pending registrations: 0')).toBeVisible();
+  await button('Stock reports, last 7 days: 1').click();
+  await expect(button(/^Corner Shop/)).toBeVisible();
+  await page.goBack();
+  await button('Open issues: 1').click();
+  await expect(button(/Dented cans/)).toBeVisible();
+});

@@ -1,6 +1,6 @@
 import { entryKinds, NewLedgerEntry } from '@sro/domain/ledger/schemas';
-import { readTypedAmount } from '@sro/domain/readTypedAmount';
 import { z } from 'zod';
+import { typedAmount } from '@/utils/typedAmount';
 
 const TypedEntry = z.object({
   kind: z.enum(entryKinds),
@@ -29,12 +29,7 @@ export const lowersDebt = ({ kind, direction }: Pick<TypedEntry, 'kind' | 'direc
 
 /** Reads what was typed into what the API takes. A field that the chosen kind hides is left out. */
 export function entryForm(linkId: string, currency: string): z.ZodType<NewLedgerEntry, TypedEntry> {
-  const amount = z.string().transform((text, context) => {
-    const read = readTypedAmount(text, currency);
-    if ('amount' in read) return read.amount;
-    context.addIssue({ code: 'custom', message: read.rule, params: read.params });
-    return z.NEVER;
-  });
+  const amount = typedAmount(currency);
   return TypedEntry.extend({ amount, ref: NewLedgerEntry.shape.ref })
     .transform((typed): z.input<typeof NewLedgerEntry> => ({
       linkId,

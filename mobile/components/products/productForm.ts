@@ -1,6 +1,6 @@
 import { NewProduct, type Product, type ProductPatch } from '@sro/domain/products/schemas';
-import { readTypedAmount } from '@sro/domain/readTypedAmount';
 import { z } from 'zod';
+import { typedAmount } from '@/utils/typedAmount';
 
 export interface TypedProduct extends Pick<
   Product,
@@ -34,12 +34,7 @@ export function productForm(currency: string): z.ZodType<NewProduct, TypedProduc
     categoryId: categoryId.unwrap(),
     description: description.unwrap(),
     imageUrls: imageUrls.unwrap(),
-    price: z.string().transform((text, context) => {
-      const read = readTypedAmount(text, currency);
-      if ('amount' in read) return read.amount;
-      context.addIssue({ code: 'custom', message: read.rule, params: read.params });
-      return z.NEVER;
-    }),
+    price: typedAmount(currency),
     barcode: z
       .string()
       .transform((text) => text.trim() || null)
