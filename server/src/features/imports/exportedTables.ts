@@ -45,7 +45,9 @@ function column<Row>({ heading }: { heading: string }, cell: Column<Row>['cell']
 
 export async function productTable(ctx: Context): Promise<Table<Product>> {
   const { orgId } = ctx.caller;
-  const rows = await allOf(ctx, products, eq(products.supplierId, orgId), (page) => listProducts(ctx, page));
+  const rows = await allOf(ctx, products, eq(products.supplierId, orgId), (page) =>
+    listProducts(ctx, page).then((text) => text.parse()),
+  );
   const own = await ctx.db.select().from(categories).where(eq(categories.supplierId, orgId));
   const names = new Map<string | null, string>(own.map(({ id, name }) => [id, name]));
   const fields = importFields.products;

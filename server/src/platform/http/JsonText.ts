@@ -2,9 +2,11 @@ import type { Page } from '@sro/domain/fields';
 
 /** An answer that the database has written as JSON, which goes out without being parsed and written again. */
 export class JsonText<Answer> {
-  declare private readonly answer: Answer;
-
   constructor(readonly text: string) {}
+
+  parse(): Answer {
+    return JSON.parse(this.text) as Answer;
+  }
 
   static ofPage<Item>({ items, nextCursor }: Page<string>): JsonText<Page<Item>> {
     return new JsonText(`{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`);
