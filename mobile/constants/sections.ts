@@ -57,7 +57,7 @@ export const sections = {
   },
   spreadsheets: {
     route: '/spreadsheets',
-    icon: 'swap-vertical-outline',
+    icon: 'documents-outline',
     color: colors.green,
     place: 'business',
     sides: ['supplier'],

@@ -255,8 +255,8 @@ CREATE TABLE "products" (
 	"search_text" text NOT NULL,
 	"sort_name" text NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "products_sku" UNIQUE("supplier_id","sku"),
-	CONSTRAINT "products_external_id" UNIQUE("supplier_id","external_id"),
+	CONSTRAINT "products_sku" UNIQUE("sku","supplier_id"),
+	CONSTRAINT "products_external_id" UNIQUE("external_id","supplier_id"),
 	CONSTRAINT "products_figures" CHECK ("products"."price" >= 0 and "products"."order_multiple" >= 1)
 );
 --> statement-breakpoint

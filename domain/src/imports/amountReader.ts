@@ -29,7 +29,7 @@ export function amountReader(currency?: string): (text: string) => Readings<Deci
   const isWhole = !currency || currencyDecimals(currency) === 0;
   return (written) => {
     if (written.length > LONGEST) return {};
-    const lower = written.toLowerCase();
+    const lower = written.normalize('NFKC').toLowerCase();
     const text = lower.replace(signs.find((sign) => lower.includes(sign)) ?? '', '').trim();
     const negated = NEGATIVE.exec(text)?.slice(1).find(Boolean);
     const digits = (negated ?? text.replace(/^\+/, '')).trim();

@@ -7,7 +7,7 @@ export interface FieldSpec {
   /** Other headings that mean this field, parted by commas. */
   aliases?: string;
   /** Text unless given. */
-  type?: 'amount' | 'date' | 'whole' | 'flag';
+  type?: 'amount' | 'date' | 'whole' | 'flag' | 'barcode';
   /** An empty cell leaves the field alone, unless this gives the value that it stands for. */
   blank?: '' | null;
 }
@@ -43,7 +43,7 @@ export const importFields = {
       type: 'amount',
       blank: '',
     },
-    barcode: { heading: 'Barcode', aliases: 'ean, upc, gtin, código de barras, mã vạch', blank: null },
+    barcode: { heading: 'Barcode', aliases: 'ean, upc, gtin, código de barras, mã vạch', type: 'barcode', blank: null },
     orderMultiple: { heading: 'Order multiple', aliases: 'multiple', type: 'whole' },
     description: { heading: 'Description', aliases: 'descripción, mô tả', blank: '' },
     archived: { heading: 'Archived', aliases: 'discontinued', type: 'flag' },

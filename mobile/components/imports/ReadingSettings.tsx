@@ -73,10 +73,7 @@ export function ReadingSettings({ kind, attempt: { layout, options }, asked, onC
           kind={kind}
           layout={layout}
           chosen={options.columns}
-          onChange={(columns) => {
-            setOpen(true);
-            onChange({ columns });
-          }}
+          onChange={(columns) => onChange({ columns })}
         />
       )}
       {layout && !showsColumns && !asked && (
@@ -87,6 +84,7 @@ export function ReadingSettings({ kind, attempt: { layout, options }, asked, onC
           <Button variant="outlined" label={t('imports.showSettings')} onPress={() => setOpen(true)} />
         </>
       )}
+      {isOpen && <Button variant="text" label={t('imports.hideSettings')} onPress={() => setOpen(false)} />}
     </Card>
   );
 }

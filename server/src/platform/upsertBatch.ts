@@ -27,7 +27,7 @@ export interface Decision<Row> {
 interface Upsert<Item, Row extends { id: string }> {
   schema: z.ZodType<Item>;
   /** The fields that tell records apart. No two items may share a value of one. */
-  keysOf: (item: Item | Row) => Record<string, string | null | undefined>;
+  keys: (keyof Item & keyof Row & string)[];
   /**
    * Reads and locks every record that the items may name. `isFree` is false for one that an earlier item took, whose
    * stored keys may be out of date.
@@ -44,8 +44,8 @@ const textOf = (value: unknown): string => (value === null ? '' : String(value a
 
 export function changesBetween<Row>(before: Row, after: Row, fields: readonly (keyof Row & string)[]): FieldChange[] {
   return fields
-    .map((field) => ({ field, from: textOf(before[field]), to: textOf(after[field]) }))
-    .filter(({ from, to }) => from !== to);
+    .filter((field) => before[field] !== after[field] && textOf(before[field]) !== textOf(after[field]))
+    .map((field) => ({ field, from: textOf(before[field]), to: textOf(after[field]) }));
 }
 
 /**
@@ -55,19 +55,17 @@ export function changesBetween<Row>(before: Row, after: Row, fields: readonly (k
 export function upsertBatch<Item, Row extends { id: string }>(
   outer: Context,
   dryRun: boolean | undefined,
-  { schema, keysOf, plan }: Upsert<Item, Row>,
+  { schema, keys, plan }: Upsert<Item, Row>,
 ): BatchWriter {
   const takenIds = new Set<string>();
-  const takenKeys = new Set<string>();
-  const labelsOf = (holder: Item | Row): [string, string][] =>
-    Object.entries(keysOf(holder)).flatMap(([field, value]) => (value ? [[field, `${field} ${value}`]] : []));
+  const taken = keys.map((key) => ({ key, values: new Set<unknown>() }));
 
   async function take(item: Item, { decide }: UpsertPlan<Item, Row>): Promise<Decision<Row>> {
-    const repeated = labelsOf(item).find(([, label]) => takenKeys.has(label));
-    if (repeated) throw invalidField(`/${repeated[0]}`, { rule: 'repeated-key' });
+    const repeated = taken.find(({ key, values }) => item[key] && values.has(item[key]));
+    if (repeated) throw invalidField(`/${repeated.key}`, { rule: 'repeated-key' });
     const decision = await decide(item);
     takenIds.add(decision.row.id);
-    for (const [, label] of labelsOf(decision.row)) takenKeys.add(label);
+    for (const { key, values } of taken) values.add(decision.row[key]);
     return decision;
   }
 

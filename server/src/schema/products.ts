@@ -29,8 +29,9 @@ export const products = pgTable(
     updatedAt: instant().notNull(),
   },
   (t) => [
-    unique('products_sku').on(t.supplierId, t.sku),
-    unique('products_external_id').on(t.supplierId, t.externalId),
+    // These two lead with the key, for the probes of a batch.
+    unique('products_sku').on(t.sku, t.supplierId),
+    unique('products_external_id').on(t.externalId, t.supplierId),
     index('products_by_id').on(t.supplierId, t.id),
     index('products_by_name').on(t.supplierId, t.sortName, t.id),
     index('products_by_category').on(t.categoryId, t.sortName, t.id),

@@ -53,6 +53,7 @@ export const imports = {
   cutShort: 'Some rows may have gone in. Importing the same file again finishes the work and doubles nothing.',
   settings: 'How the file is read',
   showSettings: 'Change columns',
+  hideSettings: 'Hide columns',
   unused: 'Not imported: {{names}}.',
   allUsed: 'Every column is imported.',
   notImported: 'Not imported',

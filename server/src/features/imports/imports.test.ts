@@ -49,6 +49,11 @@ describe('a price list', () => {
     expect(await valuesOf('name')).toEqual(['Käse', 'Smør, crème']);
   });
 
+  test('gives a barcode that was saved as a number its digits alone', async () => {
+    await send('products', 'SKU;Name;Price;EAN\n1;A;1;8.934.567.890.123\n2;B;1;08934567.0\n3;C;1;12-34');
+    expect(await valuesOf('barcode')).toEqual(['8934567890123', '08934567', '12-34']);
+  });
+
   test('in another code page asks for its encoding', async () => {
     const file = iconv.encode('SKU,Name,Price\n1,Молоко,1', 'windows-1251');
     expect(await attempt('products', file)).toMatchObject(refusal(422, 'choose-encoding'));

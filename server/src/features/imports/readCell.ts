@@ -15,6 +15,8 @@ export type Value = string | number | boolean;
 
 /** A spreadsheet keeps this many digits. What follows them is the noise of binary fractions. */
 const EXACT_DIGITS = 15;
+/** A barcode that was saved as a number, with thousands separators or empty decimals. */
+const AS_NUMBER = /^(\d{1,3}(?:[.,\s]\d{3}){3,4}|\d{8,14})(?:[.,]00?)?$/;
 const YES = ['yes', 'y', 'true', '1', 'x', 'si', 'co'];
 const NO = ['no', 'n', 'false', '0', 'khong'];
 
@@ -30,7 +32,7 @@ function readText(cell: string | number): string | Breach {
 
 function readTyped(
   cell: string | number,
-  type: NonNullable<FieldSpec['type']>,
+  type: Exclude<FieldSpec['type'], 'barcode' | undefined>,
   conventions: Conventions,
 ): Value | undefined {
   const text = String(cell);
@@ -63,5 +65,6 @@ export function readCell(cell: SheetCell, { type }: FieldSpec, conventions: Conv
     };
   }
   if (!type) return readText(cell);
+  if (type === 'barcode') return AS_NUMBER.exec(String(cell))?.[1]?.replace(/\D/g, '') ?? readText(cell);
   return readTyped(cell, type, conventions) ?? { rule: `unread-${type}`, params: { value: String(cell).slice(0, 50) } };
 }

@@ -92,5 +92,5 @@ function planner(): (
 
 /** A new link is pending, with a fresh invite code. One that exists keeps its code, its outlet and its status. */
 export function linkWriter(ctx: Context, schema: z.ZodType<LinkItem>, dryRun?: boolean): BatchWriter {
-  return upsertBatch(ctx, dryRun, { schema, keysOf: ({ externalId, id }) => ({ externalId, id }), plan: planner() });
+  return upsertBatch(ctx, dryRun, { schema, keys: ['externalId', 'id'], plan: planner() });
 }

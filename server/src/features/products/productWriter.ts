@@ -29,25 +29,39 @@ const FIELDS = [
   'externalId',
 ] as const;
 
-const DEFAULTS = {
-  unit: 'each',
-  categoryId: null,
-  description: '',
-  imageUrls: [],
-  barcode: null,
-  orderMultiple: 1,
-  archived: false,
-  externalId: null,
-  version: 1,
-};
+const Essentials = NewProduct.pick({ id: true, sku: true, name: true, price: true }).strip();
 
-const Essentials = NewProduct.pick({ sku: true, name: true, price: true }).strip();
+function newRow(supplierId: string, item: ProductItem): Row {
+  const { id = newId(), sku, name, price } = readInput(Essentials, item);
+  return {
+    id,
+    supplierId,
+    sku,
+    name,
+    price,
+    unit: 'each',
+    categoryId: null,
+    description: '',
+    imageUrls: [],
+    barcode: null,
+    orderMultiple: 1,
+    archived: false,
+    externalId: null,
+    searchText: '',
+    sortName: '',
+    updatedAt: '',
+    version: 1,
+  };
+}
 
-/** One index probe a value. Given a plain list, the planner reads all the products of a supplier that it thinks small. */
+/**
+ * One probe a value, in the key's own index. `is true` keeps the planner off the supplier's other indexes: while its
+ * statistics say that the supplier has no products, it would read all of them for each value.
+ */
 function idsBy(key: 'sku' | 'externalId', supplierId: string, items: ProductItem[]): SQL {
   const values = items.flatMap((item) => item[key] ?? []);
   return sql`array(
-    select (select id from ${products} where ${products.supplierId} = ${supplierId} and ${products[key]} = wanted)
+    select (select id from ${products} where ${products[key]} = wanted and (${products.supplierId} = ${supplierId}) is true)
     from unnest(${sql.param(values)}::text[]) as wanted)`;
 }
 
@@ -97,13 +111,14 @@ async function plan(
     const { id, category: _category, ...fields } = item;
     const before = match(item);
     if (!before && id && usedIds.has(id)) throw new Refusal('id-reused');
-    const base = before ?? { ...DEFAULTS, ...readInput(Essentials, item), id: id ?? newId(), supplierId };
+    const row = before ? { ...before } : newRow(supplierId, item);
     const breach = item.price && checkDecimals(item.price, currency);
     if (breach) throw invalidField('/price', breach);
     const categoryId = categories.idFor(item);
-    const merged = { ...base, ...fields, categoryId: categoryId === undefined ? base.categoryId : categoryId };
-    if (String(merged.imageUrls) !== String(base.imageUrls)) await attachImages(ctx, merged.imageUrls);
-    const row = { ...merged, ...derivedColumns(merged, ctx.now) };
+    if (item.imageUrls && String(item.imageUrls) !== String(row.imageUrls)) await attachImages(ctx, item.imageUrls);
+    // Assigned in place, since spreading several objects into one is most of the cost of a large import.
+    Object.assign(row, fields, categoryId === undefined ? undefined : { categoryId });
+    Object.assign(row, derivedColumns(row, ctx.now));
     return { row, changes: before && changesBetween(shown(before), shown(row), FIELDS) };
   }
 
@@ -123,7 +138,7 @@ async function plan(
 export function productWriter(ctx: Context, dryRun?: boolean): BatchWriter {
   return upsertBatch(ctx, dryRun, {
     schema: ProductItem,
-    keysOf: ({ sku, externalId, id }) => ({ sku, externalId, id }),
+    keys: ['sku', 'externalId', 'id'],
     plan,
   });
 }

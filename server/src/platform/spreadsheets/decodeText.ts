@@ -9,7 +9,7 @@ const GARBLED = /[\x80-\uffff]{3}|[³¹¯\ufffd][a-z]|[a-z][À-ÖØ-Þ]/;
 const OTHER_FORMAT = /^(%PDF|\xd0\xcf\x11\xe0)/;
 
 function encodingOf(bytes: Buffer, start: string): string {
-  if (start.includes('\0')) return /^[\0\xfe]/.test(start) ? 'utf-16be' : 'utf-16le';
+  if (/^(\xff\xfe|\xfe\xff|.?\0)/s.test(start)) return /^[\0\xfe]/.test(start) ? 'utf-16be' : 'utf-16le';
   return isUtf8(bytes) ? 'utf-8' : 'windows-1252';
 }
 
