@@ -20,6 +20,7 @@ import { programRoutes } from './features/programs/routes';
 import { stockRoutes } from './features/stock/routes';
 import { surveyRoutes } from './features/surveys/routes';
 import { uploadRoutes } from './features/uploads/routes';
+import { webhookRoutes } from './features/webhooks/routes';
 import type { Route } from './platform/http/route';
 
 export const routes: Route[] = [
@@ -29,6 +30,7 @@ export const routes: Route[] = [
   ...memberRoutes,
   ...apiKeyRoutes,
   ...feedRoutes,
+  ...webhookRoutes,
   ...auditRoutes,
   ...linkRoutes,
   ...uploadRoutes,

@@ -3,6 +3,7 @@ import { identifyKey } from './features/apiKeys/identifyKey';
 import { isApiKey } from './features/apiKeys/keyText';
 import { serveSockets } from './features/changes/serveSockets';
 import { SWEEP_PAUSE_MS, sweepUploads } from './features/uploads/sweepUploads';
+import { runWebhooks } from './features/webhooks/runWebhooks';
 import { openServices } from './openServices';
 import type { Config } from './platform/config';
 import type { Clock, Services } from './platform/context';
@@ -28,7 +29,9 @@ export async function startServer(config: Config, { clock }: { clock?: Clock } =
     () => sweepUploads(services),
     (error) => services.log.error({ err: causeOf(error) }, 'sweeping uploads failed'),
   );
+  const webhooks = runWebhooks(services);
   const close = async (): Promise<void> => {
+    await webhooks.stop();
     await sweeper.stop();
     await sockets.stop();
     await app.close();

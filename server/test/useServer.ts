@@ -32,11 +32,20 @@ export function useServer(env = {}) {
   const database = `test_${randomUUID().replaceAll('-', '')}`;
   let time, running, dataDir;
 
+  async function start(config) {
+    running = await startServer(config, { clock: () => time ?? new Date() });
+    Object.assign(server, { url: running.url, services: running.services });
+  }
+
   const server = {
     url: '',
     services: undefined,
     setTime(moment) {
       time = moment && new Date(moment);
+    },
+    async restart() {
+      await running.close();
+      await start(running.services.config);
     },
     async call(token, call, body = undefined, headers = {}) {
       const [method, path] = call.split(' ');
@@ -70,9 +79,7 @@ export function useServer(env = {}) {
       await administer(`create database ${database}`);
       settings.DATABASE_URL = new URL(database, process.env.TEST_DATABASE_URL).href;
     }
-    const config = readConfig({ ...settings, ...(typeof env === 'function' ? await env() : env) });
-    running = await startServer(config, { clock: () => time ?? new Date() });
-    Object.assign(server, { url: running.url, services: running.services });
+    await start(readConfig({ ...settings, ...(typeof env === 'function' ? await env() : env) }));
   }, 180_000);
 
   afterAll(async () => {

@@ -11,6 +11,11 @@ const Settings = z.object({
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   WEB_DIR: z.string().default(join(packageRoot, 'mobile', 'dist')),
+  WEBHOOK_ALLOW: z
+    .string()
+    .transform((list) => list.split(',').map((block) => block.trim()))
+    .pipe(z.array(z.union([z.cidrv4(), z.cidrv6()], 'Use address blocks such as 10.0.0.0/8, with commas between')))
+    .default([]),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   SMS_URL: z.url({ protocol: /^https?$/ }).optional(),

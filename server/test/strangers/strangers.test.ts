@@ -1,5 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { routes } from '../../src/routes';
+import { ALLOW_LOOPBACK } from '../startReceiver';
 import { useServer } from '../useServer';
 import { keyStrangers } from './keyStrangers';
 import { setScene } from './scene';
@@ -18,7 +19,7 @@ const samples = Object.assign(
   ...Object.values(import.meta.glob('./samples/*.ts', { eager: true, import: 'samples' })),
 );
 
-const server = useServer();
+const server = useServer(ALLOW_LOOPBACK);
 const calls = routes.map(({ method, url }) => `${method} ${url}`);
 const ACCESS_REFUSALS = ['no-organization', 'forbidden', 'not-found'];
 let scene, keysFor, everyRow;
@@ -29,7 +30,8 @@ beforeAll(async () => {
   const { rows } = await server.services.pool.query("select tablename from pg_tables where schemaname = 'public'");
   // A change gets its position in the background, whoever calls, and a key's use is noted even when it is refused.
   const selects = rows.map(
-    ({ tablename: name }) => `select '${name}' as table, to_jsonb(t) - 'position' - 'last_used_at' as row from ${name} t`,
+    ({ tablename: name }) =>
+      `select '${name}' as table, to_jsonb(t) - 'position' - 'last_used_at' as row from ${name} t`,
   );
   everyRow = `${selects.join(' union all ')} order by 1, 2`;
 });
@@ -48,7 +50,13 @@ const closedTo = (stranger, database) =>
 
 /** Staff may see their business's records, but not what lets someone in. */
 function secretsFrom(stranger, database) {
-  const keys = database.flatMap(({ row }) => [row.password_hash, row.code_hash, row.last_nonce, row.key_hash]);
+  const keys = database.flatMap(({ row }) => [
+    row.password_hash,
+    row.code_hash,
+    row.last_nonce,
+    row.key_hash,
+    row.secret,
+  ]);
   if (isInsider(stranger)) return [...keys, ...database.map(({ row }) => row.invite_code)];
   const hidden = closedTo(stranger, database).filter((entry) => !stranger.shares?.(entry));
   const marked = (row) => Object.values(row).filter((value) => String(value).startsWith('Victim'));
@@ -95,8 +103,8 @@ test.each(calls)('%s gives strangers nothing, and lets them change nothing', asy
       if (stranger !== by) database = await tryAs(name, stranger, request, sample, database);
     }
     for (const [name, key, expected] of keysFor(routes[calls.indexOf(call)], sample)) {
- database = await tryAs(name, key, request, expected, database);
-}
+      database = await tryAs(name, key, request, expected, database);
+    }
     await by?.ok(request, body);
     if (sample.signsOut) await Promise.all([by, ...Object.values(scene.strangers)].map((as) => as.signInAgain?.()));
   }

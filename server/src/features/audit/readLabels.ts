@@ -5,6 +5,7 @@ import { users } from '../../schema/accounts';
 import { apiKeys } from '../../schema/apiKeys';
 import { invites } from '../../schema/members';
 import { organizations } from '../../schema/organizations';
+import { webhooks } from '../../schema/webhooks';
 import type { LoggedChange } from '../changes/followChanges';
 import { readRecords } from '../feed/readRecords';
 
@@ -17,6 +18,7 @@ const namedElsewhere: Partial<Record<LoggedChange['kind'], [PgTable & { id: PgCo
   member: [users, users.name],
   invite: [invites, invites.identifier],
   apiKey: [apiKeys, apiKeys.name],
+  webhook: [webhooks, webhooks.url],
 };
 
 /** Gives the way from each of these changes to what its record is called now. */
@@ -31,7 +33,8 @@ export async function readLabels(ctx: Context, rows: LoggedChange[]): Promise<(r
   }
   return (row) => {
     const record = recordOf(row) as Record<string, unknown> | undefined;
-    const label = NAMING_FIELDS.map((field) => record?.[field]).find(Boolean) ?? names.get(`${row.kind} ${row.recordId}`);
+    const label =
+      NAMING_FIELDS.map((field) => record?.[field]).find(Boolean) ?? names.get(`${row.kind} ${row.recordId}`);
     return label ? String(label) : null;
   };
 }
