@@ -1,3 +1,4 @@
+import { accountDeletionRoutes } from './features/accountDeletion/routes';
 import { accountRoutes } from './features/accounts/routes';
 import { analyticsRoutes } from './features/analytics/routes';
 import { apiKeyRoutes } from './features/apiKeys/routes';
@@ -9,6 +10,8 @@ import { feedRoutes } from './features/feed/routes';
 import { healthRoutes } from './features/health/routes';
 import { homeRoutes } from './features/home/routes';
 import { importRoutes } from './features/imports/routes';
+import { issueRoutes } from './features/issues/routes';
+import { notificationRoutes } from './features/notifications/routes';
 import { memberRoutes } from './features/members/routes';
 import { organizationRoutes } from './features/organizations/routes';
 import { ledgerRoutes } from './features/ledger/routes';
@@ -26,6 +29,7 @@ import type { Route } from './platform/http/route';
 export const routes: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
+  ...accountDeletionRoutes,
   ...organizationRoutes,
   ...memberRoutes,
   ...apiKeyRoutes,
@@ -45,6 +49,8 @@ export const routes: Route[] = [
   ...postRoutes,
   ...surveyRoutes,
   ...homeRoutes,
+  ...issueRoutes,
+  ...notificationRoutes,
   ...exportRoutes,
   ...importRoutes,
 ];
