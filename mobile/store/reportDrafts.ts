@@ -7,7 +7,7 @@ export interface ReportSubject {
   programId?: string;
 }
 
-export interface ReportDraft {
+interface ReportDraft {
   /** By product, as typed. */
   counts: Record<string, string>;
   photoUrls: string[];

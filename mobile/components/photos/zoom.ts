@@ -4,7 +4,7 @@ export interface Zoom {
   y: number;
 }
 
-export interface Frame {
+interface Frame {
   width: number;
   height: number;
 }
