@@ -1,6 +1,6 @@
 import { coverageOf } from '@sro/domain/analytics/coverage';
 import type { Coverage } from '@sro/domain/analytics/schemas';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/openDatabase';
 import { stockLevels } from '../../schema/stock';
 import { lastCountSql, packCount, unpackCount, type PackedCount } from './lastCountSql';
@@ -45,7 +45,10 @@ export async function readCoverage<S extends Shelf>(
   });
 }
 
-export const isLevelOf = ({ supplierId, outletId }: Pair): SQL | undefined =>
+export const isLevelOf = ({
+  supplierId,
+  outletId,
+}: Record<'supplierId' | 'outletId', string | Placeholder>): SQL | undefined =>
   and(eq(stockLevels.supplierId, supplierId), eq(stockLevels.outletId, outletId));
 
 /** Of the given products, or else of all that the outlet has ever counted. */

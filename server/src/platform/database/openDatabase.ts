@@ -6,6 +6,7 @@ import pg from 'pg';
 import type { Config } from '../config';
 import { packageRoot } from '../packageRoot';
 import { repeat } from '../repeat';
+import { drizzleOn } from './drizzleOn';
 import { locks } from './locks';
 
 /** The database, or a transaction on it. */
@@ -60,5 +61,5 @@ export async function openDatabase(config: Config, onError: (error: unknown) => 
     await close();
     throw error;
   }
-  return { db: drizzle(pool, { casing: 'snake_case' }), pool, close };
+  return { db: drizzleOn(pool), pool, close };
 }

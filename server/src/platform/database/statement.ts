@@ -42,7 +42,7 @@ export function statement<V extends Values, Row>(
   build: (db: Db, values: Marks<V>) => Built<Row>,
 ): (db: Db, values: V) => Promise<Row[]> {
   const names = new Map<string, string>();
-  const shapesByDb = new WeakMap<Db, Map<string, Prepared<Row>>>();
+  const shapesBySession = new WeakMap<object, Map<string, Prepared<Row>>>();
 
   function prepare(db: Db, values: V, shape: string): Prepared<Row> {
     const marks = Object.fromEntries(Object.entries(values).map(([key, value]) => [key, markOf(key, value)]));
@@ -53,9 +53,9 @@ export function statement<V extends Values, Row>(
 
   return async (db, values) => {
     const { shape, bound } = takeApart(values);
-    const shapes = shapesByDb.get(db) ?? new Map<string, Prepared<Row>>();
+    const shapes = shapesBySession.get(db._.session) ?? new Map<string, Prepared<Row>>();
     const prepared = shapes.get(shape) ?? prepare(db, values, shape);
-    shapesByDb.set(db, shapes.set(shape, prepared));
+    shapesBySession.set(db._.session, shapes.set(shape, prepared));
     return prepared.execute(bound);
   };
 }
