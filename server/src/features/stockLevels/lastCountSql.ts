@@ -1,12 +1,13 @@
 import type { Count } from '@sro/domain/stock/schemas';
 import { sql, type SQL } from 'drizzle-orm';
+import { stockLines } from '../../schema/stock';
 
 /**
  * A lateral subquery for the count that stands for the last counting day that meets `onDay`. It is for the
  * `outlet_id` and `product_id` of the outer row `shelf`. Of two counts on one day, the later stands.
  */
 export const lastCountSql = (onDay: SQL): SQL => sql`lateral (
-  select c.report_id, c.qty, c.counted_at, c.counted_on from stock_lines c
+  select c.report_id, c.qty, c.counted_at, c.counted_on from ${stockLines} c
   where c.product_id = shelf.product_id and c.outlet_id = shelf.outlet_id and ${onDay}
   order by c.counted_on desc, c.counted_at desc, c.arrival desc limit 1
 )`;
