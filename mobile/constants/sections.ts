@@ -9,6 +9,7 @@ interface Section {
   /** Where the section is offered, and to whom. */
   place: 'tab' | 'business' | 'account';
   sides: readonly Side[];
+  adminOnly?: boolean;
 }
 
 const both = ['supplier', 'outlet'] as const;
@@ -63,14 +64,22 @@ export const sections = {
     sides: ['supplier'],
   },
   staff: { route: '/staff', icon: 'people-outline', color: colors.violet, place: 'business', sides: ['supplier'] },
+  backOffice: {
+    route: '/back-office',
+    icon: 'git-network-outline',
+    color: colors.indigo,
+    place: 'business',
+    sides: ['supplier'],
+    adminOnly: true,
+  },
   settings: { route: '/settings', icon: 'settings-outline', color: colors.grey, place: 'account', sides: both },
 } as const satisfies Record<string, Section>;
 
 export type SectionName = keyof typeof sections;
 
-export function sectionsAt(place: Section['place'], side?: Side): SectionName[] {
+export function sectionsAt(place: Section['place'], side?: Side, isAdmin = false): SectionName[] {
   return (Object.keys(sections) as SectionName[]).filter((name) => {
     const section: Section = sections[name];
-    return section.place === place && (!side || section.sides.includes(side));
+    return section.place === place && (!side || section.sides.includes(side)) && (isAdmin || !section.adminOnly);
   });
 }

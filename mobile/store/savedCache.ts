@@ -12,8 +12,8 @@ interface QueryArg {
   originalArgs?: { q?: string };
 }
 
-/** The profile is saved with the session, and who has been invited is of no use offline. */
-const UNSAVED = /^(getMe|invite)/;
+/** The profile is saved with the session, and invitations and the back office's set-up are of no use offline. */
+const UNSAVED = /^(getMe|invite|apiKeys|webhook|auditTrail)/;
 
 /** Fills a query that is still waiting for the server, or could not reach it. */
 export function withAnswer(state: RootState, { payload }: ReturnType<typeof answerLoaded>): RootState {

@@ -17,5 +17,5 @@ export async function listen(server, { accessToken }) {
 
   const find = (fields) =>
     events.find((event) => Object.entries(fields).every(([name, value]) => event[name] === value));
-  return { socket, closed, hears: (fields) => vi.waitUntil(() => find(fields), { timeout: 30_000 }) };
+  return { socket, events, closed, hears: (fields) => vi.waitUntil(() => find(fields), { timeout: 30_000 }) };
 }

@@ -2,6 +2,7 @@ import { createOwner, link, randomWord, type Member } from '../support/people';
 import { outlets, suppliers } from './businesses';
 import { planCounts } from './planCounts';
 import { DAY, HISTORY_DAYS, planOrders, type Step } from './planOrders';
+import { seedBackOffice } from './seedBackOffice';
 import { seedDisplays } from './seedDisplays';
 import { seedLedger } from './seedLedger';
 import { planPosts } from './seedPosts';
@@ -50,5 +51,6 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
     await run();
   }
   for (const seller of sellers) await seedLedger(seller, now);
+  for (const seller of sellers) await seedBackOffice(seller);
   return [`Sign in as any of these, with the password ${password}`, ...signIns].join('\n');
 }

@@ -1,24 +1,28 @@
 import { z } from 'zod';
 import { changeKinds } from '../changes';
 import { id, PageQuery, time } from '../fields';
+import { orderStatuses } from '../orders/statuses';
+
+/** Sign-ins and read markers are a person's own business. */
+export const auditedKinds = changeKinds.filter((kind) => kind !== 'session' && kind !== 'badge');
 
 export const AuditEntry = z.object({
   id,
   at: time,
-  kind: z.enum(changeKinds),
+  kind: z.enum(auditedKinds),
   action: z.enum(['created', 'updated', 'deleted']),
   recordId: id,
   /** What the record is called now. Null once it is gone. */
   label: z.string().nullable(),
   /** The status that the change gave an order. */
-  status: z.string().nullable(),
+  status: z.enum(orderStatuses).nullable(),
   /** One of the supplier's people, one of its keys, or an outlet. Null for the server's own work. */
   by: z.object({ kind: z.enum(['person', 'key', 'outlet']), id, name: z.string().nullable() }).nullable(),
 });
 export type AuditEntry = z.infer<typeof AuditEntry>;
 
 export const AuditQuery = PageQuery.extend({
-  kind: z.enum(changeKinds).optional(),
+  kind: z.enum(auditedKinds).optional(),
   recordId: id.optional(),
   /** The id of a person, a key or an outlet. */
   byId: id.optional(),

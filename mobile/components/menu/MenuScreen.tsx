@@ -13,7 +13,7 @@ import { SignOutRow } from './SignOutRow';
 
 export function MenuScreen(): ReactElement {
   const { t } = useTranslation();
-  const { user, organization, side } = useSession();
+  const { user, organization, side, isAdmin } = useSession();
   const badgeOf = useSectionBadges();
 
   return (
@@ -32,7 +32,7 @@ export function MenuScreen(): ReactElement {
       {(['business', 'account'] as const).map((place) => (
         <Group key={place} title={t(`menu.${place}`)}>
           <Card rows>
-            {sectionsAt(place, side).map((name) => (
+            {sectionsAt(place, side, isAdmin).map((name) => (
               <Row
                 key={name}
                 title={t(`sections.${name}`)}

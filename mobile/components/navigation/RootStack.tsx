@@ -67,6 +67,11 @@ export function RootStack(): ReactElement | null {
           <Stack.Screen name="balance/[id]" />
           <Stack.Protected guard={isAdmin}>
             <Stack.Screen name="ledger-entry" />
+            <Stack.Screen name="back-office" />
+            <Stack.Screen name="api-keys" />
+            <Stack.Screen name="webhooks" />
+            <Stack.Screen name="webhook/[id]" />
+            <Stack.Screen name="audit-trail" />
           </Stack.Protected>
         </Stack.Protected>
       </Stack.Protected>

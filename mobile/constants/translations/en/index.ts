@@ -1,6 +1,7 @@
 import { fieldRules } from '@sro/domain/validation';
 import { analytics } from './analytics';
 import { auth } from './auth';
+import { backOffice } from './backOffice';
 import { cart } from './cart';
 import { catalogue } from './catalogue';
 import { common } from './common';
@@ -35,6 +36,7 @@ import { stock } from './stock';
 export const en = {
   analytics,
   auth,
+  backOffice,
   cart,
   catalogue,
   common,

@@ -17,5 +17,6 @@ export const sections = {
   categories: 'Categories',
   spreadsheets: 'Import and export',
   staff: 'Staff',
+  backOffice: 'Back office',
   settings: 'Settings',
 };

@@ -1,6 +1,6 @@
-import type { AuditEntry, AuditQuery } from '@sro/domain/audit/schemas';
+import { auditedKinds, type AuditEntry, type AuditQuery } from '@sro/domain/audit/schemas';
 import type { Page } from '@sro/domain/fields';
-import { and, eq, isNotNull, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
 import { users } from '../../schema/accounts';
@@ -35,7 +35,7 @@ export async function listAuditTrail(ctx: Context, query: AuditQuery): Promise<P
     where: and(
       eq(changes.supplierId, supplierId),
       isNotNull(changes.position),
-      kind && eq(changes.kind, kind),
+      inArray(changes.kind, kind ? [kind] : auditedKinds),
       recordId ? eq(changes.recordId, recordId) : undefined,
       byId ? or(eq(changes.byUser, byId), and(eq(changes.byOrgId, byId), ne(changes.byOrgId, supplierId))) : undefined,
     ),
@@ -49,11 +49,11 @@ export async function listAuditTrail(ctx: Context, query: AuditQuery): Promise<P
     items: items.map((row) => ({
       id: changeId(row),
       at: row.at,
-      kind: row.kind,
+      kind: row.kind as AuditEntry['kind'],
       action: row.action,
       recordId: row.recordId,
       label: labelOf(row),
-      status: (row.kind === 'order' && row.notice?.status) || null,
+      status: row.kind === 'order' ? ((row.notice?.status ?? null) as AuditEntry['status']) : null,
       by: row.by,
     })),
     nextCursor,

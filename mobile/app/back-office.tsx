@@ -1,0 +1,1 @@
+export { BackOfficeScreen as default } from '@/components/backOffice/BackOfficeScreen';
