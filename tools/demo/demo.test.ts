@@ -33,6 +33,9 @@ test('the demo is made once, and its sign-ins open three months of orders and pi
   expect(queue.filter(({ late }) => late)).toHaveLength(1);
   expect(queue.filter(({ repeatedPhotos }) => repeatedPhotos.length > 0)).toHaveLength(1);
 
+  expect(new Set((await api.list('/issues')).map(({ status }) => status))).toEqual(new Set(['open', 'closed']));
+  expect((await api.get('/badges')).chat).toBeGreaterThan(0);
+
   const [product] = await api.list('/products');
   expect((await fetch(server.url + product.imageUrls[0])).headers.get('content-type')).toMatch(/^image\//);
 }, 240_000);

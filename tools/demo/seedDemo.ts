@@ -1,5 +1,6 @@
 import { createOwner, link, randomWord, type Member } from '../support/people';
 import { outlets, suppliers } from './businesses';
+import { planCatchingUp, planConversations } from './planConversations';
 import { planCounts } from './planCounts';
 import { DAY, HISTORY_DAYS, planOrders, type Step } from './planOrders';
 import { seedBackOffice } from './seedBackOffice';
@@ -27,6 +28,7 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
 
   const steps: Step[] = [];
   steps.push(...sellers.flatMap((seller, index) => planPosts(seller, now - index * DAY)));
+  steps.push(...sellers.flatMap(({ owner, clerk }) => [planCatchingUp(owner, now), planCatchingUp(clerk, now)]));
   const surveys = await Promise.all(sellers.map((seller) => seedSurveys(seller, now)));
   steps.push(...surveys.flatMap((survey) => survey.steps));
   const enrolments = await Promise.all(sellers.map((seller) => seedPrograms(seller, now)));
@@ -35,10 +37,12 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
     const identifier = `${/^\w+/.exec(name.toLowerCase())?.[0]}@example.com`;
     const outlet = await createOwner(url, { kind, name, address }, { name: owner, identifier, password });
     signIns.push(signInLine(kind === 'agent' ? 'Agent' : 'Outlet', outlet));
+    steps.push(planCatchingUp(outlet, now));
     for (const [rank, seller] of sellers.slice(0, linked).entries()) {
       await link(seller.owner, outlet);
       steps.push(...(enrolments[rank]?.(outlet) ?? []));
       steps.push(...(surveys[rank]?.planAnswers(outlet, index) ?? []));
+      steps.push(...planConversations(seller, outlet, index + rank, now));
       // The lags leave today's lists with orders in every open status.
       const orders = planOrders(seller, outlet, (index + rank) % 4, now);
       steps.push(...planCounts(seller, outlet, { orders, place: index, rank, now }));

@@ -8,7 +8,7 @@ import { signOut } from '@/store/session';
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const unsent = useAppSelector((state) => state.outbox.length);
+  const unsent = useAppSelector((state) => state.outbox.length + state.chat.unsent.length);
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -1,8 +1,9 @@
 import type { OrganizationKind } from '@sro/domain/organizations/schemas';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AuthPage } from '@/components/auth/AuthPage';
+import { DeleteAccountDialog } from '@/components/settings/DeleteAccountDialog';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -20,6 +21,7 @@ export const kindIcons = {
 export function KindStep({ onChoose }: { onChoose: (kind: OrganizationKind) => void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const [isDeleting, setDeleting] = useState(false);
   return (
     <AuthPage color={colors.green} icon="compass-outline" title={t('onboarding.title')}>
       <Card rows style={styles.choices}>
@@ -37,6 +39,8 @@ export function KindStep({ onChoose }: { onChoose: (kind: OrganizationKind) => v
         {t('onboarding.invited')}
       </Text>
       <Button variant="text" label={t('onboarding.signOut')} onPress={() => void dispatch(signOut())} />
+      <Button variant="text" danger label={t('settings.deletion.action')} onPress={() => setDeleting(true)} />
+      {isDeleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
     </AuthPage>
   );
 }

@@ -14,8 +14,7 @@ export const settings = {
     title: 'Delete your account?',
     message:
       'This cannot be undone. You are signed out everywhere, and unsent work is lost. Orders, ledgers and messages stay with the businesses, with your name on what you did.',
-    soleOwner:
-      'You are the only owner, so {{name}} closes too. Its links end and its staff lose access. To keep it open, make someone else an owner first.',
+    soleOwner: 'You are the only owner, so {{name}} closes too. Its links end and its staff lose access.',
     closeToo: 'Delete and close business',
     done: 'Your account was deleted',
   },

@@ -6,6 +6,7 @@ import { ownAudience } from '../../platform/ownAudience';
 import { apiKeys } from '../../schema/apiKeys';
 import { links } from '../../schema/links';
 import { invites, members } from '../../schema/members';
+import { webhooks } from '../../schema/webhooks';
 import { closeInvites } from '../members/invites';
 
 /** Leaves nobody who can act for the business. Its row stays, since the other side's records name it. */
@@ -33,6 +34,8 @@ export async function closeOrganization(ctx: Context<Person>, organization: Orga
     ctx,
     revoked.map((key) => ({ ...key, kind: 'apiKey', action: 'deleted' })),
   );
+
+  await db.delete(webhooks).where(eq(webhooks.supplierId, orgId));
 
   await closeInvites(ctx, organization, eq(invites.orgId, orgId));
   const removed = await db.delete(members).where(eq(members.orgId, orgId)).returning({ recordId: members.userId });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { link, newColleague, newOutlet, newProduct, newSupplier } from '../../../test/cast';
+import { newUpload } from '../../../test/images';
 import { listen } from '../../../test/listen';
 import { useServer } from '../../../test/useServer';
 import { numberChanges } from '../changes/followChanges';
@@ -35,4 +36,15 @@ test("badges count the other side's orders until each person has looked", async 
   expect(await counts(supplier, clerk)).toEqual([1, 0]);
   await place();
   expect(await counts(supplier, clerk)).toEqual([2, 1]);
+});
+
+test('a stock report badges the supplier, and its review the outlet', async () => {
+  const [supplier, outlet] = await Promise.all([newSupplier(server), newOutlet(server)]);
+  await link(supplier, outlet);
+  const lines = [{ productId: (await newProduct(supplier)).id, qtyOnHand: 4 }];
+  const photoUrls = [(await newUpload(outlet, 'shelf')).url];
+  const { id } = await outlet.ok('POST /stock-reports', { supplierId: supplier.id, lines, photoUrls });
+  expect([await badgesOf(supplier), await badgesOf(outlet)]).toMatchObject([{ reviews: 1 }, { reviews: 0 }]);
+  await supplier.ok(`PATCH /stock-reports/${id}/review`, { displayStatus: 'compliant' });
+  expect(await badgesOf(outlet)).toMatchObject({ reviews: 1, orders: 0 });
 });
