@@ -31,7 +31,7 @@ export const sections = {
   },
   programs: { route: '/programs', icon: 'gift-outline', color: colors.amber, place: 'business', sides: both },
   posts: { route: '/posts', icon: 'newspaper-outline', color: colors.primary, place: 'business', sides: ['supplier'] },
-  surveys: { route: '/surveys', icon: 'clipboard-outline', color: colors.amber, place: 'business', sides: both },
+  surveys: { route: '/surveys', icon: 'checkbox-outline', color: colors.amber, place: 'business', sides: both },
   debt: { route: '/debt', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['outlet'] },
   ledger: { route: '/ledger', icon: 'wallet-outline', color: colors.grey, place: 'business', sides: ['supplier'] },
   issues: { route: '/issues', icon: 'chatbubbles-outline', color: colors.violet, place: 'business', sides: both },

@@ -21,7 +21,7 @@ export function SurveyCard({ survey, onPress }: { survey: Survey; onPress?: () =
   return (
     <Card onPress={onPress}>
       <View style={styles.line}>
-        <IconDisc icon="clipboard-outline" color={colors.amber} size={48} />
+        <IconDisc icon="checkbox-outline" color={colors.amber} size={48} />
         <View style={styles.words}>
           <Text variant="title">{title}</Text>
           <Text variant="secondary">{`${audience} · ${t('surveys.questionCount', { count: questions.length })}`}</Text>

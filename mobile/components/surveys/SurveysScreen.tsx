@@ -25,7 +25,7 @@ export function SurveysScreen(): ReactElement {
         items={itemsOf(query.data)}
         renderItem={(survey) => <SurveyCard survey={survey} onPress={() => router.push(`/survey/${survey.id}`)} />}
         empty={{
-          icon: 'clipboard-outline',
+          icon: 'checkbox-outline',
           title: t('surveys.empty'),
           message: t(`surveys.emptyHint.${side}`),
           action: write && { label: t('surveys.addFirst'), onPress: write },
