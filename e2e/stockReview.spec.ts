@@ -8,6 +8,11 @@ const button = (page: Page, name: string) => page.getByRole('button', { name, ex
 const text = (page: Page, words: string) => page.getByText(words).filter({ visible: true });
 const open = (page: Page, outlet: string) => page.getByRole('heading', { name: outlet });
 
+async function press(page: Page, key: string) {
+  await expect(button(page, 'Compliant')).toBeEnabled();
+  await page.keyboard.press(key);
+}
+
 test('displays are judged by tap and key, no verdict replaces a colleague’s unseen, and compliance follows', async ({
   given,
   openApp,
@@ -38,10 +43,10 @@ test('displays are judged by tap and key, no verdict replaces a colleague’s un
   await sendPhoto(dale, 'blue');
 
   const desk = await openApp(supplier, '/stock');
-  await button(desk, 'Review displays').click();
+  await desk.getByRole('button', { name: /^Review displays.*4 waiting/ }).click();
   await expect(open(desk, 'Alder')).toBeVisible();
   await expect(text(desk, 'Three facings at eye level.')).toBeVisible();
-  await expect(text(desk, 'over a day after its count')).toBeVisible();
+  await expect(text(desk, 'over a day later')).toBeVisible();
   await button(desk, 'Compliant').click();
   await expect(text(desk, 'Photo 1 was sent before, by Alder')).toBeVisible();
   await button(desk, 'Not compliant: Photo is not new').click();
@@ -61,10 +66,10 @@ test('displays are judged by tap and key, no verdict replaces a colleague’s un
 
   await desk.setViewportSize({ width: 1280, height: 800 });
   await button(desk, 'Change verdict').click();
-  await desk.keyboard.press('2');
+  await press(desk, '2');
   await expect(open(desk, 'Dale')).toBeVisible();
   await expect(desk.getByRole('radio', { name: /^Dale/ })).toBeChecked();
-  await desk.keyboard.press('c');
+  await press(desk, 'c');
   await expect(text(desk, 'Nothing is waiting for review')).toBeVisible();
 
   await button(desk, 'Back').click();

@@ -33,8 +33,11 @@ export function AnalyticsList({ request, range, onSort }: Props): ReactElement {
   const wide = useIsWide();
   const query = useAnalyticsInfiniteQuery(request);
   const [explained, setExplained] = useState<AnalyticsRow>();
-  // The last answer stays while the next loads, so that sorting does not lose the place on the page.
-  const data = query.isFetching ? query.data : query.currentData;
+  // The last answer stays while it is being sorted, which keeps the place on the page. It never stands in for other figures.
+  const subject = JSON.stringify([request.productId, request.outletId, request.from, request.to]);
+  const [answered, setAnswered] = useState<string>();
+  if (query.currentData && answered !== subject) setAnswered(subject);
+  const data = query.isFetching && answered === subject ? query.data : query.currentData;
   const analytics = data?.pages[0];
 
   return (

@@ -21,5 +21,5 @@ export function Figures({ figures }: { figures: { label: string; value: string }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  figure: { width: '33.3%', paddingRight: spacing.sm },
+  figure: { width: '33.3%', paddingRight: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import type { Product } from '@sro/domain/products/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ProductSheet } from '@/components/products/ProductSheet';
 import { HeaderPill } from '@/components/ui/HeaderPill';
 
@@ -15,7 +16,7 @@ export function ProductPill({
   const [open, setOpen] = useState(false);
   const name = product?.name ?? t('common.choose');
   return (
-    <>
+    <View style={styles.pill}>
       <HeaderPill
         icon="cube-outline"
         label={name}
@@ -32,6 +33,8 @@ export function ProductPill({
         }}
         onClose={() => setOpen(false)}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ pill: { flexShrink: 1 } });

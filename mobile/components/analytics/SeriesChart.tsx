@@ -16,7 +16,7 @@ export function SeriesChart({ series, measure }: Props): ReactElement {
     return {
       value,
       tick: formatDay(from),
-      reading: t(`analytics.chart.reading.${measure}`, { value }),
+      reading: t(measure === 'sellIn' ? 'analytics.chart.units' : 'analytics.chart.rate', { value }),
       period: measure === 'sellIn' ? period : t('analytics.chart.delivered', { period, total: sellIn }),
     };
   });

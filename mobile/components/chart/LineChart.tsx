@@ -45,7 +45,7 @@ export function LineChart({ points, xLabel, yLabel }: Props): ReactElement {
           <Text variant="strong" tabular>
             {points[chosen]?.reading}
           </Text>
-          <Text variant="secondary">{points[chosen]?.period}</Text>
+          <Text variant="caption">{points[chosen]?.period}</Text>
         </View>
         <IconButton
           icon="chevron-back"

@@ -2,7 +2,7 @@ import { displayStates, type DisplayState } from '@sro/domain/stock/statusSchema
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openLatestReport } from '@/components/stockMonitor/openLatestReport';
+import { openLatestReport } from '@/components/stockMonitor/openReport';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { ExportButton } from '@/components/ui/ExportButton';
@@ -77,7 +77,9 @@ export function ProgramCompliance({ programId, ...screen }: Props): ReactElement
           message: t('review.compliance.noOutletsHint'),
           action: { label: t('review.compliance.toProgram'), onPress: () => router.push(`/program/${programId}`) },
         }}
-        renderItem={(row) => <RecordCard title={row.outletName} record={row} onPress={() => openLatestReport(row)} />}
+        renderItem={(row) => (
+          <RecordCard title={row.outletName} record={row} onPress={() => openLatestReport(row, 'display')} />
+        )}
       />
     </Screen>
   );

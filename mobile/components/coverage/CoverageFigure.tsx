@@ -22,7 +22,9 @@ const levelTones = { out: tones.danger, low: tones.warning, ok: tones.success, u
 /** Days of cover, or a dash with its reason. It opens the working. */
 export function CoverageFigure({ coverage, lowCoverDays, name, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { text, fill } = levelTones[coverLevel(coverage, lowCoverDays)];
+  const level = coverLevel(coverage, lowCoverDays);
+  const { text, fill } = levelTones[level];
+  const warning = level === 'out' || level === 'low' ? t(`coverage.${level}`) : undefined;
   const days = daysText(coverage.coverageDays);
   const reason = coverage.noCoverageReason && t(`coverage.short.${coverage.noCoverageReason}`);
   return (
@@ -36,7 +38,7 @@ export function CoverageFigure({ coverage, lowCoverDays, name, onPress }: Props)
           {days}
         </Text>
         <Text variant="caption" color={text} align="right">
-          {reason ?? t('coverage.title')}
+          {reason ?? warning ?? t('coverage.title')}
         </Text>
       </View>
       <Icon name="chevron-forward" size={16} color={text} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SeriesChart } from '@/components/analytics/SeriesChart';
 import { RecordCard } from '@/components/compliance/RecordCard';
 import { CountStatePill } from '@/components/stockMonitor/CountStatePill';
+import { openReport } from '@/components/stockMonitor/openReport';
 import { OutletReportsRow } from '@/components/stockMonitor/OutletReportsRow';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
@@ -13,8 +14,6 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { sections } from '@/constants/sections';
 import { formatDate, formatMoney } from '@/utils/format';
-
-const openReport = (id: string): void => router.push(`/monitor-report/${id}`);
 
 export function StatusSummary({ status }: { status: OutletStatus }): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +58,9 @@ export function StatusSummary({ status }: { status: OutletStatus }): ReactElemen
             title={display.title}
             record={display}
             onPress={() =>
-              display.lastReportId ? openReport(display.lastReportId) : router.push(`/program/${display.programId}`)
+              display.lastReportId
+                ? openReport(display.lastReportId, 'display')
+                : router.push(`/program/${display.programId}`)
             }
           />
         ))}

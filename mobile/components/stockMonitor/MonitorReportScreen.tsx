@@ -1,3 +1,4 @@
+import type { StockReport } from '@sro/domain/stock/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,57 +6,89 @@ import { DisplayEvidence } from '@/components/stockReview/DisplayEvidence';
 import { ReportHeading } from '@/components/stockReview/ReportHeading';
 import { VerdictBar } from '@/components/stockReview/VerdictBar';
 import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
 import { List } from '@/components/ui/List';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { sections } from '@/constants/sections';
 import { useStockReportQuery } from '@/services/api/stockReports';
 import { CountedLine } from './CountedLine';
+import type { ReportView } from './openReport';
 import { OutletReportsRow } from './OutletReportsRow';
+
+function viewsOf({ lineCount, photoUrls }: StockReport): ReportView[] {
+  if (lineCount === 0) return ['display'];
+  return photoUrls.length > 0 ? ['quantities', 'display'] : ['quantities'];
+}
 
 /** One report as its supplier sees it. */
 export function MonitorReportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, view: wanted } = useLocalSearchParams<{ id: string; view?: string }>();
   const query = useStockReportQuery(id);
-  const loaded = query.currentData;
-  const footer = loaded && loaded.photoUrls.length > 0 && <VerdictBar key={id} report={loaded} />;
+  const report = query.currentData;
+  const page = { section: 'stock', title: t('monitor.report.title'), back: true } as const;
+  if (!report)
+    return (
+      <Screen {...page}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
 
+  const views = viewsOf(report);
+  const view = views.find((known) => known === wanted) ?? views[0];
+  const labels = {
+    quantities: t('monitor.report.quantities'),
+    display: t('monitor.report.display', { verdict: t(`stock.verdict.${report.displayStatus}`) }),
+  };
+  const heading = (
+    <>
+      <ReportHeading report={report} />
+      <Chips
+        label={t('monitor.show')}
+        options={views.map((value) => ({ value, label: labels[value] }))}
+        value={view}
+        onChange={(next) => router.setParams({ view: next })}
+      />
+    </>
+  );
+  const outletLinks = (
+    <Card rows>
+      <Row
+        icon={sections.analytics.icon}
+        title={t('monitor.status.title')}
+        onPress={() => router.push(`/outlet-status/${report.outletId}`)}
+      />
+      <OutletReportsRow outletId={report.outletId} onOpen={(other) => router.setParams({ id: other })} />
+    </Card>
+  );
+
+  if (view === 'display') {
+    return (
+      <Screen key={id} {...page} onRefresh={query.refetch} footer={<VerdictBar report={report} />}>
+        {heading}
+        <DisplayEvidence report={report} />
+        {outletLinks}
+      </Screen>
+    );
+  }
   return (
-    <Screen section="stock" title={t('monitor.report.title')} back scroll={false} footer={footer}>
-      <QueryState query={query}>
-        {(report) => (
-          <List
-            key={id}
-            variant="rows"
-            items={report.lines}
-            keyOf={(line) => line.productId}
-            renderItem={(line) => <CountedLine line={line} />}
-            empty={{ icon: 'camera-outline', title: t('monitor.report.noLines') }}
-            header={
-              <>
-                <ReportHeading report={report} />
-                <Card rows>
-                  <Row
-                    icon={sections.analytics.icon}
-                    title={t('monitor.status.title')}
-                    onPress={() => router.push(`/outlet-status/${report.outletId}`)}
-                  />
-                  <OutletReportsRow outletId={report.outletId} onOpen={(other) => router.setParams({ id: other })} />
-                </Card>
-                {report.photoUrls.length > 0 && <DisplayEvidence report={report} />}
-                {report.lines.length > 0 && (
-                  <Text variant="title" role="heading" aria-level={2}>
-                    {t('monitor.report.quantities')}
-                  </Text>
-                )}
-              </>
-            }
-          />
-        )}
-      </QueryState>
+    <Screen key={id} {...page} scroll={false}>
+      <List
+        variant="rows"
+        query={query}
+        items={report.lines}
+        keyOf={(line) => line.productId}
+        renderItem={(line) => <CountedLine line={line} />}
+        empty={{ icon: sections.stock.icon, title: t('monitor.status.noCover') }}
+        header={
+          <>
+            {heading}
+            {outletLinks}
+          </>
+        }
+      />
     </Screen>
   );
 }

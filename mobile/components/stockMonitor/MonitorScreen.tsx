@@ -14,7 +14,7 @@ import { AskBar } from './AskBar';
 import type { AskedOutlet } from './AskDialog';
 import { MonitorCard } from './MonitorCard';
 import { MonitorToolbar } from './MonitorToolbar';
-import { openLatestReport } from './openLatestReport';
+import { openLatestReport } from './openReport';
 import { ReviewLinks } from './ReviewLinks';
 import { SettingsSheet } from './SettingsSheet';
 import { useMonitorFilters } from './useMonitorFilters';

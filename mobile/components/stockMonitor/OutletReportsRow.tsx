@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reportContents } from '@/components/stock/reportContents';
-import { VerdictPill } from '@/components/stock/VerdictPill';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -34,10 +33,13 @@ export function OutletReportsRow({
           renderItem={(report) => (
             <Row
               title={formatDateTime(report.countedAt)}
-              subtitle={[reportContents(report.lineCount, report.photoUrls.length), report.programTitle]
+              subtitle={[
+                reportContents(report.lineCount, report.photoUrls.length),
+                report.photoUrls.length > 0 && t(`stock.verdict.${report.displayStatus}`),
+                report.programTitle,
+              ]
                 .filter(Boolean)
                 .join(' · ')}
-              right={report.photoUrls.length > 0 && <VerdictPill status={report.displayStatus} />}
               onPress={() => {
                 setOpen(false);
                 onOpen(report.id);

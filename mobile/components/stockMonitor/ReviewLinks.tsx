@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
-import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { useReviewQueueInfiniteQuery } from '@/services/api/stockMonitor';
 
@@ -15,7 +14,7 @@ export function ReviewLinks(): ReactElement {
       <Row
         icon="camera-outline"
         title={t('review.open')}
-        right={total > 0 && <Pill tone="warning" label={t('review.waiting', { total })} />}
+        subtitle={total > 0 ? t('review.waiting', { total }) : null}
         onPress={() => router.push('/stock-review')}
       />
       <Row icon="ribbon-outline" title={t('review.compliance.title')} onPress={() => router.push('/compliance')} />

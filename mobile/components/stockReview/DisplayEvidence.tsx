@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { formatDate } from '@/utils/format';
+import { RepeatedPhotos } from './RepeatedPhotos';
 import { ShelfPhotos } from './ShelfPhotos';
 import { VerdictHistory } from './VerdictHistory';
 
@@ -21,6 +22,7 @@ export function DisplayEvidence({ report }: { report: StockReport }): ReactEleme
     <View style={[layouts.stack, wide && styles.beside]}>
       <View style={[layouts.stack, wide && styles.main]}>
         <ShelfPhotos urls={photoUrls} />
+        <RepeatedPhotos report={report} />
         <VerdictHistory verdicts={verdicts} />
       </View>
       <View style={[layouts.stack, wide && styles.side]}>

@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { id } from '@sro/domain/fields';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { openReport } from '@/components/stockMonitor/openReport';
 import { Button } from '@/components/ui/Button';
 import { layouts } from '@/components/ui/layouts';
 import { QueryState } from '@/components/ui/QueryState';
@@ -71,11 +72,7 @@ export function ReviewScreen(): ReactElement {
                 <>
                   <ReportHeading report={open} />
                   <DisplayEvidence report={open} />
-                  <Button
-                    variant="text"
-                    label={t('review.whole')}
-                    onPress={() => router.push(`/monitor-report/${open.id}`)}
-                  />
+                  <Button variant="text" label={t('review.whole')} onPress={() => openReport(open.id)} />
                 </>
               )}
             </QueryState>

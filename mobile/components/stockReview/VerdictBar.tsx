@@ -1,8 +1,8 @@
 import type { Review, StockReport } from '@sro/domain/stock/schemas';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { openReport } from '@/components/stockMonitor/openReport';
 import { Button } from '@/components/ui/Button';
 import { layouts } from '@/components/ui/layouts';
 import { Notice } from '@/components/ui/Notice';
@@ -33,7 +33,7 @@ export function VerdictBar({ report, onNext }: Props): ReactElement {
     onDone: (_report, { displayStatus }) => {
       setTypingFrom(undefined);
       setChangingFrom(undefined);
-      const reopen = onNext && { label: t('review.reopen'), onPress: () => router.push(`/monitor-report/${id}`) };
+      const reopen = onNext && { label: t('review.reopen'), onPress: () => openReport(id, 'display') };
       toast.success(t('review.given', { name: outletName, verdict: t(`review.states.${displayStatus}`) }), reopen);
       onNext?.();
     },

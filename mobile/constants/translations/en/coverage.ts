@@ -2,6 +2,8 @@ export const coverage = {
   days_one: '{{count, number}} day',
   days_other: '{{count, number}} days',
   open: 'Coverage, {{name}}: {{figure}}. Show the working',
+  out: 'Out of stock',
+  low: 'Low cover',
   short: {
     'too-few-counts': 'Too few counts',
     'nothing-consumed': 'Nothing consumed',

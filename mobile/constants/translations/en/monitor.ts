@@ -49,7 +49,7 @@ export const monitor = {
     quantities: 'Quantities',
     was: 'was {{qty, number}}',
     firstCount: 'First count',
-    noLines: 'This report has only photos',
+    display: 'Photos: {{verdict}}',
   },
   status: {
     title: 'Business status',
@@ -63,6 +63,6 @@ export const monitor = {
     cover: 'Cover by product',
     noCover: 'Nothing counted yet',
     noCoverHint: 'Cover shows once this outlet has counted a product on two days.',
-    onHand: '{{qty, number}} on {{date}}',
+    onHand: '{{qty, number}} counted on {{date}}',
   },
 };
