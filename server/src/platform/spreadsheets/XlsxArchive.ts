@@ -66,7 +66,7 @@ export class XlsxArchive {
   }
 
   /** Tells of each element as it closes, and pauses after each piece of the part. A missing part has no elements. */
-  async *stream(path: string, onElement: OnElement): AsyncGenerator<void> {
+  async *stream(path: string, onElement: OnElement): AsyncGenerator<void, void> {
     const entry = this.entries.get(path.toLowerCase());
     if (!entry) return;
     const parser = elementParser(onElement);

@@ -63,7 +63,11 @@ async function* readRows(archive: XlsxArchive, path: string, tables: CellTables)
       [cells, column] = [[], -1];
     }
   });
-  for await (const _piece of pieces) yield rows.splice(0);
+  try {
+    while (!(await pieces.next()).done) yield rows.splice(0);
+  } finally {
+    await pieces.return();
+  }
 }
 
 /**

@@ -39,14 +39,18 @@ const FIXED_PARTS = {
     <fills><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
     <borders><border/></borders><cellStyleXfs><xf/></cellStyleXfs>
     <cellXfs><xf numFmtId="0"/><xf numFmtId="0" fontId="1" applyFont="1"/>
-    ${[49, 1, 2].map((id) => `<xf numFmtId="${id}" applyNumberFormat="1"/>`).join('')}</cellXfs></styleSheet>`,
+    ${[49, 1, 2].map((id) => `<xf numFmtId="${id}" applyNumberFormat="1"/>`).join('')}</cellXfs>
+    <cellStyles><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles></styleSheet>`,
 };
 
 /** What XML cannot hold goes as `_x000D_`, and so does the underscore of a text that looks like that. */
 const escaped = (text: string): string =>
   text
-    .replace(/[^\t\n -\ufffd]|_(?=x[0-9a-f]{4}_)/gi, (sign) => `_x${sign.charCodeAt(0).toString(16).padStart(4, '0')}_`)
-    .replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+    .replace(
+      /[^\t\n\r -\ufffd]|_(?=x[0-9a-f]{4}_)/gi,
+      (sign) => `_x${sign.charCodeAt(0).toString(16).padStart(4, '0')}_`,
+    )
+    .replace(/[&<>"\r]/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 const lettersOf = (column: number): string =>
   (column >= 26 ? lettersOf(Math.floor(column / 26) - 1) : '') + String.fromCharCode(65 + (column % 26));
