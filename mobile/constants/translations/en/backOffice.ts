@@ -5,7 +5,7 @@ export const backOffice = {
   reference: 'API reference',
   referenceHint: 'Every call, opened in the browser',
   referenceFailed: 'No browser could be opened.',
-  spreadsheetsHint: 'Import and export with no programming',
+  spreadsheetsHint: 'Spreadsheets, with no programming',
   shownOnce: 'It is shown only now. Copy it to a safe place before you close this.',
   kinds: {
     organization: 'Business',

@@ -1,6 +1,6 @@
 import type { EventType } from '@sro/domain/feed/eventTypes';
 import type { FeedEntry } from '@sro/domain/feed/schemas';
-import { and, eq, gt, inArray, isNull, lte, max, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, max, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { changes } from '../../schema/changes';
 import { numberChanges } from '../changes/followChanges';
@@ -10,7 +10,12 @@ import { readRecords } from './readRecords';
 /** Gives positions to all that the supplier has committed so far. Call this outside a transaction. */
 export async function numberOwnChanges({ db, caller }: Context): Promise<void> {
   const isWaiting = and(isNull(changes.position), eq(changes.supplierId, caller.orgId));
-  const [newest] = await db.select({ id: changes.id }).from(changes).where(isWaiting).orderBy(sql`1 desc`).limit(1);
+  const [newest] = await db
+    .select({ id: changes.id })
+    .from(changes)
+    .where(isWaiting)
+    .orderBy(sql`1 desc`)
+    .limit(1);
   if (!newest) return;
   const stillWaits = (): Promise<number> => db.$count(changes, and(isWaiting, eq(changes.id, newest.id)));
   do await numberChanges(db);
@@ -44,13 +49,14 @@ export async function readEntries(
       and(
         eq(changes.supplierId, ctx.caller.orgId),
         gt(changes.position, after),
-        lte(changes.position, latest),
-        inArray(sql`${changes.kind} || '.' || ${changes.action}`, types),
+        // Given `in`, the planner expects few rows to pass, and sorts the whole rest of the log for every page.
+        sql`array_position(${sql.param(types)}::text[], ${changes.kind} || '.' || ${changes.action}) is not null`,
       ),
     )
     .orderBy(changes.position)
     .limit(limit);
   const recordOf = await readRecords(ctx, rows);
+  const last = rows.at(-1)?.position ?? after;
   return {
     entries: rows.map((row) => ({
       id: changeId(row),
@@ -58,6 +64,6 @@ export async function readEntries(
       at: row.at,
       data: { id: row.recordId, ...recordOf(row) },
     })),
-    position: rows[limit - 1]?.position ?? latest,
+    position: rows.length === limit ? last : Math.max(last, latest),
   };
 }
