@@ -30,9 +30,13 @@ const hasEnded = (child: ChildProcess): boolean => child.exitCode !== null || ch
 
 /**
  * Starts a throwaway server in a process of its own: a free port, empty data and no rate limits. `nodeArgs` name
- * another command than this checkout's.
+ * another command than this checkout's. `onOutput` takes what it prints, in place of the terminal.
  */
-export async function launchServer(settings: NodeJS.ProcessEnv = {}, nodeArgs?: string[]): Promise<LaunchedServer> {
+export async function launchServer(
+  settings: NodeJS.ProcessEnv = {},
+  nodeArgs?: string[],
+  onOutput?: (text: string) => void,
+): Promise<LaunchedServer> {
   if (!nodeArgs) await bundleServer();
   const dataDir = await mkdtemp(join(tmpdir(), 'sro-'));
   const port = await freePort();
@@ -60,8 +64,9 @@ export async function launchServer(settings: NodeJS.ProcessEnv = {}, nodeArgs?: 
       child = spawn(process.execPath, nodeArgs ?? [bundledCommand], {
         cwd: root,
         env,
-        stdio: ['ignore', 'inherit', 'inherit'],
+        stdio: onOutput ? 'pipe' : ['ignore', 'inherit', 'inherit'],
       });
+      if (onOutput) for (const stream of [child.stdout, child.stderr]) stream?.setEncoding('utf8').on('data', onOutput);
       server.pid = child.pid ?? 0;
       while (!(await isHealthy(server.url))) {
         if (hasEnded(child)) throw new Error('The server ended before it was ready. Its messages are above.');

@@ -1,11 +1,10 @@
-import type { Problem } from '@sro/domain/errors';
 import type { SendAnswer } from '@sro/domain/issues/events';
 import { MessageSend, type Message } from '@sro/domain/issues/schemas';
 import type { Services } from '../../platform/context';
-import { causeOf } from '../../platform/database/failures';
 import { admit, member } from '../../platform/http/access';
 import type { Identify } from '../../platform/http/buildHttp';
 import { readInput, Refusal } from '../../platform/Refusal';
+import { refusalOf } from '../../platform/refusalOf';
 import { sendMessage } from '../issues/messages';
 import type { ClientSocket } from './sockets';
 
@@ -25,17 +24,11 @@ export function answerSocket(services: Services, socket: ClientSocket, identify:
     return (await sendMessage(ctx, issueId, input)).record;
   }
 
-  function problemOf(error: unknown): Problem {
-    if (error instanceof Refusal) return error.problem;
-    services.log.error({ err: causeOf(error) }, 'socket event failed');
-    return new Refusal('server-error').problem;
-  }
-
   socket.onAny((event: unknown, ...args: unknown[]) => {
     const acknowledge = typeof args.at(-1) === 'function' ? (args.pop() as (answer: SendAnswer) => void) : undefined;
 
     function refuse(error: unknown): void {
-      const problem = problemOf(error);
+      const { problem } = refusalOf(error, services.log);
       if (acknowledge) acknowledge({ error: problem });
       else socket.emit('refused', problem);
       // The token has expired, and a socket can only present a new one by connecting again.

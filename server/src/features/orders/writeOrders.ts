@@ -1,4 +1,5 @@
 import { perServer } from '../../platform/context';
+import { isOutage } from '../../platform/database/failures';
 import type { Pool } from '../../platform/database/openDatabase';
 import { together } from '../../platform/database/together';
 import { orderSequenceOf } from '../../schema/orders';
@@ -38,7 +39,8 @@ async function write(pool: Pool, drafts: readonly OrderDraft[]): Promise<(number
     const { rows } = await pool.query<{ number: string }>({ name: 'write_orders', text: WRITE, values });
     return rows.map(({ number }) => Number(number));
   } catch (error) {
-    if (drafts.length === 1) return [error as Error];
+    // A statement whose connection was lost may have committed, and a second try would then be refused as a twin.
+    if (drafts.length === 1 || isOutage(error)) return drafts.map(() => error as Error);
     // One order's fault must not fail those that only shared its statement.
     return (await Promise.all(drafts.map((draft) => write(pool, [draft])))).flat();
   }

@@ -1,0 +1,41 @@
+import { expect } from 'vitest';
+import { routes } from '../src/routes';
+
+/** Every answer in every test must be exactly what its route declares, with no field to spare. */
+function expectDeclared(method, path, body) {
+  const candidates = routes.filter(
+    (route) => route.method === method && new RegExp(`^${route.url.replace(/:\w+/g, '[^/]+')}$`).test(path),
+  );
+  const route = candidates.find(({ url }) => url === path) ?? candidates[0];
+  if (route?.response) expect(body).toEqual(route.response.parse(body));
+}
+
+/** `call(token, 'POST /orders', body)` gives `{status, body, headers}`. */
+export function callsTo(urlOf) {
+  const calls = {
+    async call(token, call, body = undefined, headers = {}) {
+      const [method, path] = call.split(' ');
+      const isJson = body !== undefined && !(body instanceof FormData);
+      const response = await fetch(urlOf() + path, {
+        method,
+        body: isJson ? JSON.stringify(body) : body,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(isJson && { 'content-type': 'application/json' }),
+          ...headers,
+        },
+      });
+      const isAnswerJson = response.headers.get('content-type')?.includes('json');
+      const answer = isAnswerJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+      if (response.ok) expectDeclared(method, path.split('?')[0], answer);
+      return { status: response.status, body: answer, headers: response.headers };
+    },
+    /** As `call`, for a step that must succeed. Gives the body. */
+    async ok(token, call, body = undefined) {
+      const answer = await calls.call(token, call, body);
+      expect(answer.status, `${call}: ${JSON.stringify(answer.body)}`).toBeLessThan(300);
+      return answer.body;
+    },
+  };
+  return calls;
+}
