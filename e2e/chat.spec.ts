@@ -81,7 +81,10 @@ test('acceptance check 11: both sides read all 5 messages of a closed issue, and
   expect(await supplier.api.get('/badges')).toMatchObject({ chat: 0 });
 });
 
-test('a link to an issue outlasts signing in, and a thread outlasts a lost socket', async ({ given, openApp }) => {
+test('a link to an issue outlasts signing in, and a thread outlasts a lost socket and pages back', async ({
+  given,
+  openApp,
+}) => {
   const { supplier, outlet } = await given.linkedPair();
   const issue = await openIssue(outlet, supplier);
   const shop = await openApp();
@@ -109,8 +112,15 @@ test('a link to an issue outlasts signing in, and a thread outlasts a lost socke
     'Sent while you were away',
     'Are you there?',
   ]);
+
+  await Promise.all(Array.from({ length: 50 }, () => say(supplier, issue, 'A page of chatter')));
   await shop.reload();
   await expect(shop.getByRole('textbox', { name: 'Message' })).toHaveValue('Half a thought');
+  await shop.getByText('A page of chatter').first().hover();
+  await expect(async () => {
+    await shop.mouse.wheel(0, -2000);
+    await expect(shop.getByText('Are you there?')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
 });
 
 test('news raises toasts and badges as the switches say, and an account can be deleted', async ({ given, openApp }) => {

@@ -71,7 +71,8 @@ export function UnsentBubble({ message: { body, problem } }: { message: UnsentMe
 }
 
 const styles = StyleSheet.create({
-  entry: { alignItems: 'flex-start', gap: spacing.xs },
+  // Padding, since a gap in the list would be left out of how far a mouse wheel may scroll it.
+  entry: { alignItems: 'flex-start', paddingVertical: spacing.sm, gap: spacing.xs },
   ownEntry: { alignItems: 'flex-end' },
   bubble: {
     maxWidth: '85%',

@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadError } from '@/components/ui/LoadError';
 import { Loading } from '@/components/ui/Loading';
@@ -22,6 +23,10 @@ export function Thread({ issueId }: { issueId: string }): ReactElement {
   if (entries.length === 0) {
     return notLoaded ?? <EmptyState icon="chatbubble-outline" title={t('issues.noMessages')} />;
   }
+  // The list says only once that its end is near, and that may fall while the history is being refreshed.
+  const earlier = (
+    <Button variant="text" label={t('issues.earlier')} busy={query.isFetching} onPress={query.fetchNextPage} />
+  );
   return (
     <FlatList
       ref={list}
@@ -29,7 +34,8 @@ export function Thread({ issueId }: { issueId: string }): ReactElement {
       data={entries}
       keyExtractor={(entry) => ('body' in entry ? entry.body.id : entry.id)}
       renderItem={({ item }) => ('body' in item ? <UnsentBubble message={item} /> : <SentBubble message={item} />)}
-      ListFooterComponent={query.hasNextPage ? (failure ?? <Loading />) : notLoaded}
+      ListFooterComponent={query.hasNextPage ? (failure ?? earlier) : notLoaded}
+      onEndReachedThreshold={1}
       onEndReached={() => query.hasNextPage && !query.isFetching && !query.error && query.fetchNextPage()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -37,4 +43,4 @@ export function Thread({ issueId }: { issueId: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: spacing.lg, gap: spacing.md } });
+const styles = StyleSheet.create({ content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

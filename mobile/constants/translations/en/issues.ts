@@ -34,6 +34,7 @@ export const issues = {
   unlinked: 'Your link has ended, so no more messages can be sent.',
   reconnecting: 'Reconnecting… What you send will go when the connection is back.',
   noMessages: 'No messages yet',
+  earlier: 'Earlier messages',
   message: 'Message',
   photo: 'Photo',
   addPhoto: 'Add a photo',
