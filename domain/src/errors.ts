@@ -11,6 +11,7 @@ export const errors = {
   'missing-scope': { status: 403, text: 'This API key lacks the scope {{scope}}.' },
   'no-organization': { status: 403, text: 'Set up your business first.' },
   'invite-for-another': { status: 403, text: 'This invitation is for someone else.' },
+  'supplier-sign-up-closed': { status: 403, text: 'This server takes no new suppliers. Ask the person who runs it.' },
   'not-found': { status: 404, text: 'This does not exist, or is not yours to see.' },
   'id-reused': { status: 409, text: 'This id was already used for a different request.' },
   'identifier-taken': { status: 409, text: 'An account with this e-mail address or phone number exists. Sign in.' },

@@ -1,31 +1,45 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { issueOperatorCode } from './features/accounts/issueOperatorCode';
 import { readConfig, SetupError } from './platform/config';
-import { packageRoot } from './platform/packageRoot';
-import { serve } from './serve';
+import { release } from './platform/release';
 
 const HELP = `Usage: supplier-retail-ordering [command]
 
   serve               Serve the API, the sockets and the web app (the default)
+  backup <file>       Save the records and the images in one .tar.gz file. The server may be running.
+  restore <file>      Load a backup into a new data folder, or a new PostgreSQL database
   code <identifier>   Issue a one-time sign-in code for an e-mail address or a phone number
   --help              Show this text
   --version           Show the version
 
 Settings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL and others in docs/operating.md.`;
 
+function oneFile(command: string, [file, ...rest]: string[]): string {
+  if (file && !file.startsWith('-') && rest.length === 0) return file;
+  throw new SetupError(`Name one file: supplier-retail-ordering ${command} backup.tar.gz`);
+}
+
+/** Each command loads only the code that it needs. */
 async function run([command = 'serve', ...words]: string[]): Promise<void> {
+  if ([command, ...words].includes('--help')) return console.log(HELP);
   switch (command) {
-    case 'serve':
+    case 'serve': {
+      if (words.length > 0) throw new SetupError(`serve takes no options.\n\n${HELP}`);
+      const { serve } = await import('./serve');
       return serve(readConfig(process.env));
-    case 'code':
-      return console.log(await issueOperatorCode(readConfig(process.env), words.join(' ')));
-    case '--help':
-      return console.log(HELP);
+    }
+    case 'backup': {
+      const { backUp } = await import('./operator/backup/backUp');
+      return console.log(await backUp(readConfig(process.env), oneFile(command, words)));
+    }
+    case 'restore': {
+      const { restore } = await import('./operator/backup/restore');
+      return console.log(await restore(readConfig(process.env), oneFile(command, words)));
+    }
+    case 'code': {
+      const { runErrand } = await import('./operator/runErrand');
+      return console.log(await runErrand(readConfig(process.env), { name: 'code', argument: words.join(' ') }));
+    }
     case '--version':
-      return console.log(
-        (JSON.parse(readFileSync(join(packageRoot, 'package.json'), 'utf8')) as { version: string }).version,
-      );
+      return console.log(release());
     default:
       throw new SetupError(`Unknown command: ${command}\n\n${HELP}`);
   }

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { checkSetup } from './platform/checkSetup';
 import type { Config } from './platform/config';
 import type { Clock, Services } from './platform/context';
 import { openDatabase } from './platform/database/openDatabase';
@@ -9,6 +10,7 @@ export async function openServices(
   clock: Clock = () => new Date(),
 ): Promise<{ services: Services; close: () => Promise<void> }> {
   const log = pino({ level: config.LOG_LEVEL });
+  await checkSetup(config);
   const { db, pool, close } = await openDatabase(config, (error) => log.error(`database: ${String(error)}`));
   return { services: { config, db, pool, clock, log, signingKey: await loadSigningKey(db) }, close };
 }

@@ -5,10 +5,12 @@ import { serveSockets } from './features/changes/serveSockets';
 import { SWEEP_PAUSE_MS, sweepUploads } from './features/uploads/sweepUploads';
 import { runWebhooks } from './features/webhooks/runWebhooks';
 import { openServices } from './openServices';
+import { answerLetters } from './operator/letterbox';
 import type { Config } from './platform/config';
 import type { Clock, Services } from './platform/context';
 import { causeOf } from './platform/database/failures';
 import { buildHttp, type Identify } from './platform/http/buildHttp';
+import { drainer } from './platform/http/drainer';
 import { repeat } from './platform/repeat';
 import { routes } from './routes';
 
@@ -30,11 +32,10 @@ export async function startServer(config: Config, { clock }: { clock?: Clock } =
     (error) => services.log.error({ err: causeOf(error) }, 'sweeping uploads failed'),
   );
   const webhooks = runWebhooks(services);
+  const letters = config.DATABASE_URL ? null : await answerLetters(services);
+  const drain = drainer(app);
   const close = async (): Promise<void> => {
-    await webhooks.stop();
-    await sweeper.stop();
-    await sockets.stop();
-    await app.close();
+    await Promise.all([drain(), ...[sockets, webhooks, sweeper, letters].map((job) => job?.stop())]);
     await closeServices();
   };
   try {

@@ -58,7 +58,7 @@ export const AccountDeletion = z.strictObject({
 export type AccountDeletion = z.infer<typeof AccountDeletion>;
 
 /** Whether this server can send one-time codes. If not, its operator issues them. */
-export const AuthOptions = z.object({ codeByEmail: z.boolean(), codeBySms: z.boolean() });
+export const AuthOptions = z.object({ codeByEmail: z.boolean(), codeBySms: z.boolean(), supplierSignUp: z.boolean() });
 export type AuthOptions = z.infer<typeof AuthOptions>;
 
 export const ProfilePatch = z.strictObject({ name });

@@ -9,6 +9,8 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
+import { useGetAuthOptionsQuery } from '@/services/api/accounts';
+import { serverAddress } from '@/services/serverAddress';
 import { useAppDispatch } from '@/store/hooks';
 import { signOut } from '@/store/session';
 
@@ -22,10 +24,14 @@ export function KindStep({ onChoose }: { onChoose: (kind: OrganizationKind) => v
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isDeleting, setDeleting] = useState(false);
+  const { data: options } = useGetAuthOptionsQuery(serverAddress(), { refetchOnMountOrArgChange: true });
+  const kinds = (['outlet', 'agent', 'supplier'] as const).filter(
+    (kind) => kind !== 'supplier' || options?.supplierSignUp !== false,
+  );
   return (
     <AuthPage color={colors.green} icon="compass-outline" title={t('onboarding.title')}>
       <Card rows style={styles.choices}>
-        {(['outlet', 'agent', 'supplier'] as const).map((kind) => (
+        {kinds.map((kind) => (
           <Row
             key={kind}
             icon={kindIcons[kind]}

@@ -7,7 +7,7 @@ it.each([
   ['http://shop.test:3000/', 'http://shop.test:3000'],
   ['https://app.example.com/app/sign-in', 'https://app.example.com'],
 ])('reads "%s" as %s', async (typed, address) => {
-  fakeServer(() => ok({ codeByEmail: false, codeBySms: false }));
+  fakeServer(() => ok({ codeByEmail: false, codeBySms: false, supplierSignUp: true }));
   expect(await findServer(typed)).toBe(address);
 });
 

@@ -5,7 +5,6 @@ import type { Db } from '../../platform/database/openDatabase';
 import { later } from '../../platform/later';
 import { mailSender, smsSender } from '../../platform/senders';
 import { oneTimeCodes } from '../../schema/accounts';
-import { takeCodeFile, type StoredCode } from './codeFiles';
 import { isEmail } from './identifiers';
 import { hashSecret, matchesSecret } from './secrets';
 import { findUser } from './users';
@@ -13,6 +12,11 @@ import { findUser } from './users';
 export const CODE_MINUTES = 10;
 const DIGITS = 6;
 const TRIES = 5;
+
+interface StoredCode {
+  codeHash: string;
+  expiresAt: string;
+}
 
 export async function newCode(now: Date): Promise<{ code: string; stored: StoredCode }> {
   const code = String(randomInt(10 ** DIGITS)).padStart(DIGITS, '0');
@@ -47,14 +51,7 @@ export async function sendCode({ db, now, services }: Context<unknown>, identifi
 }
 
 /** Whether the code is right, in which case it is used up. The try is counted before the code is compared. */
-export async function redeemCode(
-  { db, now, services }: Context<unknown>,
-  identifier: string,
-  typed: string,
-): Promise<boolean> {
-  const fromOperator = takeCodeFile(services.config.DATA_DIR, identifier);
-  if (fromOperator) await storeCode(db, identifier, fromOperator);
-
+export async function redeemCode({ db, now }: Context<unknown>, identifier: string, typed: string): Promise<boolean> {
   const isTheirs = eq(oneTimeCodes.identifier, identifier);
   const [live] = await db
     .update(oneTimeCodes)

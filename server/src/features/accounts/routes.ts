@@ -31,12 +31,13 @@ export const accountRoutes: Route[] = [
   route({
     method: 'GET',
     url: '/auth/options',
-    summary: 'See whether this server can send one-time codes',
+    summary: 'See whether this server can send one-time codes, and takes new suppliers',
     access: anyone,
     response: AuthOptions,
     handle: async ({ services: { config } }) => ({
       codeByEmail: Boolean(config.SMTP_URL),
       codeBySms: Boolean(config.SMS_URL),
+      supplierSignUp: config.SUPPLIER_SIGN_UP === 'open',
     }),
   }),
   route({

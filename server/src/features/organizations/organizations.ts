@@ -54,6 +54,8 @@ export function createOrganization(outer: Context<Person>, input: NewOrganizatio
     input,
     async create(ctx, id) {
       const { kind, name } = input;
+      if (kind === 'supplier' && ctx.services.config.SUPPLIER_SIGN_UP === 'closed')
+        throw new Refusal('supplier-sign-up-closed');
       assertFieldsApply(kind, input);
       await ctx.db
         .insert(organizations)

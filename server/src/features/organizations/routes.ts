@@ -14,7 +14,7 @@ export const organizationRoutes: Route[] = [
     access: signedIn,
     body: NewOrganization,
     response: Onboarded,
-    errors: ['already-member'],
+    errors: ['already-member', 'supplier-sign-up-closed'],
     async handle(ctx, { body, reply }) {
       const { created, record: organization } = await createOrganization(ctx, body);
       return { created, record: { organization, ...handOver(reply, await issueTokens(ctx, ctx.caller.sessionId)) } };

@@ -7,15 +7,17 @@ import { invalidField } from '../../platform/Refusal';
 import { changes } from '../../schema/changes';
 import { products } from '../../schema/products';
 import { numberChanges } from '../changes/followChanges';
+import { markAt } from '../changes/markAt';
 import { assertMayBrowse } from '../links/assertMayBrowse';
 import { readProducts } from './queries';
 
-/** A position in the change log and, while the first download lasts, the last product sent. */
-const Place = z.tuple([z.coerce.number().int().min(0), id.optional()]);
+/** A position in the change log, its mark and, while the first download lasts, the last product sent. */
+const Place = z.tuple([z.coerce.number().int().min(0), z.string(), id.optional()]);
 
 interface Step {
   ids: string[];
-  nextCursor: string;
+  position: number;
+  after?: string;
   more: boolean;
 }
 
@@ -39,7 +41,7 @@ async function download(
     .limit(limit + 1);
   const ids = rows.slice(0, limit).map((row) => row.id);
   const more = rows.length > limit;
-  return { ids, more, nextCursor: more ? `${position}.${ids.at(-1)}` : `${position}` };
+  return { ids, more, position, after: more ? ids.at(-1) : undefined };
 }
 
 async function follow({ db }: Context, { supplierId, limit }: Scope, position: number): Promise<Step> {
@@ -53,8 +55,15 @@ async function follow({ db }: Context, { supplierId, limit }: Scope, position: n
   return {
     ids: sent.map((row) => row.id),
     more: rows.length > limit,
-    nextCursor: `${sent.at(-1)?.position ?? position}`,
+    position: sent.at(-1)?.position ?? position,
   };
+}
+
+async function placeOf({ db }: Context, supplierId: string, cursor: string): Promise<Pick<Step, 'position' | 'after'>> {
+  const { data } = Place.safeParse(cursor.split('.'));
+  // Another mark comes from before a backup was restored. The app then downloads the catalogue again.
+  if (!data || data[1] !== (await markAt(db, supplierId, data[0]))) throw invalidField('/cursor', { rule: 'cursor' });
+  return { position: data[0], after: data[2] };
 }
 
 export async function listCatalogueChanges(ctx: Context, query: CatalogueChangesQuery): Promise<CatalogueChanges> {
@@ -67,17 +76,14 @@ export async function listCatalogueChanges(ctx: Context, query: CatalogueChanges
     .where(productChangesOf(supplierId));
   const latest = last?.position ?? 0;
 
-  const place = Place.safeParse(cursor ? cursor.split('.') : [latest]);
-  // A position that the log has not reached comes from before a backup was restored.
-  if (!place.success || place.data[0] > latest) throw invalidField('/cursor', { rule: 'cursor' });
-  const [position, after] = place.data;
+  const { position, after } = cursor ? await placeOf(ctx, supplierId, cursor) : { position: latest };
   const isDownloading = !cursor || after !== undefined;
-  const { ids, nextCursor, more } = await (isDownloading
+  const { ids, more, ...next } = await (isDownloading
     ? download(ctx, query, position, after)
     : follow(ctx, query, position));
   return {
     items: await readProducts(ctx, supplierId, ids),
-    nextCursor,
+    nextCursor: [next.position, await markAt(ctx.db, supplierId, next.position), next.after ?? []].flat().join('.'),
     more: more || (isDownloading && position < latest),
   };
 }

@@ -42,7 +42,11 @@ async function upkeep(pool: Pool): Promise<void> {
 }
 
 /** Opens PostgreSQL, or else the embedded database, and brings its tables up to date. */
-export async function openDatabase(config: Config, onError: (error: unknown) => void): Promise<Database> {
+export async function openDatabase(
+  config: Config,
+  onError: (error: unknown) => void,
+  options = { migrate: true },
+): Promise<Database> {
   const embedded = config.DATABASE_URL ? null : await (await import('./openEmbedded')).openEmbedded(config.DATA_DIR);
   const pool = new pg.Pool(
     embedded?.config ?? { connectionString: config.DATABASE_URL, connectionTimeoutMillis: 10_000 },
@@ -56,7 +60,7 @@ export async function openDatabase(config: Config, onError: (error: unknown) => 
     await embedded?.close();
   };
   try {
-    await migrateOnce(pool);
+    if (options.migrate) await migrateOnce(pool);
   } catch (error) {
     await close();
     throw error;

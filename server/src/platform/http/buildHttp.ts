@@ -10,6 +10,7 @@ import type { Person, Services } from '../context';
 import { Refusal } from '../Refusal';
 import { addRoute } from './addRoute';
 import { addSecurityHeaders } from './addSecurityHeaders';
+import { REQUEST_ID_HEADER, requestId } from './requestId';
 import type { Route } from './route';
 import { sendProblem } from './sendProblem';
 import { serveWebApp } from './serveWebApp';
@@ -23,6 +24,7 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
   const { config, log } = services;
   const app = Fastify({
     loggerInstance: log,
+    genReqId: requestId,
     bodyLimit: limits.jsonBytes,
     trustProxy: config.TRUST_PROXY ?? false,
     frameworkErrors: sendProblem,
@@ -31,7 +33,10 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
     throw new Refusal('not-found');
   });
 
-  app.addHook('onRequest', (request, reply, done) => addSecurityHeaders(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.raw.setHeader(REQUEST_ID_HEADER, request.id);
+    addSecurityHeaders(request.raw, reply.raw, () => done());
+  });
   await app.register(cookie, { hook: false });
   await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 10 } });
   await app.register(swagger, {
