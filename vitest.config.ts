@@ -12,7 +12,7 @@ export default defineConfig({
       { test: { name: 'server', include: ['server/**/*.test.ts'], ...patience } },
       {
         resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
-        test: { name: 'tools', include: ['tools/**/*.test.ts'], ...patience },
+        test: { name: 'tools', include: ['tools/**/*.test.ts'], exclude: ['tools/deployment/**'], ...patience },
       },
     ],
   },

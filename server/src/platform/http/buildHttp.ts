@@ -27,7 +27,8 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
     genReqId: requestId,
     bodyLimit: limits.jsonBytes,
     trustProxy: config.TRUST_PROXY ?? false,
-    frameworkErrors: sendProblem,
+    frameworkErrors: (error, request, reply) =>
+      sendProblem(error, request, reply.header(REQUEST_ID_HEADER, request.id)),
   });
   app.setErrorHandler(sendProblem).setNotFoundHandler(() => {
     throw new Refusal('not-found');
