@@ -144,6 +144,14 @@ CREATE TABLE "ledger_entries" (
 	CONSTRAINT "ledger_amount" CHECK ("ledger_entries"."amount" > 0 or ("ledger_entries"."amount" < 0 and "ledger_entries"."kind" = 'adjustment'))
 );
 --> statement-breakpoint
+CREATE TABLE "ledger_standings" (
+	"entry_id" uuid PRIMARY KEY NOT NULL,
+	"link_id" uuid NOT NULL,
+	"due_date" date,
+	"remaining" numeric(20, 2) NOT NULL,
+	"allocations" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "links" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
@@ -514,16 +522,21 @@ CREATE INDEX "issues_by_supplier" ON "issues" USING btree ("supplier_id","create
 CREATE INDEX "issues_by_activity" ON "issues" USING btree ("supplier_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "issues_by_outlet" ON "issues" USING btree ("outlet_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_by_supplier" ON "ledger_entries" USING btree ("supplier_id","posted_on","serial");--> statement-breakpoint
+CREATE INDEX "ledger_by_link" ON "ledger_entries" USING btree ("link_id","posted_on","serial");--> statement-breakpoint
+CREATE INDEX "ledger_by_named_invoice" ON "ledger_entries" USING btree ("link_id","invoice_ref") WHERE "ledger_entries"."invoice_ref" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_by_ref" ON "ledger_entries" USING btree ("link_id","ref");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_external_id" ON "ledger_entries" USING btree ("supplier_id","external_id") WHERE "ledger_entries"."external_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_reversed_once" ON "ledger_entries" USING btree ("reverses_id") WHERE "ledger_entries"."reverses_id" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_standings_open" ON "ledger_standings" USING btree ("link_id","due_date","remaining") WHERE "ledger_standings"."remaining" <> 0;--> statement-breakpoint
 CREATE INDEX "links_by_supplier" ON "links" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "links_by_name" ON "links" USING btree ("supplier_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "invites_by_org" ON "invites" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_org" ON "members" USING btree ("org_id","created_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_external_id" ON "orders" USING btree ("supplier_id","external_id") WHERE "orders"."external_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("supplier_id","status","number");--> statement-breakpoint
-CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date");--> statement-breakpoint
-CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number");--> statement-breakpoint
+CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date","number");--> statement-breakpoint
+CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number","status");--> statement-breakpoint
+CREATE INDEX "organizations_search" ON "organizations" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "posts_by_supplier" ON "posts" USING btree ("supplier_id","published_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_id" ON "products" USING btree ("supplier_id","id");--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","sort_name","id");--> statement-breakpoint

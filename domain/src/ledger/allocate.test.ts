@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { allocate } from './allocate';
 import { debtOf } from './debtOf';
 import { effectOf } from './effectOf';
+import { firstDayOf, standingsAfter, standingsOf } from './standings';
 
 const day = (number) => `2026-03-${String(number).padStart(2, '0')}`;
 const entry = (kind, id, amount, posted, fields = {}) => ({
@@ -36,7 +37,7 @@ test('a payment is no instalment while it is within what was overdue on its date
 test('credit goes to later invoices, and an invoice with no due date is paid last and never overdue', () => {
   const entries = [payment(100, 1), invoice('open', 70, 2, null), invoice('dated', 60, 2, 9)];
   expect(owedAfter(...entries)).toEqual({ dated: 0, open: 30 });
-  expect(debtOf(allocate(entries), day(31))).toEqual({ balance: 3000n, overdue: 0n });
+  expect(debtOf(standingsOf(entries, 'USD'), day(31))).toEqual({ balance: 3000n, overdue: 0n });
 });
 
 test('a payment made ahead of the invoice that it names waits for it', () => {
@@ -90,9 +91,35 @@ test('whatever the ledger, the allocation adds up', () => {
     expect(allocations.every(({ amount }) => amount > 0n)).toBe(true);
     expect(total(owed) * total(credit), 'credit lies idle beside an open invoice').toBe(0n);
 
-    const { balance, overdue } = debtOf(account, day(today));
+    const { balance, overdue } = debtOf(standingsOf(entries, 'USD'), day(today));
     expect(balance).toBe(total(entries.map(effectOf)));
     expect(overdue).toBeLessThanOrEqual(total(owed));
   });
   fc.assert(property, { seed: 9, numRuns: 300 });
+});
+
+test('entries that are settled without the history end where the whole ledger would put them', () => {
+  const byId = (standings) => new Map(standings.map((standing) => [standing.entryId, standing]));
+  let spared = 0;
+  const property = fc.property(ledgers, ledgers, fc.integer({ min: 1, max: 3 }), (old, more, count) => {
+    const added = more.slice(0, count).map((each) => ({
+      ...each,
+      id: `new ${each.id}`,
+      reversesId: each.reversesId && `new ${each.reversesId}`,
+      postedOn: day(Number(each.postedOn.slice(-2)) + 6),
+    }));
+    const before = byId(standingsOf(old, 'USD'));
+    const near = old
+      .flatMap((each) => (before.has(each.id) ? [{ ...before.get(each.id), ...each }] : []))
+      .filter(
+        ({ remaining, postedOn, invoiceRef }) =>
+          remaining || postedOn >= firstDayOf(added) || added.some(({ ref }) => ref === invoiceRef),
+      );
+    const changed = standingsAfter(near, added, 'USD');
+    if (!changed) return;
+    spared++;
+    expect(new Map([...before, ...byId(changed)])).toEqual(byId(standingsOf([...old, ...added], 'USD')));
+  });
+  fc.assert(property, { seed: 9, numRuns: 1000 });
+  expect(spared).toBeGreaterThan(200);
 });

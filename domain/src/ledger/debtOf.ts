@@ -1,13 +1,15 @@
-import { isPastDue, type Account } from './allocate';
+import { isPastDue } from './allocate';
+import type { Standing } from './standings';
+
+export type Remainder = Pick<Standing, 'remaining' | 'dueDate'>;
 
 /** `today` is the supplier's. The balance is negative for a credit. */
-export function debtOf({ invoices, payments }: Account, today: string): { balance: bigint; overdue: bigint } {
+export function debtOf(remainders: readonly Remainder[], today: string): { balance: bigint; overdue: bigint } {
   let balance = 0n;
   let overdue = 0n;
-  for (const { entry, owed } of invoices.values()) {
-    balance += owed;
-    if (isPastDue(entry, today)) overdue += owed;
+  for (const remainder of remainders) {
+    balance += remainder.remaining;
+    if (isPastDue(remainder, today)) overdue += remainder.remaining;
   }
-  for (const { credit } of payments.values()) balance -= credit;
   return { balance, overdue };
 }

@@ -1,6 +1,7 @@
 import { entryKinds } from '@sro/domain/ledger/schemas';
+import type { Standing } from '@sro/domain/ledger/standings';
 import { sql } from 'drizzle-orm';
-import { bigint, check, date, index, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { bigint, check, date, index, jsonb, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf } from './columns';
 import { links } from './links';
 
@@ -30,6 +31,10 @@ export const ledgerEntries = pgTable(
   },
   (t) => [
     index('ledger_by_supplier').on(t.supplierId, t.postedOn, t.serial),
+    index('ledger_by_link').on(t.linkId, t.postedOn, t.serial),
+    index('ledger_by_named_invoice')
+      .on(t.linkId, t.invoiceRef)
+      .where(sql`${t.invoiceRef} is not null`),
     index('ledger_by_ref').on(t.linkId, t.ref),
     uniqueIndex('ledger_external_id')
       .on(t.supplierId, t.externalId)
@@ -41,3 +46,23 @@ export const ledgerEntries = pgTable(
     check('ledger_amount', sql`${t.amount} > 0 or (${t.amount} < 0 and ${t.kind} = 'adjustment')`),
   ],
 );
+
+/** What each entry still owes or has left, kept current as entries are posted so that a debt is read without history. */
+export const ledgerStandings = pgTable(
+  'ledger_standings',
+  {
+    entryId: uuid().primaryKey(),
+    linkId: uuid().notNull(),
+    dueDate: date(),
+    remaining: numeric({ precision: 20, scale: 2 }).notNull(),
+    allocations: jsonb().$type<Standing['allocations']>().notNull(),
+  },
+  (t) => [
+    index('ledger_standings_open')
+      .on(t.linkId, t.dueDate, t.remaining)
+      .where(sql`${t.remaining} <> 0`),
+  ],
+);
+
+/** Written as `ledger_standings_open` is, so that the planner finds that index. */
+export const isOpen = sql`${ledgerStandings.remaining} <> 0`;

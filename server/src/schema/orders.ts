@@ -54,10 +54,13 @@ export const orders = pgTable(
   },
   (t) => [
     unique('orders_number').on(t.supplierId, t.number),
-    uniqueIndex('orders_external_id').on(t.supplierId, t.externalId).where(sql`${t.externalId} is not null`),
+    uniqueIndex('orders_external_id')
+      .on(t.supplierId, t.externalId)
+      .where(sql`${t.externalId} is not null`),
     index('orders_by_status').on(t.supplierId, t.status, t.number),
-    index('orders_by_date').on(t.supplierId, t.orderDate),
-    index('orders_by_outlet').on(t.outletId, t.createdAt, t.number),
+    index('orders_by_date').on(t.supplierId, t.orderDate, t.number),
+    // With the status, an outlet's orders are counted and sifted without reading them, and writes keep no other index.
+    index('orders_by_outlet').on(t.outletId, t.createdAt, t.number, t.status),
     check('orders_status', isOneOf(t.status, orderStatuses)),
     check('orders_totals', sql`${t.total} = ${t.subtotal} - ${t.discount} and ${t.total} >= 0 and ${t.lineCount} > 0`),
   ],

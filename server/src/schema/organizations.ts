@@ -1,6 +1,6 @@
 import { organizationKinds } from '@sro/domain/organizations/schemas';
 import { getTableColumns, sql } from 'drizzle-orm';
-import { check, doublePrecision, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, doublePrecision, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf } from './columns';
 
 export const organizations = pgTable(
@@ -20,6 +20,7 @@ export const organizations = pgTable(
     createdAt: instant().notNull(),
   },
   (t) => [
+    index('organizations_search').using('gin', t.searchText.op('gin_trgm_ops')),
     check('organizations_kind', isOneOf(t.kind, organizationKinds)),
     check('organizations_money', sql`${t.kind} <> 'supplier' or (${t.currency}, ${t.timeZone}) is not null`),
   ],

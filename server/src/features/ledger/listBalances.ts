@@ -10,7 +10,7 @@ import { paginate } from '../../platform/database/paginate';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { isOwnLink } from '../links/queries';
-import { readAccounts } from './readAccounts';
+import { readRemainders } from './readRemainders';
 import { supplierTerms } from './supplierTerms';
 
 export async function listBalances({ db, caller, now }: Context, query: BalanceQuery): Promise<Page<Balance>> {
@@ -31,12 +31,12 @@ export async function listBalances({ db, caller, now }: Context, query: BalanceQ
     direction: 'asc',
     view: ({ searchText: _searchText, ...link }) => link,
   });
-  const accountOf = await readAccounts(
+  const remaindersOf = await readRemainders(
     db,
     items.map((link) => link.linkId),
   );
   const balances = items.map(({ timeZone, ...link }) => {
-    const { balance, overdue } = debtOf(accountOf(link.linkId), dateIn(timeZone, now));
+    const { balance, overdue } = debtOf(remaindersOf(link.linkId), dateIn(timeZone, now));
     return { ...link, balance: formatAmount(balance, link.currency), overdue: formatAmount(overdue, link.currency) };
   });
   return { items: balances, nextCursor };

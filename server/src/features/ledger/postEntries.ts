@@ -15,6 +15,7 @@ import { organizations } from '../../schema/organizations';
 import { KnownEntries, type EntryRow } from './KnownEntries';
 import { planEntry, type Books } from './planEntry';
 import { readEntry } from './readEntries';
+import { settleEntries } from './settleEntries';
 import { supplierTerms } from './supplierTerms';
 
 /** A supplier's postings take turns, so that what one has looked up, the currency too, holds until it commits. */
@@ -40,7 +41,10 @@ export function postEntry(outer: Context, input: NewLedgerEntry): Promise<Creati
     const books = await openBooks(ctx, false);
     await books.known.load(ctx, [input]);
     const { row, isNew } = planEntry(input, books);
-    if (isNew) await store(ctx, [row], books);
+    if (isNew) {
+      await store(ctx, [row], books);
+      await settleEntries(ctx.db, [row], books.currency);
+    }
     return { created: isNew, record: await readEntry(ctx, row.id) };
   });
 }
@@ -71,6 +75,7 @@ export async function postEntries(outer: Context, { items, dryRun }: Batch): Pro
 
   await inTransaction(outer, async (ctx) => {
     const books = await openBooks(ctx, true);
+    const stored: EntryRow[] = [];
     for (let start = 0; start < ordered.length; start += limits.batchRows) {
       const chunk = ordered.slice(start, start + limits.batchRows);
       await books.known.load(
@@ -87,8 +92,11 @@ export async function postEntries(outer: Context, { items, dryRun }: Batch): Pro
           results[index] = failure(error);
         }
       }
-      if (!dryRun) await store(ctx, rows, books);
+      if (dryRun) continue;
+      await store(ctx, rows, books);
+      stored.push(...rows);
     }
+    await settleEntries(ctx.db, stored, books.currency);
   });
   return tally(results);
 }

@@ -1,36 +1,18 @@
 import { dateIn } from '@sro/domain/dates';
-import { isPastDue, type Account } from '@sro/domain/ledger/allocate';
 import { debtOf } from '@sro/domain/ledger/debtOf';
-import type { LedgerEntry, LedgerLine, LedgerPage, LedgerQuery } from '@sro/domain/ledger/schemas';
+import type { LedgerPage, LedgerQuery } from '@sro/domain/ledger/schemas';
 import { formatAmount } from '@sro/domain/money';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { found, invalidField } from '../../platform/Refusal';
-import { ledgerEntries } from '../../schema/ledger';
+import { isOpen, ledgerEntries, ledgerStandings } from '../../schema/ledger';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { isOwnLink } from '../links/queries';
-import { readAccounts } from './readAccounts';
 import { pageOfEntries } from './readEntries';
+import { readLines } from './readLines';
+import { readRemainders } from './readRemainders';
 import { supplierTerms } from './supplierTerms';
-
-function lineOf(entry: LedgerEntry, { invoices, payments, reversedBy }: Account, today: string): LedgerLine {
-  const money = (amount: bigint): string => formatAmount(amount, entry.currency);
-  const invoice = invoices.get(entry.id);
-  const payment = payments.get(entry.id);
-  return {
-    ...entry,
-    owed: invoice ? money(invoice.owed) : null,
-    isOverdue: Boolean(invoice?.owed) && isPastDue(entry, today),
-    allocations: (payment?.allocations ?? []).map(({ invoice: { id, ref }, amount }) => ({
-      invoiceId: id,
-      ref,
-      amount: money(amount),
-    })),
-    credit: payment ? money(payment.credit) : null,
-    reversedById: reversedBy.get(entry.id) ?? null,
-  };
-}
 
 async function findLink(
   { db, caller }: Context,
@@ -53,17 +35,19 @@ async function findLink(
 async function readOneLedger(ctx: Context, query: LedgerQuery): Promise<LedgerPage> {
   const { id, currency, timeZone } = await findLink(ctx, query);
   const today = dateIn(timeZone, ctx.now);
-  const account = (await readAccounts(ctx.db, [id]))(id);
-  const openIds = [...account.invoices].flatMap(([invoiceId, { owed }]) => (owed > 0n ? [invoiceId] : []));
+  const owing = ctx.db
+    .select({ id: ledgerStandings.entryId })
+    .from(ledgerStandings)
+    .where(and(eq(ledgerStandings.linkId, id), isOpen, gt(ledgerStandings.remaining, '0')));
   const where = and(
     eq(ledgerEntries.linkId, id),
     query.externalId ? eq(ledgerEntries.externalId, query.externalId) : undefined,
-    query.open ? sql`${ledgerEntries.id} = any(${sql.param(openIds)}::uuid[])` : undefined,
+    query.open ? inArray(ledgerEntries.id, owing) : undefined,
   );
   const { items, nextCursor } = await pageOfEntries(ctx, query, where);
-  const { balance, overdue } = debtOf(account, today);
+  const { balance, overdue } = debtOf((await readRemainders(ctx.db, [id]))(id), today);
   return {
-    items: items.map((entry) => lineOf(entry, account, today)),
+    items: await readLines(ctx.db, items, today),
     nextCursor,
     balance: formatAmount(balance, currency),
     overdue: formatAmount(overdue, currency),
@@ -81,9 +65,7 @@ async function readAllLedgers(ctx: Context, query: LedgerQuery): Promise<LedgerP
     externalId ? eq(ledgerEntries.externalId, externalId) : undefined,
   );
   const { items, nextCursor } = await pageOfEntries(ctx, query, where);
-  const accountOf = await readAccounts(ctx.db, [...new Set(items.map(({ linkId }) => linkId))]);
-  const lines = items.map((entry) => lineOf(entry, accountOf(entry.linkId), today));
-  return { items: lines, nextCursor, balance: null, overdue: null, currency };
+  return { items: await readLines(ctx.db, items, today), nextCursor, balance: null, overdue: null, currency };
 }
 
 /** The entries and the sums are read from one snapshot, so that they agree while someone posts. */

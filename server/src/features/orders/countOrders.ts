@@ -5,6 +5,7 @@ import { and, count, eq, gte, inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { orders } from '../../schema/orders';
 import { organizations } from '../../schema/organizations';
+import { madeAbout } from './madeAbout';
 import { ownOrders } from './readOrders';
 
 async function countToday({ db, caller, now }: Context): Promise<number> {
@@ -12,7 +13,7 @@ async function countToday({ db, caller, now }: Context): Promise<number> {
     .select({ date: orders.orderDate, timeZone: organizations.timeZone, orders: count() })
     .from(orders)
     .innerJoin(organizations, eq(organizations.id, orders.supplierId))
-    .where(and(ownOrders(caller), gte(orders.orderDate, earliestToday(now))))
+    .where(and(ownOrders(caller), gte(orders.orderDate, earliestToday(now)), madeAbout(earliestToday(now))))
     .groupBy(orders.orderDate, organizations.timeZone);
   return days
     .filter(({ date, timeZone }) => timeZone && date === dateIn(timeZone, now))
