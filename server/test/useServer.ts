@@ -1,7 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, inject } from 'vitest';
 import { readConfig } from '../src/platform/config';
 import { startServer } from '../src/startServer';
 import { callsTo } from './callsTo';
@@ -34,6 +34,7 @@ export function useServer(env = {}) {
 
   beforeAll(async () => {
     dataDir = mkdtempSync(join(tmpdir(), 'sro-test-'));
+    cpSync(inject('blankData'), dataDir, { recursive: true });
     const settings = { PORT: '0', DATA_DIR: dataDir, WEB_DIR: dataDir, RATE_LIMITS: 'off', LOG_LEVEL: 'error' };
     database = await createTestDatabase();
     settings.DATABASE_URL = database?.url;
