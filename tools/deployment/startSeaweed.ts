@@ -32,7 +32,9 @@ export async function startSeaweed(program: string): Promise<Seaweed> {
     ...{ s3: true, 's3.config': 's3.json', 's3.port.iceberg': 0, 's3.localSocket': 's3.sock' },
   };
   const args = ['server', ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)];
-  const child = spawn(program, args, { cwd: folder, env: {}, stdio: ['ignore', 'ignore', 'pipe'] });
+  // Its first write makes one volume, not seven: a new master makes any more wait for 15 seconds.
+  const env = { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
+  const child = spawn(program, args, { cwd: folder, env, stdio: ['ignore', 'ignore', 'pipe'] });
   let log = '';
   child.stderr.on('data', (text: Buffer) => (log += text.toString()));
   await once(child, 'spawn');

@@ -1,8 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import type { Config } from '../config';
 import type { FileStore } from './FileStore';
 
 const ANSWER_WITHIN_MS = 10_000;
+const RETRY_PAUSES_MS = [50, 200];
+
+interface Answer {
+  status: number;
+  body: Buffer;
+}
 
 /** With the code that a disk would give, so that callers treat both stores alike. */
 const failure = (code: 'EIO' | 'ENOENT', message: string): Error => Object.assign(new Error(message), { code });
@@ -14,23 +21,31 @@ export function bucketStore(bucketUrl: string, config: Config): FileStore {
     secretAccessKey: config.S3_SECRET_ACCESS_KEY ?? '',
     region: config.S3_REGION,
     service: 's3',
-    retries: 2,
   });
   const folder = bucketUrl.replace(/\/*$/, '/');
 
-  async function exchange(method: string, name: string, bytes?: Buffer): Promise<{ status: number; body: Buffer }> {
+  async function exchange(method: string, name: string, signal: AbortSignal, bytes?: Buffer): Promise<Answer> {
+    // The client's own `fetch` loses the signal once its request is collected as garbage, and then waits for ever.
+    const request = await client.sign(folder + name, { method, body: bytes && new Uint8Array(bytes) });
+    const response = await fetch(request, { signal });
+    return { status: response.status, body: Buffer.from(await response.arrayBuffer()) };
+  }
+
+  /** Stores fail a request now and then by design, and each of ours is safe to repeat. */
+  async function persist(method: string, name: string, bytes?: Buffer): Promise<Answer> {
     const signal = AbortSignal.timeout(ANSWER_WITHIN_MS);
-    try {
-      const response = await client.fetch(folder + name, { method, body: bytes && new Uint8Array(bytes), signal });
-      return { status: response.status, body: Buffer.from(await response.arrayBuffer()) };
-    } catch (error) {
-      const { message } = ((error as Error).cause ?? error) as Error;
-      throw failure('EIO', `The S3 store did not answer: ${message}`);
+    for (const pause of RETRY_PAUSES_MS) {
+      const answer = await exchange(method, name, signal, bytes).catch(() => undefined);
+      if (answer && answer.status < 500) return answer;
+      await sleep(pause);
     }
+    return exchange(method, name, signal, bytes).catch((error: Error) => {
+      throw failure('EIO', `The S3 store did not answer: ${((error.cause ?? error) as Error).message}`);
+    });
   }
 
   async function send(method: string, name: string, bytes?: Buffer): Promise<Buffer> {
-    const { status, body } = await exchange(method, name, bytes);
+    const { status, body } = await persist(method, name, bytes);
     if (status < 300) return body;
     // Only the code is kept, since the rest of a refusal can quote the request's signature.
     const reason = /<Code>(\w+)<\/Code>/.exec(body.toString())?.[1] ?? '';

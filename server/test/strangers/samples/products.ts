@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { markAt } from '../../../src/features/changes/markAt';
 import { browsers, repeated } from '../sampleParts';
 
 const newCategory = ({ supplier }) => supplier.ok('POST /categories', { name: `Victim ${randomUUID()}` });
@@ -29,8 +30,10 @@ export const samples = {
   'GET /products/:id': ({ product: { id } }) => ({ id, may: browsers }),
   'PATCH /products/:id': ({ product: { id }, supplierStaff: by }) => ({ id, body: { price: '9.00' }, by }),
   'GET /catalogue': ({ supplier }) => ({ query: `supplierId=${supplier.id}`, may: browsers }),
-  'GET /catalogue/changes': ({ supplier }) =>
-    ['', '&cursor=0'].map((cursor) => ({ query: `supplierId=${supplier.id}${cursor}`, may: browsers })),
+  'GET /catalogue/changes': async ({ supplier, server }) => {
+    const first = `&cursor=0.${await markAt(server.services.db, supplier.id, 0)}`;
+    return ['', first].map((cursor) => ({ query: `supplierId=${supplier.id}${cursor}`, may: browsers }));
+  },
   'GET /usual-items': ({ supplier, outletStaff: by }) => ({
     query: `supplierId=${supplier.id}`,
     may: ['otherOutlet'],
