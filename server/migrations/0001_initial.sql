@@ -511,7 +511,9 @@ ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_api_key_id_api_keys_id_fk" FOREI
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "api_keys_by_supplier" ON "api_keys" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes"."position" is null;--> statement-breakpoint
-CREATE INDEX "changes_of_products" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."kind" = 'product';--> statement-breakpoint
+CREATE INDEX "changes_by_kind" ON "changes" USING btree ("supplier_id","kind","position") WHERE "changes"."position" is not null and "changes"."kind" <> 'order';--> statement-breakpoint
+CREATE INDEX "changes_by_record" ON "changes" USING btree ("record_id") WHERE "changes"."position" is not null;--> statement-breakpoint
+CREATE INDEX "changes_by_actor" ON "changes" USING btree ((case when "by_org_id" <> "supplier_id" then "by_org_id" else "by_user" end),"position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "changes_by_supplier" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "changes_news_for_supplier" ON "changes" USING btree ("supplier_id","kind","position") WHERE "changes"."position" is not null and "changes"."notice" is not null and "changes"."by_org_id" <> "changes"."supplier_id";--> statement-breakpoint
 CREATE INDEX "changes_news_for_outlet" ON "changes" USING btree ("outlet_id","kind","position") WHERE "changes"."position" is not null and "changes"."notice" is not null and "changes"."by_org_id" <> "changes"."outlet_id";--> statement-breakpoint
@@ -521,6 +523,10 @@ CREATE INDEX "deliveries_by_link" ON "deliveries" USING btree ("link_id","delive
 CREATE INDEX "issues_by_supplier" ON "issues" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "issues_by_activity" ON "issues" USING btree ("supplier_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "issues_by_outlet" ON "issues" USING btree ("outlet_id","active_at","id");--> statement-breakpoint
+CREATE INDEX "issues_by_outlet_and_age" ON "issues" USING btree ("outlet_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "issues_by_status" ON "issues" USING btree ("supplier_id","status","active_at","id");--> statement-breakpoint
+CREATE INDEX "issues_by_outlet_and_status" ON "issues" USING btree ("outlet_id","status","active_at","id");--> statement-breakpoint
+CREATE INDEX "issues_by_order" ON "issues" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "ledger_by_supplier" ON "ledger_entries" USING btree ("supplier_id","posted_on","serial");--> statement-breakpoint
 CREATE INDEX "ledger_by_link" ON "ledger_entries" USING btree ("link_id","posted_on","serial");--> statement-breakpoint
 CREATE INDEX "ledger_by_named_invoice" ON "ledger_entries" USING btree ("link_id","invoice_ref") WHERE "ledger_entries"."invoice_ref" is not null;--> statement-breakpoint
@@ -530,6 +536,7 @@ CREATE UNIQUE INDEX "ledger_reversed_once" ON "ledger_entries" USING btree ("rev
 CREATE INDEX "ledger_standings_open" ON "ledger_standings" USING btree ("link_id","due_date","remaining") WHERE "ledger_standings"."remaining" <> 0;--> statement-breakpoint
 CREATE INDEX "links_by_supplier" ON "links" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "links_by_name" ON "links" USING btree ("supplier_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "links_search" ON "links" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "invites_by_org" ON "invites" USING btree ("org_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "members_by_org" ON "members" USING btree ("org_id","created_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "orders_external_id" ON "orders" USING btree ("supplier_id","external_id") WHERE "orders"."external_id" is not null;--> statement-breakpoint
@@ -538,15 +545,18 @@ CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date
 CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number","status");--> statement-breakpoint
 CREATE INDEX "organizations_search" ON "organizations" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "posts_by_supplier" ON "posts" USING btree ("supplier_id","published_at","id");--> statement-breakpoint
+CREATE INDEX "posts_by_time" ON "posts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_id" ON "products" USING btree ("supplier_id","id");--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_category" ON "products" USING btree ("category_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "programs_by_supplier" ON "programs" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "registrations_by_program" ON "registrations" USING btree ("program_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "registrations_by_supplier" ON "registrations" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "registrations_by_status" ON "registrations" USING btree ("supplier_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "sell_in_by_receiver" ON "sell_in" USING btree ("receiver_id","supplier_id","delivered_on");--> statement-breakpoint
 CREATE INDEX "sell_in_by_product" ON "sell_in" USING btree ("product_id","delivered_on","receiver_id","qty");--> statement-breakpoint
-CREATE INDEX "sell_in_by_shelf" ON "sell_in" USING btree ("product_id","receiver_id","delivered_at","qty");--> statement-breakpoint
+CREATE INDEX "sell_in_by_shelf" ON "sell_in" USING btree ("product_id","receiver_id","delivered_at","delivered_on","qty");--> statement-breakpoint
 CREATE INDEX "asked_outlets_by_pair" ON "asked_outlets" USING btree ("outlet_id","supplier_id","asked_at");--> statement-breakpoint
 CREATE INDEX "count_requests_by_supplier" ON "count_requests" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stock_lines_history" ON "stock_lines" USING btree ("product_id","outlet_id","counted_on","counted_at","arrival","qty","report_id");--> statement-breakpoint
@@ -554,11 +564,14 @@ CREATE INDEX "stock_reports_by_supplier" ON "stock_reports" USING btree ("suppli
 CREATE INDEX "stock_reports_by_pair" ON "stock_reports" USING btree ("outlet_id","supplier_id","counted_at","arrival");--> statement-breakpoint
 CREATE INDEX "stock_reports_by_program" ON "stock_reports" USING btree ("program_id","outlet_id","counted_at","arrival") WHERE "stock_reports"."program_id" is not null;--> statement-breakpoint
 CREATE INDEX "stock_reports_waiting" ON "stock_reports" USING btree ("supplier_id","arrival") WHERE "stock_reports"."display_status" = 'unreviewed' and "stock_reports"."photo_urls" <> '{}';--> statement-breakpoint
+CREATE INDEX "stock_reports_by_verdict" ON "stock_reports" USING btree ("supplier_id","display_status","counted_at","arrival") WHERE "stock_reports"."photo_urls" <> '{}';--> statement-breakpoint
+CREATE INDEX "stock_reports_by_submission" ON "stock_reports" USING btree ("supplier_id","submitted_at");--> statement-breakpoint
 CREATE INDEX "stock_reports_by_photo" ON "stock_reports" USING gin ("photo_digests");--> statement-breakpoint
 CREATE INDEX "survey_responses_by_survey" ON "survey_responses" USING btree ("survey_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "survey_responses_by_supplier" ON "survey_responses" USING btree ("supplier_id","submitted_at","id");--> statement-breakpoint
 CREATE INDEX "surveys_by_supplier" ON "surveys" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_log" ON "webhook_deliveries" USING btree ("webhook_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "webhook_deliveries_undelivered" ON "webhook_deliveries" USING btree ("webhook_id","status","created_at","id") WHERE "webhook_deliveries"."status" <> 'delivered';--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_due" ON "webhook_deliveries" USING btree ("webhook_id","next_attempt_at","id") WHERE "webhook_deliveries"."next_attempt_at" is not null;--> statement-breakpoint
 CREATE INDEX "webhooks_by_supplier" ON "webhooks" USING btree ("supplier_id","created_at","id");

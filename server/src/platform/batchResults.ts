@@ -1,6 +1,7 @@
 import type { BatchResult } from '@sro/domain/batches';
-import { TransactionRollbackError } from 'drizzle-orm';
+import { sql, TransactionRollbackError } from 'drizzle-orm';
 import { inTransaction, type Context } from './context';
+import { locks } from './database/locks';
 import { Refusal } from './Refusal';
 
 export type ItemResult = BatchResult['results'][number];
@@ -16,9 +17,13 @@ export function tally(results: ItemResult[]): BatchResult {
   return { ...counts, results: results.map(({ outcome, id, error }) => ({ outcome, id, error })) };
 }
 
-/** A transaction that a dry run undoes. */
+/**
+ * A transaction that a dry run undoes. A supplier's batches take turns, so that two cannot both create one record, or
+ * lock the same ones in opposite orders.
+ */
 export async function inBatch(outer: Context, dryRun = false, work: (ctx: Context) => Promise<void>): Promise<void> {
   await inTransaction(outer, async (ctx) => {
+    await ctx.db.execute(sql`select pg_advisory_xact_lock(${locks.batches}, hashtext(${ctx.caller.orgId}))`);
     await work(ctx);
     if (dryRun) throw new TransactionRollbackError();
   }).catch((error: unknown) => {

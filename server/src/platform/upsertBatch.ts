@@ -1,9 +1,7 @@
 import { check } from '@sro/domain/validation';
-import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { failure, inBatch, type ItemResult } from './batchResults';
 import type { Context } from './context';
-import { locks } from './database/locks';
 import { accepted, invalidField } from './Refusal';
 
 export interface FieldChange {
@@ -74,8 +72,6 @@ export function upsertBatch<Item, Row extends { id: string }>(
     const valid = checked.flatMap((result) => (result.ok ? [result.value] : []));
     const results: UpsertResult[] = [];
     await inBatch(outer, dryRun, async (ctx) => {
-      // A supplier's batches take turns, so that two that bring the same new record do not both create it.
-      await ctx.db.execute(sql`select pg_advisory_xact_lock(${locks.batches}, hashtext(${ctx.caller.orgId}))`);
       const planned = await plan(ctx, valid, ({ id }) => !takenIds.has(id));
       const toWrite: Decision<Row>[] = [];
       for (const item of checked) {

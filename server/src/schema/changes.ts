@@ -1,7 +1,11 @@
 import type { ChangeAction, ChangeKind, Notice } from '@sro/domain/changes';
-import { sql } from 'drizzle-orm';
-import { bigint, boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql, type SQL } from 'drizzle-orm';
+import { bigint, boolean, index, jsonb, pgTable, text, uniqueIndex, uuid, type PgColumn } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
+
+/** Who the supplier is told made a change: an outlet as a business, and its own people and keys one by one. */
+export const actorIdOf = (t: Record<'byOrgId' | 'byUser' | 'supplierId', PgColumn>): SQL =>
+  sql`(case when ${t.byOrgId} <> ${t.supplierId} then ${t.byOrgId} else ${t.byUser} end)`;
 
 export const changes = pgTable(
   'changes',
@@ -25,9 +29,16 @@ export const changes = pgTable(
     index('changes_unnumbered')
       .on(t.id)
       .where(sql`${t.position} is null`),
-    index('changes_of_products')
-      .on(t.supplierId, t.position)
-      .where(sql`${t.kind} = 'product'`),
+    // Orders are most of the log, so `changes_by_supplier` finds them quickly enough.
+    index('changes_by_kind')
+      .on(t.supplierId, t.kind, t.position)
+      .where(sql`${t.position} is not null and ${t.kind} <> 'order'`),
+    index('changes_by_record')
+      .on(t.recordId)
+      .where(sql`${t.position} is not null`),
+    index('changes_by_actor')
+      .on(actorIdOf(t), t.position)
+      .where(sql`${t.position} is not null`),
     index('changes_by_supplier')
       .on(t.supplierId, t.position)
       .where(sql`${t.position} is not null`),

@@ -26,6 +26,7 @@ export const links = pgTable(
     unique('links_external_id').on(t.supplierId, t.externalId),
     index('links_by_supplier').on(t.supplierId, t.createdAt, t.id),
     index('links_by_name').on(t.supplierId, t.searchText, t.id),
+    index('links_search').using('gin', t.searchText.op('gin_trgm_ops')),
     check('links_status', isOneOf(t.status, linkStatuses)),
     check('links_claimed', sql`${t.status} <> 'active' or ${t.outletId} is not null`),
   ],

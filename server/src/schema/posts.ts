@@ -15,5 +15,9 @@ export const posts = pgTable(
     publishedAt: instant().notNull(),
     version: version(),
   },
-  (t) => [index('posts_by_supplier').on(t.supplierId, t.publishedAt, t.id)],
+  (t) => [
+    index('posts_by_supplier').on(t.supplierId, t.publishedAt, t.id),
+    // For an outlet's news, which mixes its suppliers'.
+    index('posts_by_time').on(t.publishedAt, t.id),
+  ],
 );

@@ -50,6 +50,8 @@ export const registrations = pgTable(
   (t) => [
     unique('registrations_once').on(t.outletId, t.programId),
     index('registrations_by_program').on(t.programId, t.createdAt, t.id),
+    index('registrations_by_supplier').on(t.supplierId, t.createdAt, t.id),
+    index('registrations_by_status').on(t.supplierId, t.status, t.createdAt, t.id),
     check('registrations_status', isOneOf(t.status, registrationStatuses)),
   ],
 );

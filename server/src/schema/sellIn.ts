@@ -21,7 +21,7 @@ export const sellIn = pgTable(
     primaryKey({ columns: [t.sourceId, t.productId] }),
     index('sell_in_by_receiver').on(t.receiverId, t.supplierId, t.deliveredOn),
     index('sell_in_by_product').on(t.productId, t.deliveredOn, t.receiverId, t.qty),
-    index('sell_in_by_shelf').on(t.productId, t.receiverId, t.deliveredAt, t.qty),
+    index('sell_in_by_shelf').on(t.productId, t.receiverId, t.deliveredAt, t.deliveredOn, t.qty),
   ],
 );
 

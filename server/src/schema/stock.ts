@@ -53,6 +53,10 @@ export const stockReports = pgTable(
     index('stock_reports_waiting')
       .on(t.supplierId, t.arrival)
       .where(sql`${t.displayStatus} = 'unreviewed' and ${t.photoUrls} <> '{}'`),
+    index('stock_reports_by_verdict')
+      .on(t.supplierId, t.displayStatus, t.countedAt, t.arrival)
+      .where(sql`${t.photoUrls} <> '{}'`),
+    index('stock_reports_by_submission').on(t.supplierId, t.submittedAt),
     index('stock_reports_by_photo').using('gin', t.photoDigests),
     check('stock_reports_status', isOneOf(t.displayStatus, displayStatuses)),
     check('stock_reports_display', sql`${t.programId} is null or ${t.photoUrls} <> '{}'`),

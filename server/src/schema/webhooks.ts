@@ -48,6 +48,9 @@ export const webhookDeliveries = pgTable(
   },
   (t) => [
     index('webhook_deliveries_log').on(t.webhookId, t.createdAt, t.id),
+    index('webhook_deliveries_undelivered')
+      .on(t.webhookId, t.status, t.createdAt, t.id)
+      .where(sql`${t.status} <> 'delivered'`),
     index('webhook_deliveries_due')
       .on(t.webhookId, t.nextAttemptAt, t.id)
       .where(sql`${t.nextAttemptAt} is not null`),

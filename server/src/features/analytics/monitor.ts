@@ -4,13 +4,14 @@ import type { StockSettings } from '@sro/domain/stock/schemas';
 import type { Monitor, MonitorFilter, MonitorQuery, MonitorRow, MonitorSort } from '@sro/domain/stock/statusSchemas';
 import { and, count, desc, eq, min, notInArray, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
 import { isWaiting, stockLevels, stockReports } from '../../schema/stock';
+import { matchesOutlet } from '../links/matchesOutlet';
 import { countFacts } from '../stock/countFacts';
 import { readSchedule } from '../stock/settings';
-import { matchesOutlet } from './matchesOutlet';
 import { pageOfOutlets } from './pageOfOutlets';
 
 /** One outlet, whatever the state of its link, or all the active ones that match. */
@@ -20,7 +21,7 @@ type Levels = Pick<MonitorRow, 'countedProducts' | 'outOfStock' | 'lowCover' | '
 const NO_LEVELS: Levels = { countedProducts: 0, outOfStock: 0, lowCover: 0, lowestCoverageDays: null };
 
 /** The SQL form of the domain's `coverLevel`, counted for each outlet. */
-async function readLevels({ db, caller }: Context, lowBelow: number, only?: string): Promise<Map<string, Levels>> {
+async function readLevels({ db, caller }: Context, lowBelow: number, only?: string[]): Promise<Map<string, Levels>> {
   const { supplierId, outletId, productId, qty, coverageDays } = stockLevels;
   const archived = db
     .select({ id: products.id })
@@ -35,16 +36,16 @@ async function readLevels({ db, caller }: Context, lowBelow: number, only?: stri
       lowestCoverageDays: min(coverageDays),
     })
     .from(stockLevels)
-    .where(and(eq(supplierId, caller.orgId), only ? eq(outletId, only) : undefined, notInArray(productId, archived)))
+    .where(and(eq(supplierId, caller.orgId), only && isAnyOf(outletId, only), notInArray(productId, archived)))
     .groupBy(outletId);
   return new Map(rows.map(({ outletId: id, ...levels }) => [id, levels]));
 }
 
-async function countWaiting({ db, caller }: Context): Promise<Map<string, number>> {
+async function countWaiting({ db, caller }: Context, only?: string[]): Promise<Map<string, number>> {
   const rows = await db
     .select({ outletId: stockReports.outletId, reports: count() })
     .from(stockReports)
-    .where(and(eq(stockReports.supplierId, caller.orgId), isWaiting))
+    .where(and(eq(stockReports.supplierId, caller.orgId), isWaiting, only && isAnyOf(stockReports.outletId, only)))
     .groupBy(stockReports.outletId);
   return new Map(rows.map(({ outletId, reports }) => [outletId, reports]));
 }
@@ -61,7 +62,9 @@ export async function readMonitorRows(
     .orderBy(desc(stockReports.countedAt), desc(stockReports.arrival))
     .limit(1)
     .as('last_report');
-  const isWanted = outletId ? eq(links.outletId, outletId) : and(eq(links.status, 'active'), matchesOutlet(q));
+  const isWanted = outletId
+    ? eq(links.outletId, outletId)
+    : and(eq(links.status, 'active'), await matchesOutlet(ctx, q));
   const outlets = ctx.db
     .select({
       linkId: links.id,
@@ -77,10 +80,12 @@ export async function readMonitorRows(
     .innerJoin(organizations, eq(organizations.id, links.outletId))
     .leftJoinLateral(lastReport, sql`true`)
     .where(and(eq(links.supplierId, ctx.caller.orgId), isWanted));
+  const found = outlets.execute();
+  const only = outletId || q ? (await found).map((row) => row.outletId) : undefined;
   const [rows, levels, waiting] = await Promise.all([
-    outlets,
-    readLevels(ctx, lowCoverDays(schedule), outletId),
-    countWaiting(ctx),
+    found,
+    readLevels(ctx, lowCoverDays(schedule), only),
+    countWaiting(ctx, only),
   ]);
   return rows.map((row) => ({
     waitingReviews: waiting.get(row.outletId) ?? 0,

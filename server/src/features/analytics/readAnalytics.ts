@@ -8,9 +8,9 @@ import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
 import { sellIn } from '../../schema/sellIn';
+import { matchesOutlet } from '../links/matchesOutlet';
 import { readSchedule } from '../stock/settings';
 import { readCoverage } from '../stockLevels/readCoverage';
-import { matchesOutlet } from './matchesOutlet';
 import { pageOfOutlets } from './pageOfOutlets';
 
 interface Sums {
@@ -60,7 +60,11 @@ export async function readAnalytics(ctx: Context, query: AnalyticsQuery): Promis
     .from(links)
     .innerJoin(organizations, eq(organizations.id, links.outletId))
     .where(
-      and(eq(links.supplierId, caller.orgId), outletId ? eq(links.outletId, outletId) : undefined, matchesOutlet(q)),
+      and(
+        eq(links.supplierId, caller.orgId),
+        outletId ? eq(links.outletId, outletId) : undefined,
+        await matchesOutlet(ctx, q),
+      ),
     );
   const shelves = linked.map((link) => ({ productId, ...link }));
   const receiverIds = linked.flatMap((link) => [link.outletId, link.linkId]);

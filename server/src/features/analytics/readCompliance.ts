@@ -5,16 +5,13 @@ import { found } from '../../platform/Refusal';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { programs, registrations } from '../../schema/programs';
+import { matchesOutlet } from '../links/matchesOutlet';
 import { displayRecord } from '../stock/displays';
-import { matchesOutlet } from './matchesOutlet';
 import { pageOfOutlets } from './pageOfOutlets';
 
 /** An outlet whose link has ended stays listed, as it may still be owed its reward. */
-export async function readCompliance(
-  { db, caller }: Context,
-  programId: string,
-  query: ComplianceQuery,
-): Promise<Compliance> {
+export async function readCompliance(ctx: Context, programId: string, query: ComplianceQuery): Promise<Compliance> {
+  const { db, caller } = ctx;
   const isOwn = and(eq(programs.id, programId), eq(programs.supplierId, caller.orgId), eq(programs.type, 'display'));
   found(await db.select({ id: programs.id }).from(programs).where(isOwn));
   const approved = await db
@@ -27,7 +24,13 @@ export async function readCompliance(
     .from(registrations)
     .innerJoin(organizations, eq(organizations.id, registrations.outletId))
     .leftJoin(links, and(eq(links.outletId, registrations.outletId), eq(links.supplierId, registrations.supplierId)))
-    .where(and(eq(registrations.programId, programId), eq(registrations.status, 'approved'), matchesOutlet(query.q)));
+    .where(
+      and(
+        eq(registrations.programId, programId),
+        eq(registrations.status, 'approved'),
+        await matchesOutlet(ctx, query.q),
+      ),
+    );
 
   const rows = approved.map(({ record, ...outlet }) => ({ ...outlet, ...record }));
   const counts: Record<DisplayState, number> = { compliant: 0, non_compliant: 0, waiting: 0, silent: 0 };

@@ -1,11 +1,11 @@
 import { auditedKinds, type AuditEntry, type AuditQuery } from '@sro/domain/audit/schemas';
 import type { Page } from '@sro/domain/fields';
-import { and, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
 import { users } from '../../schema/accounts';
 import { apiKeys } from '../../schema/apiKeys';
-import { changes } from '../../schema/changes';
+import { actorIdOf, changes } from '../../schema/changes';
 import { organizations } from '../../schema/organizations';
 import type { LoggedChange } from '../changes/followChanges';
 import { changeId } from '../feed/changeId';
@@ -37,7 +37,7 @@ export async function listAuditTrail(ctx: Context, query: AuditQuery): Promise<P
       isNotNull(changes.position),
       inArray(changes.kind, kind ? [kind] : auditedKinds),
       recordId ? eq(changes.recordId, recordId) : undefined,
-      byId ? or(eq(changes.byUser, byId), and(eq(changes.byOrgId, byId), ne(changes.byOrgId, supplierId))) : undefined,
+      byId ? eq(actorIdOf(changes), byId) : undefined,
     ),
     by: [changes.position],
     key: ({ change }) => [change.position ?? 0],

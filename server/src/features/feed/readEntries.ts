@@ -1,6 +1,6 @@
 import type { EventType } from '@sro/domain/feed/eventTypes';
 import type { FeedEntry } from '@sro/domain/feed/schemas';
-import { and, eq, gt, isNull, max, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, max, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { changes } from '../../schema/changes';
 import { numberChanges } from '../changes/followChanges';
@@ -36,6 +36,20 @@ interface Stretch {
   limit: number;
 }
 
+function isOfTypes(supplierId: string, { after, types, limit }: Stretch): SQL {
+  // Given `in`, the planner expects few rows to pass, and sorts the whole rest of the log for every page.
+  const isWanted = sql`array_position(${sql.param(types)}::text[], kind || '.' || action) is not null`;
+  const kinds = [...new Set(types.map((type) => type.split('.')[0]))];
+  if (kinds.includes('order')) return isWanted;
+  // The other kinds may lie far apart among the orders, so each is followed in its own index.
+  return sql`${changes.position} = any(array(
+    select next.position from unnest(${sql.param(kinds)}::text[]) as wanted, lateral (
+      select position from changes
+      where supplier_id = ${supplierId} and kind = wanted and kind <> 'order' and position > ${after} and ${isWanted}
+      order by position limit ${limit}
+    ) next order by 1 limit ${limit}))`;
+}
+
 /** The supplier's next changes of these types, and the position to go on from, which passes over all other types. */
 export async function readEntries(
   ctx: Context,
@@ -49,8 +63,7 @@ export async function readEntries(
       and(
         eq(changes.supplierId, ctx.caller.orgId),
         gt(changes.position, after),
-        // Given `in`, the planner expects few rows to pass, and sorts the whole rest of the log for every page.
-        sql`array_position(${sql.param(types)}::text[], ${changes.kind} || '.' || ${changes.action}) is not null`,
+        isOfTypes(ctx.caller.orgId, { after, types, limit }),
       ),
     )
     .orderBy(changes.position)

@@ -1,6 +1,6 @@
 import type { Page } from '@sro/domain/fields';
 import { channelOf, type Issue, type IssueCounts, type IssueQuery } from '@sro/domain/issues/schemas';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
@@ -12,6 +12,8 @@ import { orders } from '../../schema/orders';
 import { organizations } from '../../schema/organizations';
 
 const PREVIEW_LENGTH = 120;
+/** Keeps the badge quick for someone who leaves most threads to colleagues. */
+const LATEST_THREADS = 500;
 
 const suppliers = alias(organizations, 'suppliers');
 const outlets = alias(organizations, 'outlets');
@@ -78,7 +80,13 @@ export async function countIssues({ db, caller }: Context): Promise<IssueCounts>
 }
 
 export async function countUnread({ db, caller }: Context): Promise<number> {
-  const total = sql`coalesce(sum(${unreadCount(caller)}), 0)`.mapWith(Number);
-  const select = db.select({ total }).from(issues).leftJoin(readMarkers, isMarkerOf(caller));
-  return found(await select.where(isOwnIssue(caller))).total;
+  const latest = db
+    .select({ unread: unreadCount(caller).as('unread') })
+    .from(issues)
+    .leftJoin(readMarkers, isMarkerOf(caller))
+    .where(isOwnIssue(caller))
+    .orderBy(desc(issues.activeAt))
+    .limit(LATEST_THREADS)
+    .as('latest');
+  return found(await db.select({ total: sql`coalesce(sum(${latest.unread}), 0)`.mapWith(Number) }).from(latest)).total;
 }

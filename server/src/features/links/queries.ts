@@ -2,7 +2,7 @@ import { grants } from '@sro/domain/apiKeys/scopes';
 import type { Page } from '@sro/domain/fields';
 import type { Link, LinkQuery } from '@sro/domain/links/schemas';
 import { isAdmin } from '@sro/domain/members/schemas';
-import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
 import { hasWords } from '../../platform/database/hasWords';
@@ -10,6 +10,7 @@ import { paginate } from '../../platform/database/paginate';
 import { found, invalidField } from '../../platform/Refusal';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
+import { matchesLink } from './matchesOutlet';
 
 export type LinkRow = typeof links.$inferSelect;
 
@@ -71,14 +72,14 @@ export async function readLink(ctx: Context, id: string): Promise<Link> {
 }
 
 /** An outlet cannot filter by what its supplier keeps about it, as the results would give that away. */
-export function listLinks(ctx: Context, query: LinkQuery): Promise<Page<Link>> {
+export async function listLinks(ctx: Context, query: LinkQuery): Promise<Page<Link>> {
   const { status, externalId, q } = query;
   const isSupplier = ctx.caller.side === 'supplier';
   if (externalId && !isSupplier) throw invalidField('/externalId', { rule: 'not-allowed' });
   const where = and(
     status && eq(links.status, status),
     externalId ? eq(links.externalId, externalId) : undefined,
-    isSupplier ? or(hasWords(links.searchText, q), hasWords(outlet.searchText, q)) : hasWords(supplier.searchText, q),
+    isSupplier ? await matchesLink(ctx, q, outlet.searchText) : hasWords(supplier.searchText, q),
   );
   return pageOfLinks(ctx, query, where);
 }

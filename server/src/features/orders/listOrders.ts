@@ -5,6 +5,7 @@ import { and, eq, gte, inArray, lte, or, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { asJson } from '../../platform/database/asJson';
 import { hasPatterns, wordPatterns } from '../../platform/database/hasWords';
+import { ifFew } from '../../platform/database/ifFew';
 import { pagedStatement } from '../../platform/database/paginate';
 import type { Marks } from '../../platform/database/statement';
 import { invalidField } from '../../platform/Refusal';
@@ -23,25 +24,18 @@ type Filters = Omit<OrderQuery, 'limit' | 'cursor' | 'q'> & {
   number: number | undefined;
 };
 
-const FEW_PARTIES = 50;
-
 /** A supplier's numbers rise with time, and so with the date. An outlet's orders carry several suppliers' numbers. */
 function sortFields(isSupplier: boolean, isDated: boolean): ('createdAt' | 'orderDate' | 'number' | 'id')[] {
   if (!isSupplier) return ['createdAt', 'number', 'id'];
   return isDated ? ['orderDate', 'number'] : ['number'];
 }
 
-/** Told who matches, the planner knows whether to go by their orders or down the list. */
 async function fewParties({ db }: Context, isSupplier: boolean, words: string[]): Promise<string | undefined> {
   if (words.length === 0) return undefined;
   const { id, kind, searchText } = organizations;
   const isMatch = and(hasPatterns(searchText, words), isSupplier ? undefined : eq(kind, 'supplier'));
-  const rows = await db
-    .select({ id })
-    .from(organizations)
-    .where(isMatch)
-    .limit(FEW_PARTIES + 1);
-  return rows.length > FEW_PARTIES ? undefined : `{${rows.map((row) => row.id).join()}}`;
+  const rows = await ifFew(db.select({ id }).from(organizations).where(isMatch));
+  return rows && `{${rows.map((row) => row.id).join()}}`;
 }
 
 const readPage = pagedStatement('orders', (db, { isSupplier, ...filters }: Marks<Filters>) => ({

@@ -6,7 +6,7 @@ import { sellIn } from '../../schema/sellIn';
 /** For a select that joins a registration with its program. Outside deliveries count, and those before the registration. */
 export const progressQty = sql`(
   select coalesce(sum(${sellIn.qty}), 0) from ${sellIn}
-  where ${sellIn.supplierId} = ${programs.supplierId} and ${sellIn.receiverId} in (${registrations.outletId}, (
+  where ${sellIn.receiverId} in (${registrations.outletId}, (
       select l.id from links l where l.outlet_id = ${registrations.outletId} and l.supplier_id = ${programs.supplierId}
     ))
     and ${sellIn.deliveredOn} between ${programs.start} and ${programs.end}

@@ -13,7 +13,7 @@ const DAYS_BACK = 365;
 export async function readCountSheet(ctx: Context, supplierId: string): Promise<CountSheet> {
   const pair = await readPair(ctx, { supplierId });
   const counted = await readPairCoverage(ctx.db, pair);
-  const isRecent = gte(sellIn.deliveredAt, later(ctx.now, { days: -DAYS_BACK }));
+  const isRecent = gte(sellIn.deliveredOn, later(ctx.now, { days: -DAYS_BACK }).slice(0, 10));
   const delivered = await ctx.db
     .selectDistinct({ id: sellIn.productId })
     .from(sellIn)

@@ -8,6 +8,7 @@ import { packageRoot } from '../packageRoot';
 import { repeat } from '../repeat';
 import { drizzleOn } from './drizzleOn';
 import { locks } from './locks';
+import { upkeep } from './upkeep';
 
 /** The database, or a transaction on it. */
 export type Db = PgDatabase<NodePgQueryResultHKT>;
@@ -32,15 +33,6 @@ async function migrateOnce(pool: Pool): Promise<void> {
   }
 }
 
-/** The embedded database has no background workers, so its log and dead rows would grow without end. */
-async function upkeep(pool: Pool): Promise<void> {
-  const { rows } = await pool.query<{ name: string }>(
-    "select tablename as name from pg_tables where schemaname = 'public'",
-  );
-  for (const { name } of rows) await pool.query(`vacuum analyze ${pg.escapeIdentifier(name)}`);
-  await pool.query('checkpoint');
-}
-
 /** Opens PostgreSQL, or else the embedded database, and brings its tables up to date. */
 export async function openDatabase(
   config: Config,
@@ -48,9 +40,12 @@ export async function openDatabase(
   options = { migrate: true },
 ): Promise<Database> {
   const embedded = config.DATABASE_URL ? null : await (await import('./openEmbedded')).openEmbedded(config.DATA_DIR);
-  const pool = new pg.Pool(
-    embedded?.config ?? { connectionString: config.DATABASE_URL, connectionTimeoutMillis: 10_000 },
-  );
+  const pool = new pg.Pool({
+    ...(embedded?.config ?? { connectionString: config.DATABASE_URL, connectionTimeoutMillis: 10_000 }),
+    // Compiling a query takes a tenth of a second or more, which none of these is long enough to win back.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this, though its types omit that
+    onConnect: (client) => client.query('set jit = off'),
+  });
   // A connection that breaks, idle or in use, must not end the process. Its query fails, and the pool replaces it.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
   const chores = embedded && repeat(UPKEEP_MS, () => upkeep(pool), onError);

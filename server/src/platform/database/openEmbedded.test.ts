@@ -1,9 +1,9 @@
-import { fsyncSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { fsyncSync } from 'node:fs';
 import pg from 'pg';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { scratchFolder } from '../../../test/scratch';
 import { openEmbedded } from './openEmbedded';
+import { upkeep } from './upkeep';
 
 vi.mock('node:fs', async (original) => {
   const fs = await original();
@@ -19,8 +19,7 @@ async function withPool(folder, work) {
 }
 
 test('the embedded database syncs each commit, keeps its rows and admits one user', { timeout: 180_000 }, async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'sro-embedded-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const folder = scratchFolder();
 
   await withPool(folder, async (pool) => {
     await pool.query('create table notes (n integer)');
@@ -31,3 +30,16 @@ test('the embedded database syncs each commit, keeps its rows and admits one use
   });
   await withPool(folder, async (pool) => expect((await pool.query('select * from notes')).rows).toHaveLength(20));
 });
+
+test('upkeep vacuums a table only once enough of it has changed', { timeout: 180_000 }, () =>
+  withPool(scratchFolder(), async (pool) => {
+    async function vacuumsAfter(statement) {
+      await pool.query(statement);
+      await upkeep(pool);
+      return (await pool.query('select vacuum_count::int from pg_stat_user_tables')).rows[0].vacuum_count;
+    }
+    expect(await vacuumsAfter('create table notes as select generate_series(1, 5000) as n')).toBe(1);
+    expect(await vacuumsAfter('update notes set n = 0 where n <= 100')).toBe(1);
+    expect(await vacuumsAfter('update notes set n = 0 where n <= 1000')).toBe(2);
+  }),
+);
