@@ -55,7 +55,7 @@ test('the desk exports the filtered orders, and prints papers in which names sta
     NAME,
     'case',
     '7',
-    `${order.number}: 3 · ${second.number}: 4`,
+    `${order.number}:\u00a03 · ${second.number}:\u00a04`,
     '☐',
   ]);
   await print(desk, 'Delivery notes');

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { OrderQuery } from '../orders/schemas';
+import { OrderFilter } from '../orders/schemas';
 
 export const exportFormats = ['xlsx', 'csv'] as const;
 export type ExportFormat = (typeof exportFormats)[number];
@@ -9,7 +9,7 @@ export const mediaTypes: Record<ExportFormat, string> = {
   csv: 'text/csv',
 };
 
-export const OrderExportQuery = OrderQuery.omit({ limit: true, cursor: true }).extend({
+export const OrderExportQuery = OrderFilter.extend({
   format: z.enum(exportFormats).default('csv'),
 });
 export type OrderExportQuery = z.infer<typeof OrderExportQuery>;

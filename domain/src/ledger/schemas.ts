@@ -107,5 +107,9 @@ export const Balance = z.object({
 });
 export type Balance = z.infer<typeof Balance>;
 
-export const BalanceQuery = PageQuery.extend({ outletId: id.optional(), q: shortText.optional() });
+export const BalanceQuery = PageQuery.extend({
+  outletId: id.optional(),
+  q: shortText.optional(),
+  overdue: z.stringbool().optional().describe('`true` keeps the links that have something overdue.'),
+});
 export type BalanceQuery = z.infer<typeof BalanceQuery>;

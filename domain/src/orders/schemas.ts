@@ -121,11 +121,13 @@ export const CallOff = z.strictObject({ reason: longText.min(1) });
 export type CallOff = z.infer<typeof CallOff>;
 
 export const OrderPatch = z.strictObject({
-/** Only an admin may correct it. */
-deliveredAt: time.optional(), externalId: name.nullish() });
+  /** Only an admin may correct it. */
+  deliveredAt: time.optional(),
+  externalId: name.nullish(),
+});
 export type OrderPatch = z.infer<typeof OrderPatch>;
 
-export const OrderQuery = PageQuery.extend({
+export const OrderFilter = z.object({
   supplierId: id.optional(),
   outletId: id.optional(),
   externalId: name.optional(),
@@ -140,7 +142,21 @@ export const OrderQuery = PageQuery.extend({
   /** An order's number, or words of the other side's name. */
   q: shortText.optional(),
 });
+export type OrderFilter = z.infer<typeof OrderFilter>;
+
+export const OrderQuery = PageQuery.extend({
+  ...OrderFilter.shape,
+  sort: z
+    .enum(['newest', 'outlet'])
+    .optional()
+    .describe(
+      '`outlet` is for a supplier, with a `status` that names only open ones. Each outlet’s oldest comes first.',
+    ),
+});
 export type OrderQuery = z.infer<typeof OrderQuery>;
+
+export const OrderCountsQuery = OrderFilter.omit({ status: true, externalId: true });
+export type OrderCountsQuery = z.infer<typeof OrderCountsQuery>;
 
 /** The caller's open orders by status, and those placed today in their supplier's zone. */
 export const OrderCounts = z.object({

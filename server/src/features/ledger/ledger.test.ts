@@ -44,10 +44,13 @@ test.each([[invoices], [invoices.toReversed()]])('debt is the same in whichever 
 
 test("an invoice is overdue from the midnight after its due date, in the supplier's zone", async () => {
   server.setTime('2026-11-21T02:59:59Z');
-  const { post, debt } = await books({ timeZone: 'America/Sao_Paulo' });
+  const { supplier, post, debt } = await books({ timeZone: 'America/Sao_Paulo' });
+  const debtors = async () => (await supplier.ok('GET /ledger/balances?overdue=true')).items;
   expect(await post('invoice', '80', 'A', { dueDate: '2026-11-20' })).toMatchObject({ postedOn: '2026-11-20' });
   expect((await debt()).overdue).toBe('0.00');
+  expect(await debtors()).toEqual([]);
   server.setTime('2026-11-21T03:00:00Z');
+  expect(await debtors()).toMatchObject([{ overdue: '80.00' }]);
   expect(await debt()).toMatchObject({ overdue: '80.00', items: [{ dueDate: '2026-11-20' }] });
 });
 

@@ -1,12 +1,14 @@
 import { dateIn, earliestToday } from '@sro/domain/dates';
-import type { OrderCounts } from '@sro/domain/orders/schemas';
-import { openStatuses } from '@sro/domain/orders/statuses';
-import { and, count, eq, gte, inArray } from 'drizzle-orm';
+import type { OrderCounts, OrderCountsQuery } from '@sro/domain/orders/schemas';
+import { openStatuses, type OrderStatus } from '@sro/domain/orders/statuses';
+import { and, count, eq, gte, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { statement, type Marks } from '../../platform/database/statement';
 import { orders } from '../../schema/orders';
 import { organizations } from '../../schema/organizations';
 import { madeAbout } from './madeAbout';
-import { ownOrders } from './readOrders';
+import { matching, readFilters, type Filters } from './orderFilters';
+import { ownOrders, selectOrders } from './readOrders';
 
 async function countToday({ db, caller, now }: Context): Promise<number> {
   const days = await db
@@ -20,17 +22,20 @@ async function countToday({ db, caller, now }: Context): Promise<number> {
     .reduce((sum, day) => sum + day.orders, 0);
 }
 
-export async function countOrders(ctx: Context): Promise<OrderCounts> {
-  const open = await ctx.db
-    .select({ status: orders.status, orders: count() })
-    .from(orders)
-    .where(and(ownOrders(ctx.caller), inArray(orders.status, openStatuses)))
-    .groupBy(orders.status);
+const countByStatus = statement('order_counts', (db, filters: Marks<Filters>) => ({
+  query: selectOrders(db, sql<[OrderStatus, number]>`json_build_array(${orders.status}, ${count()})`)
+    .where(matching(filters))
+    .groupBy(orders.status),
+  planEachTime: true,
+}));
+
+export async function countOrders(ctx: Context, query: OrderCountsQuery): Promise<OrderCounts> {
+  const open = await countByStatus(ctx.db, await readFilters(ctx, { ...query, status: [...openStatuses] }));
   return {
     today: await countToday(ctx),
     submitted: 0,
     confirmed: 0,
     shipping: 0,
-    ...Object.fromEntries(open.map((row) => [row.status, row.orders])),
+    ...Object.fromEntries(open.map(({ row }) => row)),
   };
 }

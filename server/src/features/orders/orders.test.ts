@@ -153,9 +153,32 @@ test("lists page, filter and count by the supplier's day", async () => {
     expect(await numbers('q=TEST&from=2030-04-01')).toHaveLength(4);
     expect(await numbers('q=%25')).toEqual([]);
     expect(await who.ok('GET /orders/counts')).toEqual({ today: 4, submitted: 4, confirmed: 1, shipping: 0 });
+    expect(await who.ok('GET /orders/counts?to=2030-03-31')).toMatchObject({ submitted: 0, confirmed: 1 });
+    expect(await who.ok('GET /orders/counts?q=1004')).toMatchObject({ submitted: 1, confirmed: 0 });
   }
   for (const cursor of ['nonsense', Buffer.from('["x"]').toString('base64url')]) {
     expect((await supplier.call(`GET /orders?cursor=${cursor}`)).body.errors[0].rule).toBe('cursor');
+  }
+});
+
+test('a supplier pages through its open orders by outlet', async () => {
+  const { supplier, outlet, order, place } = await trade();
+  const other = await newOutlet(server, { name: 'a first shop' });
+  await link(supplier, other);
+  for (let round = 0; round < 2; round++) {
+    await place();
+    await other.ok('POST /orders', order());
+  }
+  const first = await supplier.ok('GET /orders?sort=outlet&status=submitted&limit=3');
+  const rest = await supplier.ok(`GET /orders?sort=outlet&status=submitted&cursor=${first.nextCursor}`);
+  expect([...first.items, ...rest.items].map(({ number }) => number)).toEqual(['1002', '1004', '1001', '1003']);
+
+  for (const [who, query] of [
+    [supplier, ''],
+    [supplier, '&status=delivered'],
+    [outlet, '&status=submitted'],
+  ]) {
+    expect((await who.call(`GET /orders?sort=outlet${query}`)).body.errors).toMatchObject([{ pointer: '/sort' }]);
   }
 });
 

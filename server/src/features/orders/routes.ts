@@ -5,6 +5,7 @@ import {
   NewOrder,
   Order,
   OrderCounts,
+  OrderCountsQuery,
   OrderPatch,
   OrderQuery,
   OrderSummary,
@@ -32,7 +33,7 @@ export const orderRoutes: Route[] = [
   route({
     method: 'GET',
     url: '/orders',
-    summary: 'List your orders, newest first',
+    summary: 'List your orders, newest first, or a supplier’s open ones by outlet',
     access: member({ area: 'orders' }),
     query: OrderQuery,
     response: pageOf(OrderSummary),
@@ -41,10 +42,11 @@ export const orderRoutes: Route[] = [
   route({
     method: 'GET',
     url: '/orders/counts',
-    summary: "Count your open orders by status, and today's",
+    summary: "Count the open orders that the filters match by status, and all of today's",
     access: member({ area: 'orders' }),
+    query: OrderCountsQuery,
     response: OrderCounts,
-    handle: countOrders,
+    handle: (ctx, { query }) => countOrders(ctx, query),
   }),
   route({
     method: 'GET',
