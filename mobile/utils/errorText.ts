@@ -1,6 +1,7 @@
 import { i18n } from '@/constants/translations/i18n';
 import { isNetworkError, isProblem } from '@/services/api/ApiError';
 import { fieldErrorText } from './fieldErrorText';
+import { shownParams } from './shownParams';
 
 /** Any failure, in words for the person who met it. */
 export function errorText(error: unknown): string {
@@ -9,5 +10,5 @@ export function errorText(error: unknown): string {
   const [first] = error.errors ?? [];
   if (error.code === 'invalid' && first) return fieldErrorText(first);
   // A newer server may give a code that this app does not know.
-  return i18n.t(`errors.${error.code}`, { defaultValue: error.title, replace: error.params });
+  return i18n.t(`errors.${error.code}`, { defaultValue: error.title, replace: shownParams(error.params) });
 }

@@ -1,14 +1,14 @@
 import { currencyDecimals, formatAmount } from '@sro/domain/money';
 import { parseISO } from 'date-fns/parseISO';
 import { getLocales } from 'expo-localization';
-import { i18n } from '@/constants/translations/i18n';
+import i18next from 'i18next';
 
 // Making a formatter is slow on Hermes, and lists format on every row.
 function perKey<Formatter>(make: (language: string, key: string) => Formatter): (key?: string) => Formatter {
   const made = new Map<string, Formatter>();
   return (key = '') => {
-    const id = `${i18n.language} ${key}`;
-    const formatter = made.get(id) ?? make(i18n.language, key);
+    const id = `${i18next.language} ${key}`;
+    const formatter = made.get(id) ?? make(i18next.language, key);
     made.set(id, formatter);
     return formatter;
   };
@@ -20,16 +20,24 @@ export function withRegion(language: string): string {
   return region && /^[A-Z]{2}$/.test(region) ? `${language}-${region}` : language;
 }
 
+/** Spanish has a decimal point in Mexico and a comma in Spain. English needs no region, which would only turn $ into US$. */
+function numberLocale(language: string): string {
+  return language === 'en' ? language : withRegion(language);
+}
+
 const moneyFormat = perKey((language, currency) => {
   const digits = currencyDecimals(currency);
-  return new Intl.NumberFormat(language, {
+  return new Intl.NumberFormat(numberLocale(language), {
     style: 'currency',
     currency,
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
   });
 });
-const numberFormat = perKey((language) => new Intl.NumberFormat(language));
+const numberFormat = perKey((language) => new Intl.NumberFormat(numberLocale(language)));
+const decimalFormat = perKey(
+  (language, digits) => new Intl.NumberFormat(numberLocale(language), { minimumFractionDigits: Number(digits) }),
+);
 const dateFormat = perKey(
   (language) => new Intl.DateTimeFormat(withRegion(language), { day: 'numeric', month: 'short', year: 'numeric' }),
 );
@@ -58,6 +66,13 @@ export function formatMoney(amount: string | bigint, currency: string): string {
   const text = typeof amount === 'bigint' ? formatAmount(amount, currency) : amount;
   const value = Number(text);
   return Math.abs(value) < EXACT_BELOW ? moneyFormat(currency).format(value) : `${currency} ${text}`;
+}
+
+/** An amount as the API writes it, where its currency is not known. */
+export function formatDecimal(amount: string): string {
+  const [, fraction = ''] = amount.split('.');
+  const value = Number(amount);
+  return Math.abs(value) < EXACT_BELOW ? decimalFormat(String(fraction.length)).format(value) : amount;
 }
 
 export function formatNumber(value: number): string {

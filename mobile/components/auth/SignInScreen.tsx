@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
@@ -19,6 +20,7 @@ export function SignInScreen(): ReactElement {
       <SignInForm />
       <Divider />
       <Button variant="outlined" label={t('auth.toSignUp')} onPress={() => router.push('/sign-up')} />
+      <LanguageChoice variant="button" />
       {canChooseServer && <ServerSetting />}
     </AuthPage>
   );

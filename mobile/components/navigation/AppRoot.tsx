@@ -12,20 +12,24 @@ import { Notifier } from '@/components/notifications/Notifier';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { paperTheme } from '@/constants/paperTheme';
 import { i18n } from '@/constants/translations/i18n';
+import { useStoredLanguage } from '@/hooks/useStoredLanguage';
 import { StoreProvider } from '@/store/StoreProvider';
 import { LinkKeeper } from './LinkKeeper';
+import { PageLanguage } from './PageLanguage';
 import { RootStack } from './RootStack';
 
 void preventAutoHideAsync();
 
 export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font });
+  const hasLanguage = useStoredLanguage();
   return (
     <I18nextProvider i18n={i18n}>
       <StoreProvider>
         <StatusBar style="light" />
+        <PageLanguage />
         <PaperProvider theme={paperTheme}>
-          {(fontsLoaded || fontError) && (
+          {(fontsLoaded || fontError) && hasLanguage && (
             <>
               <RootStack />
               <LinkKeeper />

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { sections } from '@/constants/sections';
 import { useSession } from '@/hooks/useSession';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { LanguageChoice } from './LanguageChoice';
 import { NotificationSwitches } from './NotificationSwitches';
 import { PasswordDialog } from './PasswordDialog';
 import { ProfileDialog } from './ProfileDialog';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement | null {
           />
           <Row icon="at-outline" title={t('settings.identifier')} subtitle={user.identifier} />
           <Row icon="lock-closed-outline" title={t('settings.password.title')} onPress={() => setDialog('password')} />
+          <LanguageChoice variant="row" />
         </Card>
       </Group>
       <Group title={t('settings.business')}>

@@ -31,7 +31,11 @@ export function AskDialog({ outlets, onSent, onClose }: Props): ReactElement {
   return (
     <Dialog
       visible
-      title={t('monitor.ask.title', { count: outlets.length, name: outlets[0]?.name })}
+      title={
+        outlets.length === 1
+          ? t('monitor.ask.titleFor', { name: outlets[0]?.name })
+          : t('monitor.ask.title', { count: outlets.length })
+      }
       message={t('monitor.ask.hint')}
       confirmLabel={t('monitor.ask.send')}
       busy={busy}

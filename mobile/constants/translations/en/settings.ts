@@ -3,6 +3,7 @@ export const settings = {
   profile: 'Profile',
   name: 'Your name',
   identifier: 'You sign in with',
+  language: { title: 'Language', current: 'Language: {{name}}' },
   password: {
     title: 'Change password',
     message: 'This signs you out on your other devices.',

@@ -1,0 +1,4 @@
+/** Only a web page has a language to declare. */
+export function PageLanguage(): null {
+  return null;
+}

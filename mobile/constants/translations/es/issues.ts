@@ -1,0 +1,47 @@
+import type { Spanish } from '../languages';
+
+export const issues: Spanish['issues'] = {
+  title: 'Caso',
+  status: { open: 'Abierto', closed: 'Cerrado' },
+  statusFilter: 'Estado',
+  empty: 'Aún no hay casos',
+  emptyHint: {
+    outlet: 'Abre un caso para preguntar algo a un proveedor o avisar de un problema.',
+    supplier: 'Aquí aparecen las preguntas y los problemas de tus tiendas. También puedes abrir un caso.',
+  },
+  open: 'Abrir un caso',
+  unread_one: '{{count}} sin leer',
+  unread_many: '{{count}} sin leer',
+  unread_other: '{{count}} sin leer',
+  new: {
+    title: 'Nuevo caso',
+    about: 'Nuevo caso sobre el pedido {{number}}',
+    subject: 'Asunto',
+    subjectExample: 'Dos cajas llegaron dañadas',
+    supplier: 'Proveedor',
+    outlet: 'Tienda',
+    order: 'Pedido (opcional)',
+    noOrder: 'Sin pedido',
+    save: 'Abrir caso',
+    unlinked: {
+      outlet: 'Primero vincula un proveedor, en Menú y Proveedores.',
+      supplier: 'Primero vincula una tienda, en Menú y Tiendas.',
+    },
+  },
+  close: {
+    action: 'Cerrar caso',
+    title: '¿Cerrar este caso?',
+    message: 'Ambas partes podrán leerlo, pero nadie podrá volver a escribir en él.',
+  },
+  closedOn: 'Este caso se cerró el {{date}}. Abre otro para seguir escribiendo.',
+  unlinked: 'El vínculo terminó, así que no se pueden enviar más mensajes.',
+  reconnecting: 'Reconectando… Lo que envíes saldrá cuando vuelva la conexión.',
+  noMessages: 'Aún no hay mensajes',
+  earlier: 'Mensajes anteriores',
+  message: 'Mensaje',
+  photo: 'Foto',
+  addPhoto: 'Agregar una foto',
+  send: 'Enviar',
+  waiting: 'Por enviar',
+  notSent: 'No se envió. {{reason}}',
+};

@@ -1,0 +1,45 @@
+import type { Spanish } from '../languages';
+
+export const staff: Spanish['staff'] = {
+  empty: 'Aún no hay nadie',
+  adminsOnly: 'Un administrador o propietario puede invitar personas y cambiar roles.',
+  you: 'Tú',
+  joined: 'Se unió',
+  manage: 'Administrar',
+  manageMember: 'Administrar a {{name}}',
+  role: 'Rol',
+  roles: { owner: 'Propietario', admin: 'Administrador', staff: 'Personal' },
+  roleHints: {
+    owner: 'Un administrador que también gestiona a otros propietarios',
+    admin: 'También vincula tiendas e invita al personal',
+    staff: 'Atiende pedidos y edita productos',
+  },
+  invitations: 'Invitaciones',
+  moreInvitations: 'Ver más',
+  invite: {
+    title: 'Invitar a alguien',
+    identifier: 'Correo o teléfono',
+    identifierHint: 'Lo usará para iniciar sesión.',
+    create: 'Crear invitación',
+    ready: 'Invitación lista',
+    send: 'Envía este enlace a {{identifier}}. Sirve una vez, hasta el {{date}}.',
+    link: 'Enlace de invitación',
+    shownOnce: 'El enlace solo se muestra ahora. Si se pierde, crea otra invitación.',
+    message: 'Únete a {{business}} en Supplier Retail Ordering: {{link}}',
+    open: '{{role}} · hasta el {{date}}',
+    expired: '{{role}} · venció el {{date}}',
+  },
+  withdraw: {
+    action: 'Retirar la invitación de {{identifier}}',
+    title: '¿Retirar esta invitación?',
+    message: 'El enlace creado para {{identifier}} dejará de funcionar.',
+    confirm: 'Retirar',
+    done: 'Invitación retirada',
+  },
+  remove: {
+    action: 'Quitar del negocio',
+    title: '¿Quitar a {{name}}?',
+    message: 'Pierde el acceso de inmediato. Su nombre queda en los pedidos que atendió.',
+    done: 'Se quitó a {{name}}',
+  },
+};

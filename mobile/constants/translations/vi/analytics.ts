@@ -1,0 +1,42 @@
+import type { Vietnamese } from '../languages';
+
+export const analytics: Vietnamese['analytics'] = {
+  product: 'Sản phẩm',
+  chosenProduct: 'Sản phẩm: {{name}}',
+  noProducts: 'Chưa có sản phẩm',
+  noProductsHint: 'Mỗi lần phân tích một sản phẩm.',
+  toProducts: 'Mở sản phẩm',
+  range: 'Khoảng ngày',
+  lastDays: '{{days}} ngày',
+  span: '{{from}} – {{to}}',
+  export: 'Xuất phân tích',
+  exportHint: 'Mỗi cửa hàng một dòng, theo sản phẩm và khoảng ngày này.',
+  outlets_other: '{{count}} cửa hàng',
+  empty: 'Chưa liên kết cửa hàng nào',
+  emptyHint: 'Số liệu lấy từ hàng bạn giao và các lần kiểm kho của cửa hàng.',
+  sortBy: 'Sắp xếp theo {{name}}',
+  columns: {
+    outletName: 'Cửa hàng',
+    ordersPer30Days: 'Đơn / 30 ngày',
+    unitsPer30Days: 'SL / 30 ngày',
+    sellIn: 'Bán vào',
+    latestStock: 'Tồn kho',
+    consumption: 'Tiêu thụ',
+    coverageDays: 'Số ngày tồn',
+  },
+  turnover: 'Tốc độ quay vòng',
+  chart: {
+    measure: 'Chỉ số',
+    measures: { unitsPer30Days: 'Số lượng', ordersPer30Days: 'Số đơn' },
+    axis: {
+      unitsPer30Days: 'Số lượng mỗi 30 ngày',
+      ordersPer30Days: 'Số đơn mỗi 30 ngày',
+      sellIn: 'Số lượng mỗi tuần, mọi sản phẩm',
+    },
+    rate: '{{value}} mỗi 30 ngày',
+    units: 'Đã giao {{value}}',
+    delivered: '{{period}} · đã giao {{total}}',
+    day: 'Ngày',
+    period: 'Đầu kỳ',
+  },
+};

@@ -1,0 +1,45 @@
+import type { Vietnamese } from '../languages';
+
+export const issues: Vietnamese['issues'] = {
+  title: 'Trao đổi',
+  status: { open: 'Đang mở', closed: 'Đã đóng' },
+  statusFilter: 'Trạng thái',
+  empty: 'Chưa có trao đổi',
+  emptyHint: {
+    outlet: 'Mở một trao đổi để hỏi nhà cung cấp hoặc báo sự cố.',
+    supplier: 'Câu hỏi và sự cố từ cửa hàng hiện ở đây. Bạn cũng có thể mở trao đổi.',
+  },
+  open: 'Mở trao đổi',
+  unread_other: '{{count}} chưa đọc',
+  new: {
+    title: 'Trao đổi mới',
+    about: 'Trao đổi mới về đơn {{number}}',
+    subject: 'Chủ đề',
+    subjectExample: 'Hai thùng bị hỏng khi giao',
+    supplier: 'Nhà cung cấp',
+    outlet: 'Cửa hàng',
+    order: 'Đơn hàng (tùy chọn)',
+    noOrder: 'Không kèm đơn',
+    save: 'Mở trao đổi',
+    unlinked: {
+      outlet: 'Hãy liên kết nhà cung cấp trước, trong Menu, mục Nhà cung cấp.',
+      supplier: 'Hãy liên kết cửa hàng trước, trong Menu, mục Cửa hàng.',
+    },
+  },
+  close: {
+    action: 'Đóng trao đổi',
+    title: 'Đóng trao đổi này?',
+    message: 'Hai bên vẫn đọc được, nhưng không ai nhắn thêm được nữa.',
+  },
+  closedOn: 'Trao đổi này đã đóng ngày {{date}}. Hãy mở trao đổi mới để nhắn tiếp.',
+  unlinked: 'Liên kết đã kết thúc nên không thể gửi thêm tin nhắn.',
+  reconnecting: 'Đang kết nối lại… Tin của bạn sẽ được gửi khi có mạng.',
+  noMessages: 'Chưa có tin nhắn',
+  earlier: 'Tin nhắn cũ hơn',
+  message: 'Tin nhắn',
+  photo: 'Ảnh',
+  addPhoto: 'Thêm ảnh',
+  send: 'Gửi',
+  waiting: 'Chờ gửi',
+  notSent: 'Chưa gửi được. {{reason}}',
+};

@@ -1,0 +1,27 @@
+import type { Vietnamese } from '../languages';
+
+export const outbox: Vietnamese['outbox'] = {
+  title: 'Chờ gửi',
+  offline: 'Không có mạng. Đang hiện dữ liệu đã lưu.',
+  lastUpdated: 'Cập nhật lúc {{time}}',
+  waitingCount: '{{count}} mục chờ gửi',
+  refusedCount_other: '{{count}} mục bị từ chối, cần bạn xử lý',
+  sendNow: 'Gửi ngay',
+  stillOffline: 'Vẫn chưa có mạng. Ứng dụng sẽ thử lại khi còn mở.',
+  queued: 'Đơn của bạn đã lưu và đang chờ gửi',
+  orderFor: 'Đơn gửi {{name}}',
+  state: { waiting: 'Chờ gửi', sent: 'Chờ phản hồi', refused: 'Bị từ chối' },
+  uploading: 'Đang tải ảnh {{number}}/{{total}}',
+  photoLost: 'Một ảnh không còn trên thiết bị. Hãy sửa mục này và thêm lại ảnh.',
+  sentHint: 'Mục này có thể đã tới nơi nên không sửa được nữa. Sẽ không bị gửi trùng.',
+  tooLate: 'Mục này vừa được gửi.',
+  priceChanged: 'Giá đã tăng trong lúc đơn chờ gửi. Tổng tiền từ {{before}} thành {{after}}.',
+  review: 'Xem lại trong giỏ',
+  withdraw: 'Rút lại',
+  removeTitle: 'Xóa khỏi danh sách chờ gửi?',
+  removeMessage: '{{name}} chưa nhận được mục này, và không thể khôi phục.',
+  empty: 'Đã gửi hết',
+  emptyHint: 'Đơn hàng, báo cáo và câu trả lời gửi khi không có mạng sẽ chờ ở đây.',
+  toOrders: 'Xem đơn hàng',
+  signOutWarning: 'Chưa gửi: {{count}}. Các mục này chỉ được gửi khi bạn đăng nhập lại trên thiết bị này.',
+};

@@ -1,0 +1,45 @@
+import type { Vietnamese } from '../languages';
+
+export const staff: Vietnamese['staff'] = {
+  empty: 'Chưa có ai',
+  adminsOnly: 'Quản trị viên hoặc chủ sở hữu có thể mời người và đổi vai trò.',
+  you: 'Bạn',
+  joined: 'Tham gia',
+  manage: 'Quản lý',
+  manageMember: 'Quản lý {{name}}',
+  role: 'Vai trò',
+  roles: { owner: 'Chủ sở hữu', admin: 'Quản trị viên', staff: 'Nhân viên' },
+  roleHints: {
+    owner: 'Quản trị viên kiêm quản lý các chủ sở hữu khác',
+    admin: 'Thêm quyền liên kết cửa hàng và mời nhân viên',
+    staff: 'Xử lý đơn hàng và sửa sản phẩm',
+  },
+  invitations: 'Lời mời',
+  moreInvitations: 'Xem thêm',
+  invite: {
+    title: 'Mời người mới',
+    identifier: 'Email hoặc số điện thoại',
+    identifierHint: 'Họ sẽ dùng thông tin này để đăng nhập.',
+    create: 'Tạo lời mời',
+    ready: 'Đã tạo lời mời',
+    send: 'Gửi đường dẫn này cho {{identifier}}. Dùng được một lần, đến {{date}}.',
+    link: 'Đường dẫn mời',
+    shownOnce: 'Đường dẫn chỉ hiện một lần này. Nếu bị mất, hãy mời lại.',
+    message: 'Tham gia {{business}} trên Supplier Retail Ordering: {{link}}',
+    open: '{{role}} · đến {{date}}',
+    expired: '{{role}} · hết hạn {{date}}',
+  },
+  withdraw: {
+    action: 'Rút lại lời mời gửi {{identifier}}',
+    title: 'Rút lại lời mời này?',
+    message: 'Đường dẫn tạo cho {{identifier}} sẽ hết hiệu lực.',
+    confirm: 'Rút lại',
+    done: 'Đã rút lại lời mời',
+  },
+  remove: {
+    action: 'Xóa khỏi doanh nghiệp',
+    title: 'Xóa {{name}}?',
+    message: 'Họ mất quyền truy cập ngay. Tên họ vẫn còn trên các đơn đã xử lý.',
+    done: 'Đã xóa {{name}}',
+  },
+};
