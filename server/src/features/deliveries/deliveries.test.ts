@@ -44,6 +44,46 @@ test('good deliveries go in, bad ones say why, and one sent again is replaced or
   expect((await analytics()).totals).toMatchObject({ orders: 1, sellIn: -3 });
 });
 
+test('of two items with one back-office id the later stands, and batches that cross all go in', async () => {
+  const sale = (externalId, qty) => delivery(qty, dayTime(3), { externalId });
+  expect(outcomesOf(await deliver(sale('A', 1), sale('A', 1), sale('A', 5)))).toEqual([
+    'created',
+    'unchanged',
+    'updated',
+  ]);
+  expect((await analytics()).totals).toMatchObject({ orders: 1, sellIn: 5 });
+
+  const sales = Array.from({ length: 30 }, (_, n) => sale(`S${n}`, 2));
+  const answers = await Promise.all([deliver(...sales), deliver(...sales.toReversed())]);
+  expect(answers.map(({ created }) => created).sort()).toEqual([0, 30]);
+  expect((await analytics()).totals).toMatchObject({ orders: 31, sellIn: 65 });
+});
+
+test("a batch that delivers orders records each, and brings each outlet's cover up to date", async () => {
+  const { supplier, tea } = shelf;
+  const items = [];
+  for (const [shop, qty] of [
+    [shelf.shop, 10],
+    [await shelf.addShop('Stall'), 50],
+  ]) {
+    for (const day of [10, 20]) await count(20, dayTime(day), { shop });
+    const { id } = await shop.ok('POST /orders', { supplierId: supplier.id, lines: [{ productId: tea.id, qty }] });
+    const externalId = `SO-${qty}`;
+    items.push(
+      { id, externalId, status: 'confirmed' },
+      { id, status: 'shipping' },
+      { externalId, status: 'delivered' },
+    );
+  }
+  expect(await supplier.ok('POST /orders/status/batch', { items })).toMatchObject({ updated: 6 });
+  expect((await analytics()).totals).toMatchObject({ orders: 2, sellIn: 60 });
+  const { items: outlets } = await monitor();
+  expect(Object.fromEntries(outlets.map((row) => [row.outletName, row.lowestCoverageDays]))).toEqual({
+    Shop: 20,
+    Stall: 4,
+  });
+});
+
 test('deliveries follow their link: a released outlet loses them, and meets those of the link that it claims', async () => {
   const { supplier, shop } = shelf;
   const seen = async () => (await shop.ok('GET /deliveries')).items;

@@ -3,13 +3,15 @@ import { isAdmin } from '@sro/domain/members/schemas';
 import { lowerQuantities } from '@sro/domain/orders/lowerQuantities';
 import { BatchStatusChange, type Order, type OrderPatch, type StatusChange } from '@sro/domain/orders/schemas';
 import { mayCallOff, moves } from '@sro/domain/orders/statuses';
-import type { Context } from '../../platform/context';
+import type { ItemResult } from '../../platform/batchResults';
+import { inTransaction, type Context } from '../../platform/context';
 import { brokenUnique } from '../../platform/database/failures';
 import { accepted, invalidField, Refusal } from '../../platform/Refusal';
-import { runBatch } from '../../platform/runBatch';
+import { runBatch, type BatchPlan } from '../../platform/runBatch';
+import { recordSellIn, type Arrival } from '../stockLevels/recordSellIn';
 import { orderEvent } from './orderEvent';
 import type { OrderRow } from './orderViews';
-import { orderIdOf, type FullRow } from './readOrders';
+import { holdOrders, orderIdOf, type FullRow } from './readOrders';
 import { updateOrder } from './updateOrder';
 
 /** A caller's clock may run a little ahead of the server's. */
@@ -45,19 +47,36 @@ export async function moveOrder(ctx: Context, id: string, change: StatusChange):
   return (await updateOrder(ctx, id, (row) => decideMove(ctx, row, change))).order;
 }
 
-/** An order that has the status already is unchanged, so that a batch can be sent again. */
-export function moveOrders(outer: Context, batch: Batch): Promise<BatchResult> {
-  return runBatch(outer, batch, BatchStatusChange, async (ctx, { id: given, externalId, ...change }) => {
+/** Holds the orders first and records their deliveries last, as a single move does, so that the two cannot deadlock. */
+async function planMoves(batch: Context, items: BatchStatusChange[]): Promise<BatchPlan<BatchStatusChange>> {
+  await holdOrders(batch, items);
+  const arrivals: Arrival[] = [];
+
+  async function move(ctx: Context, { id: given, externalId, ...change }: BatchStatusChange): Promise<ItemResult> {
     const id = given ?? (await orderIdOf(ctx, externalId ?? ''));
-    const { changed } = await updateOrder(ctx, id, (row) => ({
+    const decide = (row: FullRow): Partial<OrderRow> => ({
       ...(row.status !== change.status && decideMove(ctx, row, change)),
       ...decideTag(row, externalId),
-    })).catch((error: unknown) => {
+    });
+    const { changed } = await updateOrder(ctx, id, decide, arrivals);
+    return { id, outcome: changed ? 'updated' : 'unchanged' };
+  }
+
+  /** Under a savepoint, as the database may refuse the id. */
+  const moveAndTag = (item: BatchStatusChange): Promise<ItemResult> =>
+    inTransaction(batch, (ctx) => move(ctx, item)).catch((error: unknown) => {
       throw brokenUnique(error) === 'orders_external_id' ? new Refusal('external-id-taken') : error;
     });
-    return { id, outcome: changed ? 'updated' : 'unchanged' };
-  });
+
+  return {
+    apply: (item) => (item.id && item.externalId ? moveAndTag(item) : move(batch, item)),
+    finish: () => recordSellIn(batch.db, arrivals),
+  };
 }
+
+/** An order that has the status already is unchanged, so that a batch can be sent again. */
+export const moveOrders = (ctx: Context, batch: Batch): Promise<BatchResult> =>
+  runBatch(ctx, batch, BatchStatusChange, planMoves);
 
 export async function callOffOrder(ctx: Context, id: string, reason: string): Promise<Order> {
   const { order } = await updateOrder(ctx, id, (row) => {

@@ -1,9 +1,10 @@
 import type { Order } from '@sro/domain/orders/schemas';
 import type { Side } from '@sro/domain/organizations/schemas';
-import { and, eq, getTableColumns, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { alias, type PgSelect } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
 import { asJson } from '../../platform/database/asJson';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import type { Db } from '../../platform/database/openDatabase';
 import { statement, type Marks } from '../../platform/database/statement';
 import { found } from '../../platform/Refusal';
@@ -64,11 +65,34 @@ export async function readOrder(ctx: Context, id: string): Promise<Order> {
 }
 
 export async function readOrders({ db, caller }: Context, ids: string[]): Promise<Order[]> {
-  const rows = await selectOrders(db, fullRow).where(and(inArray(orders.id, ids), ownOrders(caller)));
+  const rows = await selectOrders(db, fullRow).where(and(isAnyOf(orders.id, ids), ownOrders(caller)));
   return rows.map(({ row }) => orderView(row, caller.side));
 }
 
+const readId = statement('order_id', (db, { orgId, externalId }: Marks<{ orgId: string; externalId: string }>) => ({
+  query: db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(eq(orders.supplierId, orgId), eq(orders.externalId, externalId))),
+}));
+
 export async function orderIdOf({ db, caller }: Context, externalId: string): Promise<string> {
-  const isWanted = and(eq(orders.supplierId, caller.orgId), eq(orders.externalId, externalId));
-  return found(await db.select({ id: orders.id }).from(orders).where(isWanted)).id;
+  return found(await readId(db, { orgId: caller.orgId, externalId })).id;
+}
+
+/** Keeps other writers from the supplier's orders with these ids or back-office ids until the transaction ends. */
+export async function holdOrders(
+  { db, caller }: Context,
+  named: { id?: string; externalId?: string }[],
+): Promise<void> {
+  const isGiven = (key: 'id' | 'externalId'): SQL =>
+    isAnyOf(
+      orders[key],
+      named.map((order) => order[key]),
+    );
+  await db
+    .select({ id: orders.id })
+    .from(orders)
+    .where(and(ownOrders(caller), or(isGiven('id'), isGiven('externalId'))))
+    .for('no key update');
 }

@@ -1,6 +1,6 @@
 import { coverageOf } from '@sro/domain/analytics/coverage';
 import type { Coverage } from '@sro/domain/analytics/schemas';
-import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/openDatabase';
 import { stockLevels } from '../../schema/stock';
 import { lastCountSql, packCount, unpackCount, type PackedCount } from './lastCountSql';
@@ -12,7 +12,7 @@ export interface Pair {
 }
 
 /** One product at one outlet. */
-interface Shelf {
+export interface Shelf {
   linkId: string;
   outletId: string;
   productId: string;
@@ -45,17 +45,18 @@ export async function readCoverage<S extends Shelf>(
   });
 }
 
-export const isLevelOf = ({
-  supplierId,
-  outletId,
-}: Record<'supplierId' | 'outletId', string | Placeholder>): SQL | undefined =>
+export const isLevelOf = ({ supplierId, outletId }: Omit<Pair, 'linkId'>): SQL | undefined =>
   and(eq(stockLevels.supplierId, supplierId), eq(stockLevels.outletId, outletId));
 
 /** Of the given products, or else of all that the outlet has ever counted. */
-export async function readPairCoverage(db: Db, pair: Pair, productIds?: string[]): Promise<Map<string, Coverage>> {
+export async function shelvesOf(db: Db, pair: Pair, productIds?: string[]): Promise<Shelf[]> {
   const counted =
     productIds?.map((productId) => ({ productId })) ??
     (await db.select({ productId: stockLevels.productId }).from(stockLevels).where(isLevelOf(pair)));
-  const shelves = counted.map(({ productId }) => ({ ...pair, productId }));
-  return new Map((await readCoverage(db, shelves)).map(({ shelf, coverage }) => [shelf.productId, coverage]));
+  return counted.map(({ productId }) => ({ productId, ...pair }));
+}
+
+export async function readPairCoverage(db: Db, pair: Pair): Promise<Map<string, Coverage>> {
+  const covered = await readCoverage(db, await shelvesOf(db, pair));
+  return new Map(covered.map(({ shelf, coverage }) => [shelf.productId, coverage]));
 }

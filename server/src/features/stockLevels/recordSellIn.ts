@@ -1,24 +1,27 @@
 import { dateIn } from '@sro/domain/dates';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../../platform/database/openDatabase';
 import { statement, type Marks } from '../../platform/database/statement';
 import { links } from '../../schema/links';
 import { sellIn } from '../../schema/sellIn';
 import { stockLevels } from '../../schema/stock';
-import { isLevelOf } from './readCoverage';
-import { refreshLevels } from './refreshLevels';
+import { refreshShelves } from './refreshLevels';
 
 type Row = typeof sellIn.$inferSelect;
 
-interface Arrival extends Pick<Row, 'sourceId' | 'supplierId' | 'receiverId' | 'deliveredAt'> {
+export interface Arrival extends Pick<Row, 'sourceId' | 'supplierId' | 'receiverId' | 'deliveredAt'> {
   timeZone: string;
   lines: { productId: string; qty: number }[];
 }
 
 type Ids<Name extends string> = Marks<Record<Name, string>>;
 
-const removeRows = statement('remove_sell_in', (db, { sourceId }: Ids<'sourceId'>) => ({
-  query: db.delete(sellIn).where(eq(sellIn.sourceId, sourceId)).returning(),
+const isListed = (column: PgColumn, ids: Placeholder): SQL =>
+  sql`${column} = any(string_to_array(${ids}, ',')::uuid[])`;
+
+const removeRows = statement('remove_sell_in', (db, { sourceIds }: Ids<'sourceIds'>) => ({
+  query: db.delete(sellIn).where(isListed(sellIn.sourceId, sourceIds)).returning(),
 }));
 
 const addRows = statement('add_sell_in', (db, { json }: Ids<'json'>) => ({
@@ -32,52 +35,65 @@ const addRows = statement('add_sell_in', (db, { json }: Ids<'json'>) => ({
 }));
 
 /** Waits for a count that is being written, and makes the next one wait. Deliveries do not hold each other up. */
-const holdLink = statement('hold_link', (db, { supplierId, receiverId }: Ids<'supplierId' | 'receiverId'>) => ({
+const holdLinks = statement('hold_links', (db, { supplierId, receiverIds }: Ids<'supplierId' | 'receiverIds'>) => ({
   query: db
     .select({ id: links.id, outletId: links.outletId })
     .from(links)
-    .where(and(eq(links.supplierId, supplierId), or(eq(links.id, receiverId), eq(links.outletId, receiverId))))
+    .where(
+      and(eq(links.supplierId, supplierId), or(isListed(links.id, receiverIds), isListed(links.outletId, receiverIds))),
+    )
     .for('key share'),
 }));
 
-const holdLevelsSince = statement(
-  'hold_levels',
-  (db, asked: Ids<'supplierId' | 'outletId' | 'productIds' | 'since'>) => ({
-    query: db
-      .select({ productId: stockLevels.productId })
-      .from(stockLevels)
-      .where(
-        and(
-          isLevelOf(asked),
-          sql`${stockLevels.productId} = any(string_to_array(${asked.productIds}, ',')::uuid[])`,
-          sql`${stockLevels.countedAt} >= ${asked.since}`,
-        ),
-      )
-      .orderBy(stockLevels.productId)
-      .for('update'),
-  }),
-);
+/** Always in one order and in one statement, so that two writers cannot each hold a level that the other waits for. */
+const holdLevelsSince = statement('hold_levels', (db, asked: Ids<'supplierId' | 'outletIds' | 'json'>) => ({
+  query: db
+    .select({ outletId: stockLevels.outletId, productId: stockLevels.productId })
+    .from(stockLevels)
+    .where(
+      and(
+        eq(stockLevels.supplierId, asked.supplierId),
+        isListed(stockLevels.outletId, asked.outletIds),
+        sql`exists (
+          select from json_to_recordset(${asked.json}) as came ("outletId" uuid, "productId" uuid, "deliveredAt" timestamptz)
+          where ("outletId", "productId") = (outlet_id, product_id) and "deliveredAt" <= counted_at)`,
+      ),
+    )
+    .orderBy(stockLevels.outletId, stockLevels.productId)
+    .for('update'),
+}));
 
 /** Only a delivery dated at or before a product's last count changes its coverage, so most change none. */
 async function refreshAffected(db: Db, rows: Row[]): Promise<void> {
-  const [first] = rows;
-  if (!first) return;
-  const { supplierId, receiverId, deliveredAt } = first;
-  const [link] = await holdLink(db, { supplierId, receiverId });
-  if (!link?.outletId) return;
-  const pair = { linkId: link.id, supplierId, outletId: link.outletId };
-  const productIds = rows.map(({ productId }) => productId).join();
-  const levels = await holdLevelsSince(db, { supplierId, outletId: link.outletId, productIds, since: deliveredAt });
-  const affected = levels.map(({ productId }) => productId);
-  if (affected.length > 0) await refreshLevels(db, pair, affected);
+  const supplierId = rows[0]?.supplierId;
+  if (!supplierId) return;
+  const receiverIds = [...new Set(rows.map(({ receiverId }) => receiverId))].join();
+  const linkOf = new Map<string, string>();
+  const outletOf = new Map<string, string>();
+  for (const { id, outletId } of await holdLinks(db, { supplierId, receiverIds })) {
+    if (!outletId) continue;
+    linkOf.set(outletId, id);
+    outletOf.set(id, outletId).set(outletId, outletId);
+  }
+  const came = rows.map(({ receiverId, productId, deliveredAt }) => ({
+    outletId: outletOf.get(receiverId),
+    productId,
+    deliveredAt,
+  }));
+  const outletIds = [...linkOf.keys()].join();
+  const levels = await holdLevelsSince(db, { supplierId, outletIds, json: JSON.stringify(came) });
+  const shelves = levels.map((level) => ({ linkId: linkOf.get(level.outletId) ?? '', ...level }));
+  await refreshShelves(db, supplierId, shelves);
 }
 
-/** Records what an order or an outside delivery brought, in place of whatever was recorded for it before. */
-export async function recordSellIn(db: Db, { lines, timeZone, ...arrival }: Arrival): Promise<void> {
-  const removed = await removeRows(db, { sourceId: arrival.sourceId });
-  const deliveredOn = dateIn(timeZone, new Date(arrival.deliveredAt));
-  const added = lines.flatMap(({ productId, qty }) => (qty ? [{ ...arrival, deliveredOn, productId, qty }] : []));
+/** Records what one supplier's orders or outside deliveries brought, in place of whatever was recorded for them before. */
+export async function recordSellIn(db: Db, arrivals: Arrival[]): Promise<void> {
+  if (arrivals.length === 0) return;
+  const removed = await removeRows(db, { sourceIds: arrivals.map(({ sourceId }) => sourceId).join() });
+  const added = arrivals.flatMap(({ lines, timeZone, ...arrival }) => {
+    const deliveredOn = dateIn(timeZone, new Date(arrival.deliveredAt));
+    return lines.flatMap(({ productId, qty }) => (qty ? [{ deliveredOn, productId, qty, ...arrival }] : []));
+  });
   if (added.length > 0) await addRows(db, { json: JSON.stringify(added) });
-  await refreshAffected(db, removed);
-  await refreshAffected(db, added);
+  await refreshAffected(db, [...removed, ...added]);
 }

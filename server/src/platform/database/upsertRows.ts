@@ -8,7 +8,7 @@ const listOf = (parts: SQL[]): SQL => sql.join(parts, sql`, `);
 
 /**
  * Inserts rows in their order with one statement and one JSON parameter, which costs a fraction of a parameter for
- * each value. A row whose `id` exists has the `updating` columns replaced, and its `version` raised.
+ * each value. A row whose `id` exists has the `updating` columns replaced, and any `version` raised.
  */
 export async function upsertRows<Table extends PgTable>(
   db: Db,
@@ -19,7 +19,8 @@ export async function upsertRows<Table extends PgTable>(
   if (rows.length === 0) return;
   const given = Object.entries<PgColumn>(getTableColumns(table)).filter(([key]) => rows.some((row) => key in row));
   const updates = updating.map((key) => sql`${columnOf(key)} = excluded.${columnOf(key)}`);
-  const onConflict = sql`on conflict (id) do update set ${listOf(updates)}, version = ${table}.version + 1`;
+  if ('version' in table) updates.push(sql`version = ${table}.version + 1`);
+  const onConflict = sql`on conflict (id) do update set ${listOf(updates)}`;
   await db.execute(sql`
     insert into ${table} (${listOf(given.map(([key]) => columnOf(key)))})
     select * from json_to_recordset(${JSON.stringify(rows)}::json)
