@@ -7,6 +7,7 @@ const HELP = `Usage: supplier-retail-ordering [command]
   backup <file>       Save the records and the images in one .tar.gz file. The server may be running.
   restore <file>      Load a backup into a new data folder, or a new PostgreSQL database
   code <identifier>   Issue a one-time sign-in code for an e-mail address or a phone number
+  renew-key           Replace the signing key, as after a backup has leaked. It signs everyone out.
   --help              Show this text
   --version           Show the version
 
@@ -20,9 +21,10 @@ function oneFile(command: string, [file, ...rest]: string[]): string {
 /** Each command loads only the code that it needs. */
 async function run([command = 'serve', ...words]: string[]): Promise<void> {
   if ([command, ...words].includes('--help')) return console.log(HELP);
+  if (['serve', 'renew-key'].includes(command) && words.length > 0)
+    throw new SetupError(`${command} takes no options.\n\n${HELP}`);
   switch (command) {
     case 'serve': {
-      if (words.length > 0) throw new SetupError(`serve takes no options.\n\n${HELP}`);
       const { serve } = await import('./serve');
       return serve(readConfig(process.env));
     }
@@ -34,9 +36,10 @@ async function run([command = 'serve', ...words]: string[]): Promise<void> {
       const { restore } = await import('./operator/backup/restore');
       return console.log(await restore(readConfig(process.env), oneFile(command, words)));
     }
-    case 'code': {
+    case 'code':
+    case 'renew-key': {
       const { runErrand } = await import('./operator/runErrand');
-      return console.log(await runErrand(readConfig(process.env), { name: 'code', argument: words.join(' ') }));
+      return console.log(await runErrand(readConfig(process.env), { name: command, argument: words.join(' ') }));
     }
     case '--version':
       return console.log(release());

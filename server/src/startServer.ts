@@ -2,16 +2,14 @@ import { identify } from './features/accounts/identify';
 import { identifyKey } from './features/apiKeys/identifyKey';
 import { isApiKey } from './features/apiKeys/keyText';
 import { serveSockets } from './features/changes/serveSockets';
-import { SWEEP_PAUSE_MS, sweepUploads } from './features/uploads/sweepUploads';
+import { keepSweeping } from './features/uploads/sweepUploads';
 import { runWebhooks } from './features/webhooks/runWebhooks';
 import { openServices } from './openServices';
 import { answerLetters } from './operator/letterbox';
 import type { Config } from './platform/config';
 import type { Clock, Services } from './platform/context';
-import { causeOf } from './platform/database/failures';
 import { buildHttp, type Identify } from './platform/http/buildHttp';
 import { drainer } from './platform/http/drainer';
-import { repeat } from './platform/repeat';
 import { routes } from './routes';
 
 export interface RunningServer {
@@ -26,11 +24,7 @@ export async function startServer(config: Config, { clock }: { clock?: Clock } =
   const whoHolds: Identify = (token) => (isApiKey(token) ? identifyKey : identify)(services, token);
   const app = await buildHttp(services, routes, whoHolds);
   const sockets = await serveSockets(services, app.server, whoHolds);
-  const sweeper = repeat(
-    SWEEP_PAUSE_MS,
-    () => sweepUploads(services),
-    (error) => services.log.error({ err: causeOf(error) }, 'sweeping uploads failed'),
-  );
+  const sweeper = keepSweeping(services);
   const webhooks = runWebhooks(services);
   const letters = config.DATABASE_URL ? null : await answerLetters(services);
   const drain = drainer(app);

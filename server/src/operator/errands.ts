@@ -2,6 +2,7 @@ import { cp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { issueOperatorCode } from '../features/accounts/issueOperatorCode';
 import type { Services } from '../platform/context';
+import { renewSigningKey } from '../platform/signingKey';
 
 export type Holder = Pick<Services, 'config' | 'db' | 'pool'>;
 
@@ -20,6 +21,7 @@ async function copyDatabase({ config, pool }: Holder, dataDir: string): Promise<
 /** What an operator's command needs done by the process that has the database open. */
 export const errands = {
   code: ({ db }: Holder, identifier: string) => issueOperatorCode(db, identifier),
+  'renew-key': ({ db }: Holder) => renewSigningKey(db),
   copy: copyDatabase,
 };
 

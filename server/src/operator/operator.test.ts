@@ -12,12 +12,14 @@ import { fieldRefusal, refusal } from '../../test/refusal';
 import { scratchDatabase, scratchFolder } from '../../test/scratch';
 import { setScene } from '../../test/strangers/scene';
 import { useServer } from '../../test/useServer';
+import { issueOperatorCode } from '../features/accounts/issueOperatorCode';
 import { numberChanges } from '../features/changes/followChanges';
 import { readConfig } from '../platform/config';
 import { startServer } from '../startServer';
 import { readArchive, writeArchive } from './backup/archive';
 import { backUp } from './backup/backUp';
 import { restore } from './backup/restore';
+import { runErrand } from './runErrand';
 
 // Always the embedded database, so that with TEST_DATABASE_URL the restore moves it to PostgreSQL.
 const server = useServer({ DATABASE_URL: '' });
@@ -53,6 +55,8 @@ describe('backups', () => {
     const before = await readInstallation(server.services);
     expect(Object.keys(before.images)).toHaveLength(2);
 
+    // A one-time code is the one thing that stays behind.
+    await issueOperatorCode(server.services.db, supplier.identifier);
     const file = await takeBackup();
     sound = readFileSync(file);
     expect(statSync(file).mode & 0o077).toBe(0);
@@ -166,4 +170,14 @@ test('a shutdown drops sockets and takes no new call, but finishes the one that 
   expect(await json(response)).toMatchObject({ name: 'Just in Time' });
   await restarted;
   expect(await outlet.ok(`GET /organizations/${outlet.id}`)).toMatchObject({ name: 'Just in Time' });
+});
+
+test('a new signing key ends every sign-in at the next start, and passwords still work', async () => {
+  const outlet = await newOutlet(server);
+  await runErrand(server.services.config, { name: 'renew-key', argument: '' });
+  await server.restart();
+  expect((await outlet.call('GET /orders')).status).toBe(401);
+  expect((await server.call(null, 'POST /auth/refresh', { refreshToken: outlet.refreshToken })).status).toBe(401);
+  await outlet.signInAgain();
+  await outlet.ok('GET /orders');
 });

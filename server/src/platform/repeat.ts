@@ -4,14 +4,20 @@ export interface Repeater {
 }
 
 /** Runs a job again and again with a pause between runs. A failure is reported, and the next run goes ahead. */
-export function repeat(pauseMs: number, job: () => Promise<unknown>, onError: (error: unknown) => void): Repeater {
+export function repeat(
+  pauseMs: number,
+  job: () => Promise<unknown>,
+  onError: (error: unknown) => void,
+  firstPauseMs = pauseMs,
+): Repeater {
   let running: Promise<unknown> = Promise.resolve();
   let stopped = false;
-  const timer = setTimeout(() => {
+  let timer = setTimeout(run, firstPauseMs);
+  function run(): void {
     running = job()
       .catch(onError)
-      .then(() => stopped || timer.refresh());
-  }, pauseMs);
+      .then(() => stopped || (timer = setTimeout(run, pauseMs)));
+  }
   return {
     async stop() {
       stopped = true;

@@ -1,7 +1,9 @@
-import { eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Services } from '../../platform/context';
+import { causeOf } from '../../platform/database/failures';
 import { fileStore } from '../../platform/fileStore';
 import { later } from '../../platform/later';
+import { repeat, type Repeater } from '../../platform/repeat';
 import { messages } from '../../schema/issues';
 import { organizations } from '../../schema/organizations';
 import { posts } from '../../schema/posts';
@@ -13,7 +15,9 @@ import { surveyResponses } from '../../schema/surveys';
 import { uploads } from '../../schema/uploads';
 import { fileNameOf, imageSizes, URL_PREFIX } from './addresses';
 
-export const SWEEP_PAUSE_MS = 6 * 3_600_000;
+const PAUSE_MS = 6 * 3_600_000;
+/** Short, or a server that is restarted often would never sweep. */
+const FIRST_PAUSE_MS = 10 * 60_000;
 const KEPT_DAYS = 30;
 
 /** Deletes the images that nothing has used for 30 days. Every column that holds an upload's address is listed here. */
@@ -35,9 +39,17 @@ export async function sweepUploads(services: Services): Promise<void> {
     .where(inArray(sql`${URL_PREFIX}::text || ${uploads.id}`, inUse));
 
   const isStale = lt(uploads.neededAt, later(now, { days: -KEPT_DAYS }));
-  for (const { id } of await db.delete(uploads).where(isStale).returning({ id: uploads.id })) {
+  for (const { id } of await db.select({ id: uploads.id }).from(uploads).where(isStale)) {
+    // One at a time, so that if the store fails, the rest keep their rows and the next sweep finds them.
+    const { rowCount } = await db.delete(uploads).where(and(eq(uploads.id, id), isStale));
+    if (!rowCount) continue;
     for (const size of imageSizes) await fileStore(services).remove(fileNameOf(id, size));
     // Last, so that a late retry of the upload stores it anew only once the old files are gone.
     await db.delete(receipts).where(eq(receipts.id, id));
   }
+}
+
+export function keepSweeping(services: Services): Repeater {
+  const report = (error: unknown): void => services.log.error({ err: causeOf(error) }, 'sweeping uploads failed');
+  return repeat(PAUSE_MS, () => sweepUploads(services), report, FIRST_PAUSE_MS);
 }

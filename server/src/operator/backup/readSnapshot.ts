@@ -1,13 +1,17 @@
+import { getTableName } from 'drizzle-orm';
 import pg from 'pg';
 import { fileNameOf, imageSizes } from '../../features/uploads/addresses';
 import type { FileStore } from '../../platform/files/FileStore';
 import { release } from '../../platform/release';
+import { oneTimeCodes } from '../../schema/accounts';
 import type { Part } from './archive';
 import { listMigrations, listSequences, listTables, readColumn, type Reader } from './catalog';
 import { imagePart, rowsPart, SUMMARY, type Summary } from './layout';
 
 const ROWS_AT_ONCE = 250;
 const UPLOADS_AT_ONCE = 8;
+/** Six digits are soon guessed from their hash, and a restore would make a used code good again. */
+const LEFT_OUT = getTableName(oneTimeCodes);
 
 export interface Findings {
   summary: Summary;
@@ -68,7 +72,7 @@ export async function* readSnapshot(client: Reader, store: FileStore, findings: 
     set local datestyle = iso; set local extra_float_digits = 3; set local idle_in_transaction_session_timeout = 0`);
   summary.migrations = await listMigrations(client);
   const sequences = await listSequences(client);
-  for (const table of await listTables(client)) yield* readTable(client, table, summary);
+  for (const table of await listTables(client)) if (table !== LEFT_OUT) yield* readTable(client, table, summary);
   yield* readImages(client, store, findings);
   await client.query('commit');
 
