@@ -29,7 +29,7 @@ const resolveWith = (project: string): Record<string, unknown> => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'data', 'data-demo*', 'test-results', '**/expo-env.d.ts']),
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'data', 'data-demo*', 'test-results', '**/{expo-env,openapi}.d.ts']),
   expo,
   {
     settings: resolveWith('tsconfig.json'),

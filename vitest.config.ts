@@ -15,7 +15,7 @@ export default defineConfig({
       {
         test: {
           name: 'server',
-          include: ['server/**/*.test.ts'],
+          include: ['{server,examples}/**/*.test.ts'],
           exclude: [mocksModules],
           globalSetup: 'server/test/makeBlankData.ts',
           isolate: false,

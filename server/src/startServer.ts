@@ -1,4 +1,5 @@
 import { identify } from './features/accounts/identify';
+import { serveApiDocs } from './features/apiDocs/serveApiDocs';
 import { identifyKey } from './features/apiKeys/identifyKey';
 import { isApiKey } from './features/apiKeys/keyText';
 import { serveSockets } from './features/changes/serveSockets';
@@ -23,6 +24,7 @@ export async function startServer(config: Config, { clock }: { clock?: Clock } =
   const { services, close: closeServices } = await openServices(config, clock);
   const whoHolds: Identify = (token) => (isApiKey(token) ? identifyKey : identify)(services, token);
   const app = await buildHttp(services, routes, whoHolds);
+  await serveApiDocs(app, routes);
   const sockets = await serveSockets(services, app.server, whoHolds);
   const sweeper = keepSweeping(services);
   const webhooks = runWebhooks(services);

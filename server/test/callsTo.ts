@@ -1,14 +1,5 @@
 import { expect } from 'vitest';
-import { routes } from '../src/routes';
-
-/** Every answer in every test must be exactly what its route declares, with no field to spare. */
-function expectDeclared(method, path, body) {
-  const candidates = routes.filter(
-    (route) => route.method === method && new RegExp(`^${route.url.replace(/:\w+/g, '[^/]+')}$`).test(path),
-  );
-  const route = candidates.find(({ url }) => url === path) ?? candidates[0];
-  if (route?.response) expect(body).toEqual(route.response.parse(body));
-}
+import { expectDocumented } from './apiDocument';
 
 /** `call(token, 'POST /orders', body)` gives `{status, body, headers}`. */
 export function callsTo(urlOf) {
@@ -27,8 +18,9 @@ export function callsTo(urlOf) {
       });
       const isAnswerJson = response.headers.get('content-type')?.includes('json');
       const answer = isAnswerJson ? await response.json() : Buffer.from(await response.arrayBuffer());
-      if (response.ok) expectDeclared(method, path.split('?')[0], answer);
-      return { status: response.status, body: answer, headers: response.headers };
+      const result = { status: response.status, body: answer, headers: response.headers };
+      expectDocumented(method, path.split('?')[0], result);
+      return result;
     },
     /** As `call`, for a step that must succeed. Gives the body. */
     async ok(token, call, body = undefined) {

@@ -84,7 +84,7 @@ export const analyticsRoutes: Route[] = [
     summary: 'Download the analytics as CSV or XLSX, one row for each outlet',
     access: supplier,
     query: AnalyticsExportQuery,
-    status: 200,
+    file: 'spreadsheet',
     errors: ['not-found', 'too-large'],
     async handle(ctx, { query, reply }) {
       const rows = everyRowOf(await readAnalytics(ctx, { ...query, limit: limits.exportRows }));
@@ -116,7 +116,7 @@ export const analyticsRoutes: Route[] = [
     summary: "Download a display program's outlets as CSV or XLSX, for paying rewards",
     access: supplier,
     query: ComplianceExportQuery,
-    status: 200,
+    file: 'spreadsheet',
     errors: ['not-found', 'too-large'],
     async handle(ctx, { query, reply }) {
       const rows = everyRowOf(await readCompliance(ctx, query.programId, { ...query, limit: limits.exportRows }));

@@ -1,5 +1,5 @@
 import { Batch, BatchResult } from '@sro/domain/batches';
-import { Delivery, DeliveryQuery } from '@sro/domain/deliveries/schemas';
+import { BatchDelivery, Delivery, DeliveryQuery } from '@sro/domain/deliveries/schemas';
 import { IdParams, pageOf } from '@sro/domain/fields';
 import { member } from '../../platform/http/access';
 import { route, type Route } from '../../platform/http/route';
@@ -13,6 +13,7 @@ export const deliveryRoutes: Route[] = [
     summary: 'Record sales made outside the app, and returns, matched by their back-office ids',
     access: member({ area: 'stock', side: 'supplier' }),
     body: Batch,
+    batchItem: BatchDelivery,
     response: BatchResult,
     handle: (ctx, { body }) => saveDeliveries(ctx, body),
   }),

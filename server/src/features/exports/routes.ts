@@ -11,7 +11,7 @@ export const exportRoutes: Route[] = [
     summary: 'Download your orders as CSV or XLSX, one row for each order line',
     access: member({ area: 'orders' }),
     query: OrderExportQuery,
-    status: 200,
+    file: 'spreadsheet',
     errors: ['export-too-large'],
     handle: async (ctx, { query, reply }) =>
       exportTable(reply, query.format, { name: 'orders', columns: orderColumns, rows: await orderRows(ctx, query) }),

@@ -58,11 +58,11 @@ const importRoute = (kind: ImportKind): Route =>
 
 const exportOf = (
   kind: ImportKind,
-): Pick<Route, 'method' | 'url' | 'status' | 'errors'> & { access: ReturnType<typeof member> } => ({
+): Pick<Route, 'method' | 'url' | 'file' | 'errors'> & { access: ReturnType<typeof member> } => ({
   method: 'GET',
   url: `/exports/${kind}`,
   access: member({ area: areas[kind], side: 'supplier' }),
-  status: 200,
+  file: 'spreadsheet',
   errors: ['export-too-large'],
 });
 

@@ -34,6 +34,7 @@ export const ledgerRoutes: Route[] = [
     summary: 'Post many entries. One sent before is known by its id, else its externalId, else its link, kind and ref',
     access: bookkeeper,
     body: Batch,
+    batchItem: NewLedgerEntry,
     response: BatchResult,
     handle: (ctx, { body }) => postEntries(ctx, body),
   }),
@@ -44,6 +45,7 @@ export const ledgerRoutes: Route[] = [
     access: reader,
     query: LedgerQuery,
     response: LedgerPage,
+    errors: ['not-found'],
     handle: (ctx, { query }) => readLedger(ctx, query),
   }),
   route({

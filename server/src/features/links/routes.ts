@@ -30,6 +30,7 @@ export const linkRoutes: Route[] = [
     summary: 'Make or rename up to 1,000 links, matched by externalId',
     access: supplierAdmin,
     body: Batch,
+    batchItem: LinkBatchItem,
     response: BatchResult,
     conflicts,
     handle: async (ctx, { body }) => tally(await linkWriter(ctx, LinkBatchItem, body.dryRun)(body.items)),

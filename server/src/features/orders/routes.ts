@@ -1,6 +1,7 @@
 import { Batch, BatchResult } from '@sro/domain/batches';
 import { IdParams, pageOf } from '@sro/domain/fields';
 import {
+  BatchStatusChange,
   CallOff,
   NewOrder,
   Order,
@@ -75,6 +76,7 @@ export const orderRoutes: Route[] = [
     summary: "Move many orders. Each item is an order's id or externalId beside the fields of a status change",
     access: member({ area: 'orders', side: 'supplier' }),
     body: Batch,
+    batchItem: BatchStatusChange,
     response: BatchResult,
     handle: (ctx, { body }) => moveOrders(ctx, body),
   }),

@@ -1,6 +1,7 @@
 import { Batch, BatchResult } from '@sro/domain/batches';
 import { IdParams, pageOf } from '@sro/domain/fields';
 import {
+  ProductItem,
   CatalogueChanges,
   CatalogueChangesQuery,
   CatalogueQuery,
@@ -40,6 +41,7 @@ export const productRoutes: Route[] = [
     summary: 'Add or update up to 1,000 products, matched by externalId, else by sku',
     access: supplier,
     body: Batch,
+    batchItem: ProductItem,
     response: BatchResult,
     conflicts,
     handle: async (ctx, { body }) => tally(await productWriter(ctx, body.dryRun)(body.items)),

@@ -15,7 +15,8 @@ export const uploadRoutes: Route[] = [
   creationRoute({
     url: '/uploads',
     summary: 'Upload a JPEG, PNG or WebP image',
-    // Who may call it, and the scope that a key needs, follow from the purpose.
+    details:
+      'A key needs the write scope that goes with the purpose: `products:write`, `posts:write`, `programs:write` or, for `chat`, `issues:write`. The other purposes are closed to keys.',
     access: { ...signedIn, area: 'any' },
     query: UploadQuery,
     multipart: true,
@@ -31,10 +32,11 @@ export const uploadRoutes: Route[] = [
     url: '/uploads/:id',
     summary:
       'Get an image or its thumbnail, as a JPEG. Shelf, survey and chat photos are for the two organisations only',
+    details: 'For those photos, send a bearer token. A key needs `stock:read`, `surveys:read` or `issues:read`.',
     access: anyone,
     params: IdParams,
     query: ImageQuery,
-    status: 200,
+    file: 'image',
     errors: ['not-signed-in', 'no-organization', 'missing-scope'],
     async handle(ctx, { params, query, reply }) {
       const { image, isPrivate } = await readImage(ctx, params.id, query.size);

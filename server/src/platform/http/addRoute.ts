@@ -5,10 +5,9 @@ import type { Creation } from '../createOnce';
 import { brokenUnique } from '../database/failures';
 import { readInput, Refusal } from '../Refusal';
 import { admit } from './access';
-import { describeRoute, statusOf } from './describeRoute';
 import { ifMatch } from './ifMatch';
 import { toJson } from './JsonText';
-import type { Route } from './route';
+import { statusOf, type Route } from './route';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -44,10 +43,6 @@ export function addRoute(app: FastifyInstance, services: Services, route: Route)
   app.route({
     method: route.method,
     url: route.url,
-    schema: describeRoute(route),
-    // The schemas above are for the document: input is checked below, in the words that the app's forms use.
-    validatorCompiler: () => () => true,
-    serializerCompiler: () => toJson,
     preParsing: async (request) => void callerOf(request),
     async handler(request, reply) {
       const ctx = { services, db: services.db, now: services.clock(), caller: callerOf(request) };
@@ -66,7 +61,7 @@ export function addRoute(app: FastifyInstance, services: Services, route: Route)
         if (created) void reply.code(201);
         const { version } = (record ?? {}) as { version?: number };
         if (version) void reply.header('etag', `"${version}"`);
-        return record;
+        return route.response ? reply.type('application/json').send(toJson(record)) : record;
       } catch (error) {
         throw explain(route, error);
       }

@@ -1,11 +1,8 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
-import swaggerUi from '@fastify/swagger-ui';
 import { limits } from '@sro/domain/limits';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Person, Services } from '../context';
 import { Refusal } from '../Refusal';
 import { addRoute } from './addRoute';
@@ -40,16 +37,6 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
   });
   await app.register(cookie, { hook: false });
   await app.register(multipart, { limits: { fileSize: limits.photoBytes, files: 1, fields: 10 } });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Supplier Retail Ordering API', version: '1' },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
-  await app.register(swaggerUi, { routePrefix: '/docs' });
-  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   await serveWebApp(app, config.WEB_DIR);
 
   await app.register(async (api) => {

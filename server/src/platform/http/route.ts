@@ -19,15 +19,21 @@ interface Declaration<Caller, Params, Query, Body, Answer, Result> {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   url: string;
   summary: string;
+  /** More for the OpenAPI document, in Markdown. */
+  details?: string;
   access: Access<Caller>;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;
+  /** For a `Batch`, what the handler checks each item against. */
+  batchItem?: z.ZodType;
   /** The body is a multipart form with one `file` and any fields given here, which the handler reads from `request`. */
   multipart?: true | z.ZodObject;
   /** Left out where the answer is empty or is not JSON. */
   response?: z.ZodType<Answer>;
-  /** By default 200, or 204 with no `response`. */
+  /** What the answer is, where it is a file. */
+  file?: 'spreadsheet' | 'image';
+  /** By default 200, or 204 for an empty answer. */
   status?: number;
   /** Refusals beyond those that follow from the access rule and the schemas. */
   errors?: ErrorCode[];
@@ -39,6 +45,8 @@ interface Declaration<Caller, Params, Query, Body, Answer, Result> {
 }
 
 export type Route = Declaration<unknown, unknown, unknown, unknown, unknown, unknown> & { creates?: boolean };
+
+export const statusOf = ({ status, response, file }: Route): number => status ?? (response || file ? 200 : 204);
 
 export function route<Caller, Params, Query, Body, Answer>(
   declaration: Declaration<Caller, Params, Query, Body, Answer, NoInfer<Answer | JsonText<Answer>>>,

@@ -7,7 +7,7 @@ import { Refusal } from '../Refusal';
 const HASHED = /[.-][0-9a-f]{32}[.@]/;
 
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
-  app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app'));
+  app.get('/', (_request, reply) => reply.redirect('/app'));
   await app.register(
     async (web) => {
       await web.register(fastifyStatic, {
