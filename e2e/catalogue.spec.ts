@@ -163,7 +163,6 @@ test('each cart outlasts a restart, shows what the supplier changed, and makes o
     .and(page.locator(':enabled'))
     .first()
     .click();
-  await page.getByTestId('react-native-paper-dates-save').click();
   await button(page, 'Place order').click();
   await expect(page.getByText('The total was £15.00 and is now £11.00.')).toBeVisible();
   await expect(page.getByText('Was £10.00', { exact: true })).toBeVisible();
@@ -172,7 +171,7 @@ test('each cart outlasts a restart, shows what the supplier changed, and makes o
   const loseReply: Parameters<Page['route']>[1] = (route) => route.fetch().then(() => route.abort());
   await page.route((url) => url.pathname === '/orders', loseReply, { times: 1 });
   await button(page, 'Accept changes and place order').click();
-  await expect(page.getByText(/^Order .+ placed$/)).toBeVisible();
+  await expect(page.getByText(/^Order .+ placed with Harbour Drinks$/)).toBeVisible();
   expect(await outlet.api.list<Order>('/orders')).toMatchObject([
     { total: '11.00', requestedDate: expect.any(String) },
   ]);

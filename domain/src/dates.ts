@@ -1,9 +1,23 @@
 const formats = new Map<string, Intl.DateTimeFormat>();
 
+/** A phone has the zones of its system, which may be older than these names. Every system keeps the old ones. */
+const formerNames: Record<string, string> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 function formatFor(timeZone: string): Intl.DateTimeFormat {
   const format =
     formats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    new Intl.DateTimeFormat('en-US', {
+      timeZone: formerNames[timeZone] ?? timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
   formats.set(timeZone, format);
   return format;
 }

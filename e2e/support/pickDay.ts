@@ -6,5 +6,4 @@ export async function pickDay(page: Page, label: string, day: string): Promise<v
   await page.getByRole('button', { name: `${label}:` }).click();
   await page.getByRole('button', { name: 'Type in date' }).click();
   await page.getByRole('textbox', { name: label }).fill(`${date}/${month}/${year}`);
-  await page.getByTestId('react-native-paper-dates-save').click();
 }

@@ -1,15 +1,11 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
-import { BackHandler, type View } from 'react-native';
+import { useLayoutEffect, useRef, type RefObject } from 'react';
+import { Keyboard, type View } from 'react-native';
+import { useBackButton } from './useBackButton';
 
 /** Makes Android's back button close the panel that takes the returned ref. */
 export function useModalLayer(onClose: () => void): RefObject<View | null> {
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useBackButton(onClose);
+  // A panel makes room only for a keyboard that opens after it, so one that is already open would cover its buttons.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return useRef<View>(null);
 }

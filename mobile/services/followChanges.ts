@@ -5,6 +5,7 @@ import { io, type Socket } from 'socket.io-client';
 import { renewAccessToken, unexpiredAccessToken, type Credentials } from './api/credentials';
 import { serverAnswers } from './api/serverAnswers';
 import type { ChatSocket } from './chat/ChatSocket';
+import { isReachable, watchReachability } from './reachability';
 import { serverAddress } from './serverAddress';
 
 const FIRST_DELAY_MS = 500;
@@ -79,11 +80,16 @@ export function followChanges(credentials: Credentials, { onChanges, onGap }: Li
     if (!socket.connected) void connect();
   });
 
+  const stopWatching = watchReachability(() => {
+    if (isReachable() && !socket.connected) void connect();
+  });
+
   void connect();
   function stop(): void {
     stopped = true;
     clearTimeout(timer);
     foreground.remove();
+    stopWatching();
     socket.disconnect();
   }
   return { socket, stop };

@@ -1,9 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
+import { useIsReachable } from '@/hooks/useIsReachable';
+import { keepTrying } from '@/utils/keepTrying';
+import { askAgain, selectHasUnanswered } from './askAgain';
 import { followServer } from './followServer';
 import { useAppDispatch, useAppSelector } from './hooks';
-import { keepSending } from './outbox/keepSending';
 import { selectWaitingCount } from './outbox/outboxSlice';
+import { sendOutbox } from './outbox/sendOutbox';
 import { sweepHeldPhotos } from './outbox/sweepHeldPhotos';
 import { restoreSession } from './session';
 import { store } from './store';
@@ -22,11 +25,14 @@ function SessionKeeper(): null {
   const personId = useAppSelector((state) => state.session.profile?.user.id);
   const organizationId = useAppSelector((state) => state.session.profile?.organization?.id);
   const hasWaiting = useAppSelector((state) => selectWaitingCount(state) > 0);
+  const hasUnanswered = useAppSelector(selectHasUnanswered);
+  const isCutOff = (!useIsReachable() || hasUnanswered) && personId !== undefined;
 
   useEffect(() => void dispatch(restoreSession()), [dispatch]);
   // A socket hears one organisation's changes, so joining or leaving one needs a new socket.
   useEffect(() => (personId ? dispatch(followServer()) : undefined), [dispatch, personId, organizationId]);
   useEffect(() => void (personId && dispatch(sweepHeldPhotos(personId))), [dispatch, personId]);
-  useEffect(() => (hasWaiting ? dispatch(keepSending()) : undefined), [dispatch, hasWaiting]);
+  useEffect(() => (hasWaiting ? keepTrying(() => dispatch(sendOutbox())) : undefined), [dispatch, hasWaiting]);
+  useEffect(() => (isCutOff ? keepTrying(() => dispatch(askAgain())) : undefined), [dispatch, isCutOff]);
   return null;
 }

@@ -74,6 +74,14 @@ export const reportDrafts = createSlice({
 
 export const draftActions = reportDrafts.actions;
 
+/** The subjects of the drafts that are for a display program. */
+export function displayDraftsIn(drafts: Drafts): ReportSubject[] {
+  return Object.keys(drafts).flatMap((key) => {
+    const [supplierId = '', , programId] = key.split('/');
+    return programId ? [{ supplierId, form: 'display', programId } as const] : [];
+  });
+}
+
 export function selectDraft(state: { reportDrafts: Drafts }, subject: ReportSubject): ReportDraft {
   return state.reportDrafts[keyOf(subject)] ?? emptyDraft;
 }

@@ -27,15 +27,17 @@ function ownerOf({ session: { profile } }: RootState): string | undefined {
   return profile ? `${profile.user.id}/${profile.organization?.id}` : undefined;
 }
 
+type RunningQuery = Pick<BaseQueryApi, 'getState' | 'queryCacheKey'>;
+
+/** Where a query's answer is saved for the person signed in. */
+export function answerKey({ getState, queryCacheKey }: RunningQuery): string {
+  return `${ownerOf(getState() as RootState)}/${queryCacheKey}`;
+}
+
 /** For a `queryFn` that builds on its own last answer, which after a restart is only on disk. */
-export async function lastAnswer<Data>({
-  getState,
-  queryCacheKey = '',
-}: Pick<BaseQueryApi, 'getState' | 'queryCacheKey'>): Promise<Data | undefined> {
-  const state = getState() as RootState;
-  const inMemory = state.api.queries[queryCacheKey]?.data;
-  return (inMemory ?? (await loadAnswer(`${ownerOf(state)}/${queryCacheKey}`).catch(() => undefined))?.data) as
-    Data | undefined;
+export async function lastAnswer<Data>(query: RunningQuery): Promise<Data | undefined> {
+  const inMemory = (query.getState() as RootState).api.queries[query.queryCacheKey ?? '']?.data;
+  return (inMemory ?? (await loadAnswer(answerKey(query)).catch(() => undefined))?.data) as Data | undefined;
 }
 
 /** Saves each query's answer, and shows it the next time that query starts with nothing in memory. */

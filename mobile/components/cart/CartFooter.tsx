@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { type Cart, type CartLine } from '@/store/carts';
 import { formatMoney } from '@/utils/format';
 
@@ -30,6 +31,8 @@ export function CartFooter({
   const total = formatMoney(totals.total, currency);
   const misfit = lines.find((line) => checkQuantity(line.qty, line.orderMultiple));
   const { previousTotal } = cart;
+  // On a small phone, the keyboard and every figure together would leave the lines no room.
+  const figures = useIsKeyboardOpen() ? [] : (['subtotal', 'discount'] as const);
 
   return (
     <>
@@ -50,7 +53,7 @@ export function CartFooter({
         />
       ) : null}
       <View>
-        {(['subtotal', 'discount'] as const).map((figure) => (
+        {figures.map((figure) => (
           <View key={figure} style={styles.figure}>
             <Text variant="secondary">{t(`cart.${figure}`)}</Text>
             <Text variant="secondary" tabular>

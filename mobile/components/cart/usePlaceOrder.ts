@@ -6,16 +6,16 @@ import { useAction } from '@/hooks/useAction';
 import { cartActions, orderableLines, selectCart } from '@/store/carts';
 import { useAppDispatch } from '@/store/hooks';
 import { queue } from '@/store/outbox/changeOutbox';
+import { firstTry } from '@/store/outbox/firstTry';
 import { orderWork } from '@/store/outbox/orderWork';
 import { isRequote, returnToCart } from '@/store/outbox/returnToCart';
-import { sendOutbox } from '@/store/outbox/sendOutbox';
 import type { RootState } from '@/store/store';
 import { newId } from '@/utils/newId';
 import { toast } from '@/utils/toast';
 import { priceCart } from './priceCart';
 
 /**
- * Puts a supplier's cart in the outbox and waits for the first try. A refusal goes back into the cart, for the buyer
+ * Puts a supplier's cart in the outbox and waits briefly for the first try. A refusal goes back into the cart, for the buyer
  * to accept or edit. Otherwise `onGone` gets the order's id, or nothing while it waits to send.
  */
 export function usePlaceOrder(
@@ -34,7 +34,7 @@ export function usePlaceOrder(
     const { orderId = newId(), sentTotal: total = priceCart(cart, discountOf, currency).total } = cart;
     dispatch(cartActions.orderSent({ supplierId, orderId, sentTotal: total }));
     await dispatch(queue(orderWork(orderId, { supplierId, supplierName, currency, total, cart })));
-    await dispatch(sendOutbox());
+    await dispatch(firstTry(orderId));
 
     const { outbox, session } = store.getState();
     if (!session.profile) return;

@@ -2,12 +2,35 @@ import type { Link } from '@sro/domain/links/schemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { CartPill } from '@/components/cart/CartPill';
 import { Screen } from '@/components/ui/Screen';
+import { selectCart } from '@/store/carts';
+import { useAppSelector } from '@/store/hooks';
 import { CatalogueList } from './CatalogueList';
 import { SupplierPicker } from './SupplierPicker';
 
-export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }): ReactElement {
+interface Props {
+  link: Link;
+  links: Link[];
+}
+
+/** Apart from the screen, so that a change to a cart does not draw the list again. */
+function PickerWithCarts({ link, links }: Props): ReactElement {
+  const { t } = useTranslation();
+  const counts = useAppSelector(
+    (state) => links.map(({ supplierId }) => selectCart(state, supplierId).lines.length),
+    shallowEqual,
+  );
+
+  function noteOf(each: Link): string | undefined {
+    const count = counts[links.indexOf(each)];
+    return count ? t('cart.count', { count }) : undefined;
+  }
+  return <SupplierPicker link={link} links={links} noteOf={noteOf} />;
+}
+
+export function SupplierCatalogue({ link, links }: Props): ReactElement {
   const { t } = useTranslation();
   const { supplierId } = link;
 
@@ -22,7 +45,7 @@ export function SupplierCatalogue({ link, links }: { link: Link; links: Link[] }
         },
       ]}
       scroll={false}
-      headerContent={<SupplierPicker link={link} links={links} />}
+      headerContent={<PickerWithCarts link={link} links={links} />}
     >
       <CatalogueList link={link} />
       <CartPill link={link} />

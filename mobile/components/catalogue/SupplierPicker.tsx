@@ -2,29 +2,32 @@ import type { Link } from '@sro/domain/links/schemas';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
 import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
 import { HeaderPill } from '@/components/ui/HeaderPill';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { selectCart } from '@/store/carts';
-import { useAppSelector } from '@/store/hooks';
 
-export function SupplierPicker({ link, links }: { link: Link; links: Link[] }): ReactElement {
+interface Props {
+  link: Link;
+  links: Link[];
+  /** What tells the suppliers apart on this screen, such as a filled cart. */
+  noteOf: (link: Link) => string | undefined;
+}
+
+export function SupplierPicker({ link, links, noteOf }: Props): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const counts = useAppSelector(
-    (state) => links.map(({ supplierId }) => selectCart(state, supplierId).lines.length),
-    shallowEqual,
-  );
-  const options = links.map(({ supplierId, supplier }, index) => {
-    const count = counts[index];
-    return {
-      value: supplierId,
-      label: supplier.name,
-      subtitle: count ? t('cart.count', { count }) : undefined,
-      left: <Avatar name={supplier.name} url={supplier.logoUrl} />,
-    };
-  });
+  const options = links.map((each) => ({
+    value: each.supplierId,
+    label: each.supplier.name,
+    subtitle: noteOf(each),
+    left: <Avatar name={each.supplier.name} url={each.supplier.logoUrl} />,
+  }));
+
+  function linkAnother(): void {
+    setOpen(false);
+    router.push('/suppliers?add=1');
+  }
 
   return (
     <>
@@ -41,6 +44,7 @@ export function SupplierPicker({ link, links }: { link: Link; links: Link[] }): 
         value={link.supplierId}
         onChange={(supplierId) => router.setParams({ supplierId })}
         onClose={() => setOpen(false)}
+        footer={<Button variant="text" icon="add" label={t('catalogue.linkSupplier')} onPress={linkAnother} />}
       />
     </>
   );

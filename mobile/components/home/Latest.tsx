@@ -31,7 +31,7 @@ export function Latest<Item extends { id: string }>({
   if (!empty && items.length === 0) return null;
   return (
     <Group title={title}>
-      <QueryState query={query}>
+      <QueryState query={query} showsAge={false}>
         {() => (
           <>
             {empty && items.length === 0 && (

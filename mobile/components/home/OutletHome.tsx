@@ -36,7 +36,6 @@ export function OutletHome(): ReactElement {
           </Card>
         ) : (
           <>
-            <UnreadChats />
             <CountRequests />
             <Group title={t('home.suppliers')}>
               {links.slice(0, SUPPLIERS_SHOWN).map((link) => (
@@ -46,15 +45,16 @@ export function OutletHome(): ReactElement {
                 <Button variant="text" label={t('home.allSuppliers')} onPress={() => router.push('/suppliers')} />
               )}
             </Group>
-            <OpenSurveys />
-            <News />
-            <ActivePrograms supplierIds={links.map(({ supplierId }) => supplierId)} />
+            <UnreadChats />
             <LatestOrders
               title={t('home.openOrders')}
               statuses={openStatuses}
               listParams={{ view: 'open' }}
               empty={{ title: t('home.noOpenOrders'), subtitle: t('home.noOpenOrdersHint') }}
             />
+            <OpenSurveys />
+            <News />
+            <ActivePrograms supplierIds={links.map(({ supplierId }) => supplierId)} />
           </>
         )
       }

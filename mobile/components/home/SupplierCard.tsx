@@ -10,6 +10,8 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { spacing } from '@/constants/theme';
 import { useOrdersInfiniteQuery } from '@/services/api/orders';
+import { selectCart } from '@/store/carts';
+import { useAppSelector } from '@/store/hooks';
 import { formatMoney } from '@/utils/format';
 
 /** The ways to start an order with one supplier: its catalogue, the last order, or the usual items. */
@@ -17,15 +19,17 @@ export function SupplierCard({ link: { supplierId, supplier } }: { link: Link })
   const { t } = useTranslation();
   const { name, logoUrl } = supplier;
   const last = useOrdersInfiniteQuery({ supplierId }).currentData?.pages[0]?.items[0];
-  const subtitle = last
-    ? t('reorder.lastOrder', { total: formatMoney(last.total, last.currency), number: last.number })
-    : t('home.browse');
+  const inCart = useAppSelector((state) => selectCart(state, supplierId).lines.length);
+  const facts = [
+    inCart > 0 && t('cart.count', { count: inCart }),
+    last && t('reorder.lastOrder', { total: formatMoney(last.total, last.currency), number: last.number }),
+  ];
 
   return (
     <Card rows>
       <Row
         title={name}
-        subtitle={subtitle}
+        subtitle={facts.filter(Boolean).join('\n') || t('home.browse')}
         left={<Avatar name={name} url={logoUrl} />}
         accessibilityLabel={t('home.orderFrom', { name })}
         onPress={() => router.navigate({ pathname: '/catalogue', params: { supplierId } })}

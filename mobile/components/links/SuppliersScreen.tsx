@@ -1,5 +1,5 @@
 import type { Link } from '@sro/domain/links/schemas';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -31,13 +31,21 @@ export function SuppliersScreen(): ReactElement {
         figures={[{ label: t('links.suppliers.currency'), value: currency }]}
         action={
           link.status === 'active' && (
-            <Button
-              variant="text"
-              danger
-              label={t('links.end.action')}
-              accessibilityLabel={t('links.end.actionFor', { name })}
-              onPress={() => setEnding(link)}
-            />
+            <>
+              <Button
+                variant="text"
+                danger
+                label={t('links.end.action')}
+                accessibilityLabel={t('links.end.actionFor', { name })}
+                onPress={() => setEnding(link)}
+              />
+              <Button
+                variant="outlined"
+                label={t('sections.catalogue')}
+                accessibilityLabel={t('home.orderFrom', { name })}
+                onPress={() => router.dismissTo({ pathname: '/catalogue', params: { supplierId: link.supplierId } })}
+              />
+            </>
           )
         }
       />

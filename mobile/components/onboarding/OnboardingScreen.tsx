@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { blankBusiness, TypedBusiness } from '@/components/organizations/businessForm';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useZodForm } from '@/hooks/useZodForm';
 import { BusinessStep } from './BusinessStep';
 import { KindStep } from './KindStep';
@@ -8,8 +9,10 @@ import { KindStep } from './KindStep';
 export function OnboardingScreen(): ReactElement {
   const form = useZodForm(TypedBusiness, blankBusiness());
   const [isKindChosen, setKindChosen] = useState(false);
+  const back = (): void => setKindChosen(false);
+  useBackButton(back, isKindChosen);
 
-  if (isKindChosen) return <BusinessStep form={form} onBack={() => setKindChosen(false)} />;
+  if (isKindChosen) return <BusinessStep form={form} onBack={back} />;
   return (
     <KindStep
       onChoose={(kind) => {

@@ -29,8 +29,8 @@ export function OrderDetail({ order, query }: Props): ReactElement {
   const mayAmend = side === 'supplier' && isAdmin;
   const { lines, searchBox } = useLineSearch(order.lines);
 
-  // The desk decides by the lines, but a long order would bury its timeline.
-  const linesFirst = side === 'supplier' && !searchBox;
+  // The lines say what was ordered and what fell short, but a long order would bury its timeline.
+  const linesFirst = !searchBox;
   const timeline = (
     <>
       <OrderTimeline order={order}>

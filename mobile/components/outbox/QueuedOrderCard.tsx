@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { showCart } from '@/components/reorder/showCart';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { orderableLines } from '@/store/carts';
 import { useAppDispatch } from '@/store/hooks';
 import type { OrderWork, OutboxItem } from '@/store/outbox/outboxSlice';
 import { returnToCart } from '@/store/outbox/returnToCart';
@@ -33,7 +34,9 @@ export function QueuedOrderCard({ item }: { item: OutboxItem<OrderWork> }): Reac
     <QueuedCard item={item} title={t('outbox.orderFor', { name })} edit={edit} explain={explain}>
       <View style={styles.line}>
         <Text variant="secondary" numberOfLines={2} style={styles.fill}>
-          {cart.lines.map((line) => `${line.qty} × ${line.name}`).join(', ')}
+          {orderableLines(cart)
+            .map((line) => `${line.qty} × ${line.name}`)
+            .join(', ')}
         </Text>
         <Text variant="figure" tabular>
           {formatMoney(total, currency)}

@@ -10,29 +10,27 @@ import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/useSession';
 import { itemsOf } from '@/services/api/pagedList';
 import { useProgramQuery, useRegistrationsInfiniteQuery } from '@/services/api/programs';
-import { OwnRegistration } from './OwnRegistration';
+import { OutletProgram } from './OutletProgram';
 import { ProgramTerms } from './ProgramTerms';
 import { RegistrationCard } from './RegistrationCard';
 
 export function ProgramScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { side } = useSession();
   const { id } = useLocalSearchParams<{ id: string }>();
+  return useSession().side === 'outlet' ? <OutletProgram id={id} /> : <SupplierProgram id={id} />;
+}
+
+function SupplierProgram({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useProgramQuery(id);
-  const page = { section: 'programs', title: t('programs.one'), back: true } as const;
-
-  if (side === 'outlet') {
-    const footer = query.currentData && <OwnRegistration program={query.currentData} />;
-    return (
-      <Screen {...page} footer={footer} onRefresh={query.refetch}>
-        <QueryState query={query}>{(program) => <ProgramTerms program={program} />}</QueryState>
-      </Screen>
-    );
-  }
-
   const edit = (): void => router.push({ pathname: '/program-editor', params: { id } });
   return (
-    <Screen {...page} scroll={false} actions={[{ icon: 'create-outline', label: t('programs.edit'), onPress: edit }]}>
+    <Screen
+      section="programs"
+      title={t('programs.one')}
+      back
+      scroll={false}
+      actions={[{ icon: 'create-outline', label: t('programs.edit'), onPress: edit }]}
+    >
       <QueryState query={query}>{(program) => <TermsAndRegistrations program={program} />}</QueryState>
     </Screen>
   );

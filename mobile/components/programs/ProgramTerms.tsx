@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
+import { useSession } from '@/hooks/useSession';
+import { useSavedCatalogueQuery } from '@/services/api/catalogue';
 import { formatNumber } from '@/utils/format';
 import { ProgramCard } from './ProgramCard';
 import { ProgramProducts } from './ProgramProducts';
@@ -12,6 +14,7 @@ import { ProgramProducts } from './ProgramProducts';
 export function ProgramTerms({ program }: { program: Program }): ReactElement {
   const { t } = useTranslation();
   const { title, imageUrl, body, discountPct, targetQty, rewardText, productIds } = program;
+  const catalogue = useSavedCatalogueQuery(program.supplierId, { skip: useSession().side !== 'outlet' });
   const rules = [
     body,
     discountPct && t('programs.discountRule', { percent: formatNumber(discountPct) }),
@@ -34,7 +37,7 @@ export function ProgramTerms({ program }: { program: Program }): ReactElement {
       ) : null}
       {productIds.length > 0 && (
         <Card title={t('programs.products')}>
-          <ProgramProducts ids={productIds} />
+          <ProgramProducts ids={productIds} onSale={catalogue.currentData?.products} />
         </Card>
       )}
     </>

@@ -64,6 +64,7 @@ function CountSheet({ status }: { status: StockStatus }): ReactElement {
       moreActions={<RestartCount supplierId={supplierId} />}
       scroll={false}
       toolbar={toolbar}
+      footerYields
       footer={<CountFooter status={status} onShow={show} />}
     >
       <List

@@ -51,6 +51,8 @@ export function DateField({ value, onChange, min, max, placeholder, ...field }: 
           date={toDate(value)}
           validRange={{ startDate: toDate(min), endDate: toDate(max) }}
           startWeekOnMonday
+          // A tapped or fully typed day is the answer, and needs no second tap on Save.
+          onChange={choose}
           onConfirm={choose}
           onDismiss={() => setOpen(false)}
         />

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, readable, sizes, spacing } from '@/constants/theme';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useAccent } from './accent';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -28,6 +29,12 @@ function goBack(): void {
   else router.replace('/');
 }
 
+/** A screen that goes back a step of its own does so for Android's back button too. */
+function StepBack({ onBack }: { onBack: () => void }): null {
+  useBackButton(onBack, useIsFocused());
+  return null;
+}
+
 export function Header({
   title,
   subtitle,
@@ -42,6 +49,7 @@ export function Header({
   const accent = useAccent();
   return (
     <View style={{ backgroundColor: accent, paddingTop: top }}>
+      {typeof back === 'function' && <StepBack onBack={back} />}
       <View style={[styles.band, !wide && readable]}>
         <View style={styles.line}>
           {back && (

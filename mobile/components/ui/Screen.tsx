@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConnectionBars } from '@/components/outbox/ConnectionBars';
 import { sections, type SectionName } from '@/constants/sections';
 import { colors, readable, spacing } from '@/constants/theme';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { AccentContext } from './accent';
 import { Header, type HeaderProps } from './Header';
@@ -17,6 +18,8 @@ interface Props extends Partial<HeaderProps> {
   toolbar?: ReactNode;
   /** Stays in view at the bottom, above the keyboard: the main action. */
   footer?: ReactNode;
+  /** The footer gives way to the keyboard, on a screen that a small phone would otherwise have no room left for. */
+  footerYields?: boolean;
   /** False for a List, which scrolls and pads itself. */
   scroll?: boolean;
   onRefresh?: () => unknown;
@@ -28,6 +31,7 @@ export function Screen({
   children,
   toolbar,
   footer,
+  footerYields = false,
   scroll = true,
   onRefresh,
   ...header
@@ -36,8 +40,9 @@ export function Screen({
   const { bottom, left, right } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   const width = !header.wide && readable;
-  // The tab bar already keeps clear of the home bar.
-  const clearance = header.back ? bottom : 0;
+  const isTyping = useIsKeyboardOpen();
+  // The tab bar and the keyboard already keep clear of the home bar.
+  const clearance = header.back && !isTyping ? bottom : 0;
 
   return (
     <AccentContext value={sections[section].color}>
@@ -59,7 +64,7 @@ export function Screen({
           )}
         </View>
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: clearance }]}>
+          <View style={[styles.footer, { paddingBottom: clearance }, footerYields && isTyping && styles.hidden]}>
             <View style={[styles.footerContent, width]}>{footer}</View>
           </View>
         ) : null}
@@ -74,5 +79,6 @@ const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
   content: { padding: spacing.lg, paddingBottom: spacing.xl, gap: spacing.md },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.border },
+  hidden: { display: 'none' },
   footerContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
 });

@@ -1,13 +1,14 @@
 import { expect, it, jest } from '@jest/globals';
 import { restoreSession, signIn } from '@/store/session';
 import { store } from '@/store/store';
+import { restart } from '@/test/fakePhone';
 import { fakeServer, ok, profileOf, tokensOf } from '@/test/fakeServer';
 import { catalogueApi } from './catalogue';
 
 // The cache's own timers would outlive the test.
 jest.useFakeTimers();
 
-it('takes a cut download up where it stopped, and shows no half catalogue meanwhile', async () => {
+it('takes a cut download up where it stopped, after a restart too, and shows no half catalogue meanwhile', async () => {
   fakeServer(() => ok(profileOf('ana')));
   await store.dispatch(restoreSession());
   await store.dispatch(signIn(tokensOf('ana')));
@@ -21,6 +22,7 @@ it('takes a cut download up where it stopped, and shows no half catalogue meanwh
     store.dispatch(catalogueApi.endpoints.savedCatalogue.initiate('harbour', { forceRefetch: true }));
 
   expect((await download()).data).toBeUndefined();
+  await restart();
   expect((await download()).data?.products.map(({ id }) => id)).toEqual(['p0', 'p1', 'p2', 'p3']);
   expect(asked).toEqual([0, 1, 2, 2, 3]);
 });

@@ -1,8 +1,10 @@
 import { beforeEach, expect, it, jest } from '@jest/globals';
 import type { ChangeEvent } from '@sro/domain/changes';
+import { Platform } from 'react-native';
 import { pushGateway, pushLocally } from './localPush';
 import type { PushNotification } from './PushGateway';
 
+const mockNeedsPermission = Platform.OS === 'ios';
 const mockPhone = { status: 'undetermined', answer: 'granted', asked: 0, badge: 0 };
 const mockPermission = () => ({ status: mockPhone.status, granted: mockPhone.status === 'granted' });
 
@@ -15,7 +17,7 @@ jest.mock('expo-notifications/build/NotificationPermissions', () => ({
 }));
 jest.mock('expo-notifications/build/setBadgeCountAsync', () => ({
   async setBadgeCountAsync(count: number) {
-    if (mockPermission().granted) mockPhone.badge = count;
+    if (!mockNeedsPermission || mockPermission().granted) mockPhone.badge = count;
   },
 }));
 
@@ -41,11 +43,11 @@ it('shows on the icon the count that was set before permission was given', async
   expect(mockPhone.badge).toBe(3);
 });
 
-it('asks for permission once, and goes on notifying in the app when it is denied', async () => {
+it('asks for permission once, on iOS only, and goes on notifying in the app when it is denied', async () => {
   mockPhone.answer = 'denied';
   await pushGateway.register('shop');
   await pushGateway.register('shop');
-  expect(mockPhone.asked).toBe(1);
+  expect(mockPhone.asked).toBe(mockNeedsPermission ? 1 : 0);
   expect(hear(shipped)).toEqual([{ topic: 'orders', text: 'Order 7 is on its way', route: '/order/a' }]);
 });
 

@@ -3,10 +3,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadAnswer, saveAnswer } from '@/services/savedAnswers';
 import { restart, signInAs, wipePhone } from '@/test/fakePhone';
 import { fakeServer, ok, refusal, tokensOf, type Reply } from '@/test/fakeServer';
+import { keepTrying } from '@/utils/keepTrying';
 import { signOut } from '../session';
 import { store } from '../store';
 import { queue, withdraw } from './changeOutbox';
-import { keepSending } from './keepSending';
+import { firstTry } from './firstTry';
 import { orderWork } from './orderWork';
 import { sendOutbox } from './sendOutbox';
 
@@ -39,7 +40,7 @@ it('sends after a restart with no network event, and a refused order holds up no
   fakeServer(() => 'no-signal');
   for (const id of ['A', 'B', 'C']) await place(id);
   await restart();
-  const stop = store.dispatch(keepSending());
+  const stop = keepTrying(() => store.dispatch(sendOutbox()));
   await jest.advanceTimersByTimeAsync(600_000);
   expect(states()).toEqual(['A waiting', 'B waiting', 'C waiting']);
 
@@ -48,6 +49,19 @@ it('sends after a restart with no network event, and a refused order holds up no
   stop();
   expect(sent).toEqual(['A', 'B', 'C']);
   expect(store.getState().outbox).toMatchObject([{ id: 'B', state: 'refused', problem: { code: 'product-archived' } }]);
+});
+
+it('stops watching an order after two seconds of a dead signal, and still sends it', async () => {
+  jest.useFakeTimers();
+  const late = (url: string) => ok(url === '/health' ? { status: 'ok' } : { id: 'A' });
+  fakeServer(({ url }) => new Promise((resolve) => setTimeout(() => resolve(late(url)), 4000)));
+  await place('A');
+  const watched = store.dispatch(firstTry('A'));
+  await jest.advanceTimersByTimeAsync(2000);
+  await watched;
+  expect(states()).toEqual(['A waiting']);
+  await jest.advanceTimersByTimeAsync(7000);
+  expect(states()).toEqual([]);
 });
 
 it('keeps an order through a 500, a Wi-Fi portal and an ended sign-in, and no longer lets it be withdrawn', async () => {

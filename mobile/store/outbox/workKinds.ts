@@ -22,7 +22,7 @@ export const workKinds: Record<Work['kind'], WorkKind> = {
     onSent: (order: Order) => (dispatch) => {
       dispatch(cartActions.orderPlaced({ supplierId: order.supplierId, orderId: order.id }));
       dispatch(api.util.invalidateTags(['order']));
-      toast.success(i18n.t('cart.placed', { number: order.number }));
+      toast.success(i18n.t('cart.placed', { number: order.number, name: order.supplierName }));
     },
   },
   stockReport: {

@@ -17,7 +17,7 @@ export const cart = {
   total: 'Total',
   place: 'Place order',
   acceptAndPlace: 'Accept changes and place order',
-  placed: 'Order {{number}} placed',
+  placed: 'Order {{number}} placed with {{name}}',
   changed: 'Not ordered yet: some products have changed. The total was {{before}} and is now {{after}}.',
   unanswered: 'No answer came, so this order may have arrived. Place it again unchanged: it will not be doubled.',
   was: 'Was {{price}}',

@@ -71,6 +71,7 @@ export const stock = {
     photoHint: 'Show the whole display, in good light.',
     send: 'Send report',
     closed: 'This display takes no more photos',
+    draftDropped: 'A display program has closed, so the photos that you had not sent for it were removed.',
     closedHint: 'Its program has ended, or you are no longer approved for it.',
   },
   report: {

@@ -21,7 +21,7 @@ export const cart: Spanish['cart'] = {
   total: 'Total',
   place: 'Hacer pedido',
   acceptAndPlace: 'Aceptar cambios y pedir',
-  placed: 'Pedido {{number}} realizado',
+  placed: 'Pedido {{number}} realizado a {{name}}',
   changed: 'Aún no se pidió: algunos productos cambiaron. El total era {{before}} y ahora es {{after}}.',
   unanswered: 'No hubo respuesta, así que el pedido pudo haber llegado. Hazlo de nuevo sin cambios: no se duplicará.',
   was: 'Antes {{price}}',

@@ -75,6 +75,7 @@ export const stock: Spanish['stock'] = {
     photoHint: 'Muestra toda la exhibición, con buena luz.',
     send: 'Enviar reporte',
     closed: 'Esta exhibición ya no acepta fotos',
+    draftDropped: 'Un programa de exhibición cerró, así que se quitaron las fotos que no habías enviado para él.',
     closedHint: 'Su programa terminó o ya no tienes aprobación para él.',
   },
   report: { title: 'Reporte', earlierVerdicts: 'Evaluaciones anteriores', before: 'Antes: {{qty}} el {{date}}' },

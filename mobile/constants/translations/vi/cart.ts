@@ -17,7 +17,7 @@ export const cart: Vietnamese['cart'] = {
   total: 'Tổng cộng',
   place: 'Đặt hàng',
   acceptAndPlace: 'Đồng ý và đặt hàng',
-  placed: 'Đã đặt đơn {{number}}',
+  placed: 'Đã đặt đơn {{number}} với {{name}}',
   changed: 'Chưa đặt được: một số sản phẩm đã thay đổi. Tổng tiền từ {{before}} thành {{after}}.',
   unanswered: 'Không có phản hồi nên đơn có thể đã tới nơi. Hãy đặt lại y nguyên: đơn sẽ không bị trùng.',
   was: 'Giá cũ {{price}}',

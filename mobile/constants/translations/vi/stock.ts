@@ -71,6 +71,7 @@ export const stock: Vietnamese['stock'] = {
     photoHint: 'Chụp toàn bộ khu trưng bày, đủ sáng.',
     send: 'Gửi báo cáo',
     closed: 'Trưng bày này không nhận ảnh nữa',
+    draftDropped: 'Một chương trình trưng bày đã đóng, nên các ảnh bạn chưa gửi cho chương trình đó đã bị xóa.',
     closedHint: 'Chương trình đã kết thúc, hoặc bạn không còn được duyệt tham gia.',
   },
   report: { title: 'Báo cáo', earlierVerdicts: 'Kết quả trước đây', before: 'Trước đó: {{qty}}, vào {{date}}' },

@@ -1,3 +1,4 @@
+import { applyChanges } from '@sro/domain/products/savedCatalogue';
 import type { CountSheet } from '@sro/domain/stock/statusSchemas';
 import { and, eq, gte } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
@@ -21,8 +22,10 @@ export async function readCountSheet(ctx: Context, supplierId: string): Promise<
   const onOrder = await readOnOrder(ctx, pair);
   const ids = new Set([...counted.keys(), ...delivered.map(({ id }) => id), ...onOrder.keys()]);
   const products = await readProducts(ctx, supplierId, [...ids]);
-  const items = products
-    .filter(({ archived }) => !archived)
-    .map((product) => ({ product, lastCount: counted.get(product.id)?.latestCount ?? null }));
+  // As in the catalogue: what is on sale, by name.
+  const items = applyChanges([], products).map((product) => ({
+    product,
+    lastCount: counted.get(product.id)?.latestCount ?? null,
+  }));
   return { items };
 }
