@@ -11,7 +11,7 @@ const forbid = (target: Folders, from: Folders, message: string): object => ({ t
 
 const layers = [
   forbid('domain', ['server', 'mobile', 'tools', 'e2e'], 'The rules depend on nothing else.'),
-  forbid('server', ['mobile', 'tools', 'e2e'], 'The server shares code only through domain.'),
+  forbid('server/src', ['mobile', 'tools', 'e2e'], 'The server shares code only through domain.'),
   forbid('mobile', ['server', 'tools', 'e2e'], 'The app shares code only through domain.'),
   forbid(['server/src/platform', 'server/src/schema'], 'server/src/features', 'This layer knows no feature.'),
   forbid(

@@ -16,7 +16,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server,examples}/**/*.test.ts'],
-          exclude: [mocksModules],
+          exclude: [mocksModules, 'server/test/faults/**'],
           globalSetup: 'server/test/makeBlankData.ts',
           isolate: false,
           ...patience,

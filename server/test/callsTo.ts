@@ -6,7 +6,7 @@ export function callsTo(urlOf) {
   const calls = {
     async call(token, call, body = undefined, headers = {}) {
       const [method, path] = call.split(' ');
-      const isJson = body !== undefined && !(body instanceof FormData);
+      const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
       const response = await fetch(urlOf() + path, {
         method,
         body: isJson ? JSON.stringify(body) : body,

@@ -38,7 +38,10 @@ const Questions = z
   });
 
 /** By question id: an option, a list of options, a number, a text or an upload's `url`. */
-export const Answers = z.record(z.string(), z.union([z.string(), z.number(), z.array(z.string())]));
+export const Answers = z.record(
+  z.string(),
+  z.union([z.string(), z.number(), z.array(z.string()).max(limits.questionOptions)]),
+);
 export type Answers = z.infer<typeof Answers>;
 
 export const SurveyResponse = z.object({
@@ -91,11 +94,18 @@ export const SurveyQuery = PageQuery.extend({
 });
 export type SurveyQuery = z.infer<typeof SurveyQuery>;
 
+/** Counted before any is read, since describing the faults of a flood of answers would fill the server's memory. */
+function refuseTooMany(answers: Record<string, Answers[string] | null>, issues: z.RefinementCtx): unknown {
+  if (Object.keys(answers ?? {}).length <= limits.surveyQuestions) return answers;
+  issues.addIssue({ code: 'custom', message: 'too-many', params: { max: limits.surveyQuestions } });
+  return z.NEVER;
+}
+
 export const NewSurveyResponse = z.strictObject({
   id: id.optional(),
   surveyId: id,
   /** Checked against the survey's questions. Null, a blank text and an empty list leave a question unanswered. */
-  answers: z.record(z.string(), Answers.valueType.nullable()),
+  answers: z.preprocess(refuseTooMany, z.record(z.string(), Answers.valueType.nullable())),
 });
 export type NewSurveyResponse = z.infer<typeof NewSurveyResponse>;
 

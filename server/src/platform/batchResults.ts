@@ -17,13 +17,15 @@ export function tally(results: ItemResult[]): BatchResult {
   return { ...counts, results: results.map(({ outcome, id, error }) => ({ outcome, id, error })) };
 }
 
-/**
- * A transaction that a dry run undoes. A supplier's batches take turns, so that two cannot both create one record, or
- * lock the same ones in opposite orders.
- */
+/** A supplier's batches take turns, so that two cannot both create one record, or lock the same ones in opposite orders. */
+export async function takeTurn({ db, caller }: Context): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(${locks.batches}, hashtext(${caller.orgId}))`);
+}
+
+/** A transaction that a dry run undoes. */
 export async function inBatch(outer: Context, dryRun = false, work: (ctx: Context) => Promise<void>): Promise<void> {
   await inTransaction(outer, async (ctx) => {
-    await ctx.db.execute(sql`select pg_advisory_xact_lock(${locks.batches}, hashtext(${ctx.caller.orgId}))`);
+    await takeTurn(ctx);
     await work(ctx);
     if (dryRun) throw new TransactionRollbackError();
   }).catch((error: unknown) => {

@@ -16,7 +16,8 @@ export async function serveSockets(services: Services, http: HttpServer, identif
   const io: SocketServer = new Server(http, { transports: ['websocket'], serveClient: false });
 
   io.use((socket, next) => {
-    const token = String(socket.handshake.auth.token);
+    const { token } = socket.handshake.auth as { token?: unknown };
+    if (typeof token !== 'string') return next(new Error('not-signed-in'));
     identify(token).then(
       (person) => {
         if (!person) return next(new Error('not-signed-in'));

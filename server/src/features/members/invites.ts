@@ -11,6 +11,7 @@ import type { Organization } from '@sro/domain/organizations/schemas';
 import { and, eq, gt, inArray, isNull, type SQL } from 'drizzle-orm';
 import { inTransaction, type Context, type Person } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
+import { lockOrganization } from '../../platform/database/lockOrganization';
 import { paginate } from '../../platform/database/paginate';
 import { later } from '../../platform/later';
 import { logChange } from '../../platform/logChange';
@@ -78,7 +79,13 @@ export async function closeInvites(
 async function addInvite(ctx: Context, id: string, input: NewInvite): Promise<void> {
   const { db, caller, now } = ctx;
   const { orgId, organization } = caller;
-  if (!mayManage(caller.role, input.role)) throw new Refusal('forbidden');
+  // The caller may have lost their role since the request began, and could invite themselves back.
+  await lockOrganization(db, orgId);
+  const [own] = await db
+    .select({ role: members.role })
+    .from(members)
+    .where(and(eq(members.userId, caller.userId), eq(members.orgId, orgId)));
+  if (!mayManage(own?.role ?? null, input.role)) throw new Refusal('forbidden');
   const identifier = readIdentifier(input);
   // Only a colleague is refused here. Whether the person belongs to another business is not the caller's to learn.
   const [colleague] = await db

@@ -3,7 +3,7 @@ import { isAdmin } from '@sro/domain/members/schemas';
 import { lowerQuantities } from '@sro/domain/orders/lowerQuantities';
 import { BatchStatusChange, type Order, type OrderPatch, type StatusChange } from '@sro/domain/orders/schemas';
 import { mayCallOff, moves } from '@sro/domain/orders/statuses';
-import type { ItemResult } from '../../platform/batchResults';
+import { takeTurn, type ItemResult } from '../../platform/batchResults';
 import { inTransaction, type Context } from '../../platform/context';
 import { brokenUnique } from '../../platform/database/failures';
 import { accepted, invalidField, Refusal } from '../../platform/Refusal';
@@ -96,10 +96,14 @@ function decideDeliveryTime(ctx: Context, row: FullRow, at: string): Partial<Ord
   };
 }
 
-export async function patchOrder(ctx: Context, id: string, { deliveredAt, externalId }: OrderPatch): Promise<Order> {
-  const { order } = await updateOrder(ctx, id, (row) => ({
-    ...(deliveredAt && decideDeliveryTime(ctx, row, deliveredAt)),
-    ...decideTag(row, externalId),
-  }));
-  return order;
+export function patchOrder(outer: Context, id: string, { deliveredAt, externalId }: OrderPatch): Promise<Order> {
+  return inTransaction(outer, async (ctx) => {
+    // A batch that is under way may hold an outside delivery with this back-office id.
+    if (externalId) await takeTurn(ctx);
+    const { order } = await updateOrder(ctx, id, (row) => ({
+      ...(deliveredAt && decideDeliveryTime(ctx, row, deliveredAt)),
+      ...decideTag(row, externalId),
+    }));
+    return order;
+  });
 }

@@ -14,32 +14,38 @@ import { renderImage } from './renderImage';
 
 const digestOf = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('base64url');
 
-async function readUpload({ db }: Context<unknown>, id: string): Promise<Upload> {
-  const { width, height } = found(await db.select().from(uploads).where(eq(uploads.id, id)));
-  return { id, url: URL_PREFIX + id, width, height };
-}
-
+/**
+ * Claims the id, stores the files, and only then writes the row, so that no row lacks its files. No transaction is
+ * open meanwhile: a slow photo store would use up the database's connections, and hold up orders.
+ */
 export async function createUpload(
-  outer: Context<Person>,
+  ctx: Context<Person>,
   { id = randomId(), purpose }: UploadQuery,
   bytes: Buffer,
 ): Promise<Creation<Upload>> {
-  // The slow part is over before a transaction opens. Its refusal waits, since the id is looked up first.
+  const { db, services, caller, now } = ctx;
+  // An unreadable image is refused once the id has been looked up, and leaves that id free.
   const rendering = renderImage(bytes);
   await Promise.allSettled([rendering]);
   const input = { id, purpose, content: digestOf(bytes) };
-  return createOnce(outer, {
-    scope: `upload ${outer.caller.userId}`,
+  const { record: isStored } = await createOnce(ctx, {
+    scope: `upload ${caller.userId}`,
     input,
-    async create({ db, services, caller, now }) {
-      const { full, thumb, width, height } = await rendering;
-      const owner = { orgId: caller.organization?.id, byUser: caller.userId };
-      const picture = { width, height, digest: digestOf(full) };
-      await db.insert(uploads).values({ id, ...owner, purpose, ...picture, neededAt: now.toISOString() });
-      await fileStore(services).put({ [fileNameOf(id, 'full')]: full, [fileNameOf(id, 'thumb')]: thumb });
-    },
-    read: readUpload,
+    create: () => rendering,
+    read: async (inner) => (await inner.db.$count(uploads, eq(uploads.id, id))) > 0,
   });
+  const { full, thumb, width, height } = await rendering;
+  const record = { id, url: URL_PREFIX + id, width, height };
+  if (isStored) return { created: false, record };
+
+  await fileStore(services).put({ [fileNameOf(id, 'full')]: full, [fileNameOf(id, 'thumb')]: thumb });
+  const owner = { orgId: caller.organization?.id, byUser: caller.userId };
+  const added = await db
+    .insert(uploads)
+    .values({ id, ...owner, purpose, width, height, digest: digestOf(full), neededAt: now.toISOString() })
+    .onConflictDoNothing()
+    .returning({ id: uploads.id });
+  return { created: added.length > 0, record };
 }
 
 async function assertMaySee(

@@ -21,6 +21,8 @@ export interface Database {
 }
 
 const UPKEEP_MS = 60_000;
+/** Keep-alive probes end the wait for a database whose machine has gone without a word. */
+const PATIENCE = { connectionTimeoutMillis: 10_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 async function migrateOnce(pool: Pool): Promise<void> {
   const client = await pool.connect();
@@ -39,9 +41,11 @@ export async function openDatabase(
   onError: (error: unknown) => void,
   options = { migrate: true },
 ): Promise<Database> {
-  const embedded = config.DATABASE_URL ? null : await (await import('./openEmbedded')).openEmbedded(config.DATA_DIR);
+  const embedded = config.DATABASE_URL
+    ? null
+    : await (await import('./openEmbedded')).openEmbedded(config.DATA_DIR, onError);
   const pool = new pg.Pool({
-    ...(embedded?.config ?? { connectionString: config.DATABASE_URL, connectionTimeoutMillis: 10_000 }),
+    ...(embedded?.config ?? { connectionString: config.DATABASE_URL, ...PATIENCE }),
     // Compiling a query takes a tenth of a second or more, which none of these is long enough to win back.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this, though its types omit that
     onConnect: (client) => client.query('set jit = off'),

@@ -11,7 +11,7 @@ vi.mock('node:fs', async (original) => {
 });
 
 async function withPool(folder, work) {
-  const embedded = await openEmbedded(folder);
+  const embedded = await openEmbedded(folder, console.error);
   const pool = new pg.Pool(embedded.config);
   await work(pool);
   await pool.end();
@@ -26,7 +26,7 @@ test('the embedded database syncs each commit, keeps its rows and admits one use
     fsyncSync.mockClear();
     for (let n = 0; n < 20; n++) await pool.query('insert into notes values ($1)', [n]);
     expect(fsyncSync.mock.calls.length).toBeGreaterThanOrEqual(20);
-    await expect(openEmbedded(folder)).rejects.toThrow('Another process is using the data folder');
+    await expect(openEmbedded(folder, console.error)).rejects.toThrow('Another process is using the data folder');
   });
   await withPool(folder, async (pool) => expect((await pool.query('select * from notes')).rows).toHaveLength(20));
 });

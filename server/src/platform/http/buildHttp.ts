@@ -17,12 +17,16 @@ export type Identify = (token: string) => Promise<Person | null>;
 /** A minute's allowance. Signed-out callers share an address's, and a whole market may share one address. */
 const REQUESTS_A_MINUTE = { person: 1200, address: 6000 };
 
+/** Fastify would wait for a body without end. */
+const RECEIVE_WITHIN_MS = 5 * 60_000;
+
 export async function buildHttp(services: Services, routes: Route[], identify: Identify): Promise<FastifyInstance> {
   const { config, log } = services;
   const app = Fastify({
     loggerInstance: log,
     genReqId: requestId,
     bodyLimit: limits.jsonBytes,
+    requestTimeout: RECEIVE_WITHIN_MS,
     trustProxy: config.TRUST_PROXY ?? false,
     frameworkErrors: (error, request, reply) =>
       sendProblem(error, request, reply.header(REQUEST_ID_HEADER, request.id)),

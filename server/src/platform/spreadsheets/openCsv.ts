@@ -8,7 +8,7 @@ import { tooManyColumns, type Sheet, type SheetCell, type SheetRow } from './she
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const PART_LENGTH = 64 * 1024;
-/** A row that runs on for this long has an unclosed quote. */
+/** A row that runs on for this long has an unclosed quote, or is no row of a table. */
 const LONGEST_ROW = 1024 * 1024;
 const SAMPLE_ROWS = 100;
 /** Excel's way to name the delimiter. */
@@ -51,8 +51,10 @@ async function* readRows(text: string, dialect: Dialect): AsyncGenerator<SheetRo
     for (const { data, errors, meta } of parsed.splice(0)) {
       // An error past the last row is in one that the next part completes.
       const broken = errors.find(({ row = 0 }) => row < data.length);
-      if (broken || start - meta.cursor > LONGEST_ROW)
-        throw new Refusal('broken-quotes', { row: count + (broken?.row ?? 0) + 1 });
+      const isOverlong = start - meta.cursor > LONGEST_ROW;
+      if (isOverlong && !text.slice(meta.cursor, start).includes('"'))
+        throw new Refusal('too-large', { limit: `${LONGEST_ROW / 2 ** 20} MB a row` });
+      if (broken || isOverlong) throw new Refusal('broken-quotes', { row: count + (broken?.row ?? 0) + 1 });
       const rows = data.flatMap((texts, index) => {
         const width = texts.findLastIndex((cell) => cell.trim() !== '') + 1;
         if (width > limits.importColumns) throw tooManyColumns();
