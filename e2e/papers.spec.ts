@@ -36,7 +36,7 @@ test('the desk exports the filtered orders, and prints papers in which names sta
     { times: 1 },
   );
   await desk.getByRole('button', { name: 'Text file (CSV)' }).click();
-  await expect(desk.getByText('An export holds at most 50000 rows')).toBeVisible();
+  await expect(desk.getByText('An export holds at most 50,000 rows')).toBeVisible();
 
   const [download] = await Promise.all([
     desk.waitForEvent('download'),

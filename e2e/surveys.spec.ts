@@ -52,6 +52,9 @@ test('acceptance check 12: a survey is answered once, offline too, and then read
   for (const day of ['Friday', 'Monday']) await page.getByRole('checkbox', { name: day }).click();
   await field(page, 'How many fridges?').fill('0');
   await addPhoto(page);
+  await savedOnDevice(page, '/uploads/');
+  await page.reload();
+  await expect(field(page, 'How many fridges?')).toHaveValue('0');
   await button(page, 'Submit answers').click();
   await expect(text(page, 'Your answers')).toBeVisible();
   await page.reload();

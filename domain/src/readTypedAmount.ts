@@ -4,7 +4,8 @@ import type { Breach } from './validation';
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
-const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** `1,250` and `1.250` are thousands in one country and a fraction in the next. */
+export const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Reads a price as people type it (`2,4`, `1.234,56`, `1 234.56`) into the API's spelling. */
 export function readTypedAmount(typed: string, currency: string): { amount: string } | Breach {

@@ -35,6 +35,9 @@ const moneyFormat = perKey((language, currency) => {
   });
 });
 const numberFormat = perKey((language) => new Intl.NumberFormat(numberLocale(language)));
+const unroundedFormat = perKey(
+  (language) => new Intl.NumberFormat(numberLocale(language), { maximumFractionDigits: 20 }),
+);
 const decimalFormat = perKey(
   (language, digits) => new Intl.NumberFormat(numberLocale(language), { minimumFractionDigits: Number(digits) }),
 );
@@ -77,6 +80,10 @@ export function formatDecimal(amount: string): string {
 
 export function formatNumber(value: number): string {
   return numberFormat().format(value);
+}
+
+export function formatUnrounded(value: number): string {
+  return unroundedFormat().format(value);
 }
 
 /** Takes a day (`YYYY-MM-DD`), which stays that day in any zone, or a moment, shown in the device's zone. */

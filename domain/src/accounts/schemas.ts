@@ -23,13 +23,21 @@ export interface AccessClaims {
   exp: number;
 }
 
-export const CodeRequest = z.strictObject({ identifier: name, country });
+const Identified = z.strictObject({ identifier: name, country });
+export type Identified = z.infer<typeof Identified>;
+
+const codeLanguage = z.enum(['en', 'es', 'vi']);
+export type CodeLanguage = z.infer<typeof codeLanguage>;
+
+export const CodeRequest = Identified.extend({
+  language: codeLanguage.optional().describe('Of the message that carries the code. English if left out.'),
+});
 export type CodeRequest = z.infer<typeof CodeRequest>;
 
-export const Registration = CodeRequest.extend({ name, password: newPassword });
+export const Registration = Identified.extend({ name, password: newPassword });
 export type Registration = z.infer<typeof Registration>;
 
-export const Login = CodeRequest.extend({ password: typedPassword.optional(), code: name.optional() }).refine(
+export const Login = Identified.extend({ password: typedPassword.optional(), code: name.optional() }).refine(
   (input) => input.password ?? input.code,
   { path: ['password'], error: 'required' },
 );

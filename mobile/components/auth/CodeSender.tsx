@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import type { Language } from '@/constants/translations/languages';
 import { useAction } from '@/hooks/useAction';
 import { useGetAuthOptionsQuery, useRequestCodeMutation } from '@/services/api/accounts';
 import { serverAddress } from '@/services/serverAddress';
@@ -15,7 +16,7 @@ interface Props {
 
 /** Asks for a one-time code, or says who issues one where this server cannot send it. */
 export function CodeSender({ checkedIdentifier, onSent }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { data: options } = useGetAuthOptionsQuery(serverAddress());
   const [requestCode] = useRequestCodeMutation();
   const [sentTo, setSentTo] = useState<string>();
@@ -28,7 +29,7 @@ export function CodeSender({ checkedIdentifier, onSent }: Props): ReactElement {
 
   async function send(): Promise<void> {
     const identifier = await checkedIdentifier();
-    if (identifier) await run({ identifier, country: deviceCountry() });
+    if (identifier) await run({ identifier, country: deviceCountry(), language: i18n.language as Language });
   }
 
   if (options && !options.codeByEmail && !options.codeBySms) return <Notice message={t('auth.codeFromOperator')} />;

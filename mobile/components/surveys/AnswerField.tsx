@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueuedPhotoField } from '@/components/photos/QueuedPhotoField';
 import { TextField } from '@/components/ui/TextField';
+import type { TypedAnswers } from '@/store/surveyDrafts';
 import { ChoiceField } from './ChoiceField';
-import type { TypedAnswers } from './typedAnswers';
 
 interface Props {
   question: Question;

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
-import { formatNumber } from '@/utils/format';
+import { formatUnrounded } from '@/utils/format';
 
 function Answer({ question, answer }: { question: Question; answer?: Answers[string] }): ReactElement {
   const { t } = useTranslation();
   if (answer === undefined) return <Text color={colors.secondary}>{t('surveys.noAnswer')}</Text>;
   if (question.kind === 'photo') return <PhotoStrip urls={[String(answer)]} />;
-  return <Text selectable>{typeof answer === 'number' ? formatNumber(answer) : [answer].flat().join('\n')}</Text>;
+  return <Text selectable>{typeof answer === 'number' ? formatUnrounded(answer) : [answer].flat().join('\n')}</Text>;
 }
 
 /** Answers that can only be read. */

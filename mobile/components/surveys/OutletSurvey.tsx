@@ -1,10 +1,12 @@
 import type { Survey } from '@sro/domain/surveys/schemas';
 import { surveyPhase } from '@sro/domain/surveys/surveyPhase';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { useAppDispatch } from '@/store/hooks';
+import { answersDropped } from '@/store/surveyDrafts';
 import { AnswerList } from './AnswerList';
 import { QuestionList } from './QuestionList';
 import { QueuedSurveyCard } from './QueuedSurveyCard';
@@ -17,6 +19,12 @@ export function OutletSurvey({ survey }: { survey: Survey }): ReactElement {
   const { t } = useTranslation();
   const { questions, response } = survey;
   const queued = useQueuedResponse(survey.id);
+  const dispatch = useAppDispatch();
+  const isOver = Boolean(response) || survey.status === 'closed';
+  useEffect(() => {
+    if (isOver) dispatch(answersDropped(survey.id));
+  }, [dispatch, isOver, survey.id]);
+
   const takesAnswers = !response && surveyPhase(survey, new Date()) === 'published';
   if (takesAnswers && (!queued || isCorrectable(queued))) return <SurveyForm survey={survey} refused={queued} />;
 

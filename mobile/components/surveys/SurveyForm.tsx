@@ -4,14 +4,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { queue } from '@/store/outbox/changeOutbox';
 import type { OutboxItem, SurveyWork } from '@/store/outbox/outboxSlice';
 import { sendOutbox } from '@/store/outbox/sendOutbox';
+import { answersDropped, answersTyped } from '@/store/surveyDrafts';
 import { newId } from '@/utils/newId';
 import { toast } from '@/utils/toast';
 import { AnswerField } from './AnswerField';
@@ -31,7 +31,7 @@ export function SurveyForm({ survey, refused }: Props): ReactElement {
   const { id: surveyId, supplierId, supplierName, title, questions } = survey;
   const [id] = useState(() => refused?.id ?? newId());
   const [opened] = useState(() => typedAnswers(refused?.body.answers));
-  const [typed, setTyped] = useState(opened);
+  const typed = useAppSelector(({ surveyDrafts }) => surveyDrafts[surveyId]) ?? opened;
   const [showsErrors, setShowsErrors] = useState(false);
   const [isCopying, setCopying] = useState(false);
   const { answers, errors } = readTypedAnswers(questions, typed);
@@ -46,6 +46,7 @@ export function SurveyForm({ survey, refused }: Props): ReactElement {
         photos: { purpose: 'survey', urls: photoAnswers(questions, checked).map(({ url }) => url) },
       }),
     );
+    dispatch(answersDropped(surveyId));
     void dispatch(sendOutbox());
   });
 
@@ -70,13 +71,12 @@ export function SurveyForm({ survey, refused }: Props): ReactElement {
             question={question}
             value={typed[question.id]}
             error={showsErrors ? errors.get(question.id) : undefined}
-            onChange={(value) => setTyped((before) => ({ ...before, [question.id]: value }))}
+            onChange={(value) => dispatch(answersTyped({ surveyId, opened, change: { [question.id]: value } }))}
             onBusyChange={setCopying}
           />
         </Card>
       ))}
       <Text variant="secondary">{t('surveys.once')}</Text>
-      <DiscardGuard when={typed !== opened} />
     </Screen>
   );
 }

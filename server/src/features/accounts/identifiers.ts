@@ -1,4 +1,4 @@
-import type { CodeRequest } from '@sro/domain/accounts/schemas';
+import type { Identified } from '@sro/domain/accounts/schemas';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { invalidField } from '../../platform/Refusal';
@@ -8,7 +8,7 @@ const Email = z.email().toLowerCase();
 export const isEmail = (identifier: string): boolean => identifier.includes('@');
 
 /** The stored form of a typed identifier: an e-mail address in lower case, or a phone number in E.164. */
-export function storedIdentifier({ identifier, country }: CodeRequest): string | undefined {
+export function storedIdentifier({ identifier, country }: Identified): string | undefined {
   // Keyboards and address books add full-width forms and invisible direction marks.
   const typed = identifier
     .normalize('NFKC')
@@ -22,7 +22,7 @@ export function storedIdentifier({ identifier, country }: CodeRequest): string |
     .find((phone) => phone?.isPossible() && !phone.ext)?.number;
 }
 
-export function readIdentifier(input: CodeRequest): string {
+export function readIdentifier(input: Identified): string {
   const identifier = storedIdentifier(input);
   if (!identifier) throw invalidField('/identifier', { rule: 'identifier' });
   return identifier;

@@ -1,10 +1,12 @@
 import { randomInt } from 'node:crypto';
+import type { CodeLanguage } from '@sro/domain/accounts/schemas';
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/openDatabase';
 import { later } from '../../platform/later';
 import { mailSender, smsSender } from '../../platform/senders';
 import { oneTimeCodes } from '../../schema/accounts';
+import { codeMessage } from './codeMessage';
 import { isEmail } from './identifiers';
 import { hashSecret, matchesSecret } from './secrets';
 import { findUser } from './users';
@@ -36,15 +38,18 @@ export async function storeCode(db: Db, identifier: string, stored: StoredCode):
 }
 
 /** With nothing to send it through, no code is made, so one that the operator issued stays good. */
-export async function sendCode({ db, now, services }: Context<unknown>, identifier: string): Promise<void> {
+export async function sendCode(
+  { db, now, services }: Context<unknown>,
+  identifier: string,
+  language: CodeLanguage = 'en',
+): Promise<void> {
   const send = isEmail(identifier) ? mailSender(services.config) : smsSender(services.config);
   if (!send) return;
   const { code, stored } = await newCode(now);
   if (!(await findUser(db, identifier))) return;
   await storeCode(db, identifier, stored);
-  const text = `${code} is your Supplier Retail Ordering sign-in code. It lasts ${CODE_MINUTES} minutes. Do not share it.`;
   // Not awaited: a slow or failed delivery would tell the caller that the account exists.
-  send({ to: identifier, subject: 'Your sign-in code', text }).catch((error: Error) => {
+  send({ to: identifier, ...codeMessage(language, code, CODE_MINUTES) }).catch((error: Error) => {
     const cause = error.cause instanceof Error ? error.cause : error;
     services.log.error(`A sign-in code was not sent: ${cause.message.replaceAll(code, '…')}`);
   });

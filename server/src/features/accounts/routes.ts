@@ -71,7 +71,7 @@ export const accountRoutes: Route[] = [
     async handle(ctx, { body, request }) {
       const identifier = readIdentifier(body);
       await countTry(ctx, { subject: `code-request ${identifier}`, address: request.ip, tries: CODE_REQUESTS });
-      await sendCode(ctx, identifier);
+      await sendCode(ctx, identifier, body.language);
     },
   }),
   route({
