@@ -32,7 +32,7 @@ export async function readLabels(ctx: Context, rows: LoggedChange[]): Promise<(r
     for (const row of named) names.set(`${kind} ${String(row.id)}`, row.name);
   }
   return (row) => {
-    const record = recordOf(row) as Record<string, unknown> | undefined;
+    const record = recordOf(row)?.parse() as Record<string, unknown> | undefined;
     const label =
       NAMING_FIELDS.map((field) => record?.[field]).find(Boolean) ?? names.get(`${row.kind} ${row.recordId}`);
     return label ? String(label) : null;

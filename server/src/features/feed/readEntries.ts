@@ -2,6 +2,7 @@ import type { EventType } from '@sro/domain/feed/eventTypes';
 import type { FeedEntry } from '@sro/domain/feed/schemas';
 import { and, eq, gt, isNull, max, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { asJson } from '../../platform/database/asJson';
 import { changes } from '../../schema/changes';
 import { numberChanges } from '../changes/followChanges';
 import { changeId } from './changeId';
@@ -30,6 +31,8 @@ export async function latestPosition({ db, caller }: Context): Promise<number> {
   return latest?.position ?? 0;
 }
 
+export type Entry = Omit<FeedEntry, 'data'> & { dataJson: string };
+
 interface Stretch {
   after: number;
   types: EventType[];
@@ -54,10 +57,11 @@ function isOfTypes(supplierId: string, { after, types, limit }: Stretch): SQL {
 export async function readEntries(
   ctx: Context,
   { after, types, limit }: Stretch,
-): Promise<{ entries: FeedEntry[]; position: number }> {
+): Promise<{ entries: Entry[]; position: number }> {
   const latest = await latestPosition(ctx);
-  const rows = await ctx.db
-    .select()
+  const { position, kind, action, recordId, at } = changes;
+  const logged = await ctx.db
+    .select({ row: asJson({ position, kind, action, recordId, at }) })
     .from(changes)
     .where(
       and(
@@ -68,6 +72,7 @@ export async function readEntries(
     )
     .orderBy(changes.position)
     .limit(limit);
+  const rows = logged.map(({ row }) => row);
   const recordOf = await readRecords(ctx, rows);
   const last = rows.at(-1)?.position ?? after;
   return {
@@ -75,7 +80,7 @@ export async function readEntries(
       id: changeId(row),
       type: `${row.kind}.${row.action}` as EventType,
       at: row.at,
-      data: { id: row.recordId, ...recordOf(row) },
+      dataJson: recordOf(row)?.text ?? JSON.stringify({ id: row.recordId }),
     })),
     position: rows.length === limit ? last : Math.max(last, latest),
   };

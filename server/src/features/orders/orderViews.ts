@@ -37,13 +37,17 @@ export function summaryView(row: SummaryRow, side: Side): OrderSummary {
   };
 }
 
-export function orderView(row: OrderRow & SummaryRow & Pick<Order, 'outletAddress'>, side: Side): Order {
-  return {
-    ...summaryView(row, side),
+type HeadRow = Omit<OrderRow, 'lines'> & SummaryRow & Pick<Order, 'outletAddress'>;
+
+/** Assigned in place, since V8 copies an object of this many fields slowly. */
+export function headView(row: HeadRow, side: Side): Omit<Order, 'lines'> {
+  return Object.assign(summaryView(row, side), {
     outletAddress: row.outletAddress,
     note: row.note,
     rejectReason: row.events.find(({ status }) => status === 'rejected')?.reason ?? null,
-    lines: row.lines,
     events: row.events,
-  };
+  });
 }
+
+export const orderView = (row: HeadRow & Pick<OrderRow, 'lines'>, side: Side): Order =>
+  Object.assign(headView(row, side), { lines: row.lines });

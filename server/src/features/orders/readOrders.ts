@@ -4,16 +4,19 @@ import { and, eq, getTableColumns, or, sql, type Placeholder, type SQL } from 'd
 import { alias, type PgSelect } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
 import { asJson } from '../../platform/database/asJson';
-import { isAnyOf } from '../../platform/database/isAnyOf';
+import { isAnyOf, isListed } from '../../platform/database/isAnyOf';
 import type { Db } from '../../platform/database/openDatabase';
 import { statement, type Marks } from '../../platform/database/statement';
+import { JsonText } from '../../platform/http/JsonText';
 import { found } from '../../platform/Refusal';
 import { orders } from '../../schema/orders';
 import { organizations } from '../../schema/organizations';
-import { orderView, type OrderRow } from './orderViews';
+import { headView, orderView, type OrderRow } from './orderViews';
 
 export const supplier = alias(organizations, 'supplier');
 export const outlet = alias(organizations, 'outlet');
+const isSupplierOf = eq(supplier.id, orders.supplierId);
+const isOutletOf = eq(outlet.id, orders.outletId);
 
 const { note, lines, events, ...figures } = getTableColumns(orders);
 
@@ -24,11 +27,8 @@ export const summaryColumns = {
   currency: sql<string>`${supplier.currency}`,
 };
 
-const fullRow = asJson({
-  ...{ ...summaryColumns, note, lines, events },
-  outletAddress: outlet.address,
-  timeZone: sql<string>`${supplier.timeZone}`,
-});
+const headColumns = { ...summaryColumns, note, events, outletAddress: outlet.address };
+const fullRow = asJson({ ...headColumns, lines, timeZone: sql<string>`${supplier.timeZone}` });
 
 export type FullRow = OrderRow &
   Pick<Order, 'supplierName' | 'outletName' | 'outletAddress' | 'currency'> & { timeZone: string };
@@ -39,12 +39,7 @@ export function ownOrders({ side, orgId }: { side: Side; orgId: string | Placeho
 
 /** Orders with both their parties. */
 export function selectOrders<Row>(db: Db, row: SQL<Row>): PgSelect<'orders', { row: SQL<Row> }, 'partial'> {
-  return db
-    .select({ row })
-    .from(orders)
-    .innerJoin(supplier, eq(supplier.id, orders.supplierId))
-    .innerJoin(outlet, eq(outlet.id, orders.outletId))
-    .$dynamic();
+  return db.select({ row }).from(orders).innerJoin(supplier, isSupplierOf).innerJoin(outlet, isOutletOf).$dynamic();
 }
 
 const readRow = statement(
@@ -64,9 +59,23 @@ export async function readOrder(ctx: Context, id: string): Promise<Order> {
   return orderView(await readOrderRow(ctx, id), ctx.caller.side);
 }
 
-export async function readOrders({ db, caller }: Context, ids: string[]): Promise<Order[]> {
-  const rows = await selectOrders(db, fullRow).where(and(isAnyOf(orders.id, ids), ownOrders(caller)));
-  return rows.map(({ row }) => orderView(row, caller.side));
+const readMany = statement('orders_as_text', (db, { ids, orgId }: Marks<{ ids: string; orgId: string }>) => ({
+  query: db
+    .select({ head: asJson(headColumns), linesJson: sql<string>`${lines}::text` })
+    .from(orders)
+    .innerJoin(supplier, isSupplierOf)
+    .innerJoin(outlet, isOutletOf)
+    .where(and(isListed(orders.id, ids), eq(orders.supplierId, orgId))),
+  planEachTime: true,
+}));
+
+/** The supplier's orders by id. Their lines, which are most of their size, go out as they were stored. */
+export async function readOrderTexts({ db, caller }: Context, ids: string[]): Promise<[string, JsonText<Order>][]> {
+  const rows = await readMany(db, { ids: ids.join(), orgId: caller.orgId });
+  return rows.map(({ head, linesJson }) => [
+    head.id,
+    JsonText.of<Order>(headView(head, 'supplier'), { lines: linesJson }),
+  ]);
 }
 
 const readId = statement('order_id', (db, { orgId, externalId }: Marks<{ orgId: string; externalId: string }>) => ({

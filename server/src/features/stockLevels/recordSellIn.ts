@@ -1,6 +1,6 @@
 import { dateIn } from '@sro/domain/dates';
-import { and, eq, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { isListed } from '../../platform/database/isAnyOf';
 import type { Db } from '../../platform/database/openDatabase';
 import { statement, type Marks } from '../../platform/database/statement';
 import { links } from '../../schema/links';
@@ -16,9 +16,6 @@ export interface Arrival extends Pick<Row, 'sourceId' | 'supplierId' | 'receiver
 }
 
 type Ids<Name extends string> = Marks<Record<Name, string>>;
-
-const isListed = (column: PgColumn, ids: Placeholder): SQL =>
-  sql`${column} = any(string_to_array(${ids}, ',')::uuid[])`;
 
 const removeRows = statement('remove_sell_in', (db, { sourceIds }: Ids<'sourceIds'>) => ({
   query: db.delete(sellIn).where(isListed(sellIn.sourceId, sourceIds)).returning(),

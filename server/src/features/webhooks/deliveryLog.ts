@@ -47,7 +47,12 @@ async function readSendable(ctx: Context, id: string): Promise<WebhookRow> {
 
 export async function sendTestEvent(ctx: Context, webhookId: string): Promise<FullWebhookDelivery> {
   const webhook = await readSendable(ctx, webhookId);
-  const event = { id: newId(), type: 'webhook.test', at: ctx.now.toISOString(), data: { id: webhookId } } as const;
+  const event = {
+    id: newId(),
+    type: 'webhook.test',
+    at: ctx.now.toISOString(),
+    dataJson: JSON.stringify({ id: webhookId }),
+  } as const;
   const delivery = { ...newDelivery(webhook, event, ctx.now), nextAttemptAt: null };
   await ctx.db.insert(webhookDeliveries).values(delivery);
   await attemptDelivery(ctx.services, webhook, delivery);

@@ -8,7 +8,13 @@ export class JsonText<Answer> {
     return JSON.parse(this.text) as Answer;
   }
 
-  static ofPage<Item>({ items, nextCursor }: Page<string>): JsonText<Page<Item>> {
+  /** `plain`, which must have a field, followed by the fields in `written`, whose values are JSON already. */
+  static of<Answer>(plain: Partial<Answer>, written: Partial<Record<keyof Answer, string>> = {}): JsonText<Answer> {
+    const more = Object.entries<string | undefined>(written).map(([key, json]) => `,"${key}":${json}`);
+    return new JsonText(`${JSON.stringify(plain).slice(0, -1)}${more.join('')}}`);
+  }
+
+  static ofPage<Answer extends Page<unknown>>({ items, nextCursor }: Page<string>): JsonText<Answer> {
     return new JsonText(`{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`);
   }
 }
