@@ -81,7 +81,9 @@ test('an admin connects a back office: a key, a webhook that fails and is resent
   expect((await request.get('/orders', { headers })).status()).toBe(401);
   await press(/^Back$/);
 
+  await supplier.api.patch(`/products/${product.id}`, { sku: 'NEW-1' });
   await press('Audit trail');
+  await shown(`SKU: ${product.sku} → NEW-1`);
   await shown('API key: removed · Warehouse');
   await press('Show only changes by Warehouse (API key)');
   await expect(page.getByText('API key: removed')).toBeHidden();

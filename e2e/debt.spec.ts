@@ -6,6 +6,9 @@ import { signalSwitch } from './support/signalSwitch';
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const figure = (page: Page, name: string) => page.getByRole('group', { name });
 
+// West of Greenwich, a due date that was read as a UTC time would show a day early.
+test.use({ timezoneId: 'America/Sao_Paulo' });
+
 test('acceptance check 9: debt shows a balance of 400 with 200 overdue, offline too', async ({ given, openApp }) => {
   const { supplier, outlet } = await given.linkedPair();
   const [link] = await supplier.api.list<{ id: string }>('/links');

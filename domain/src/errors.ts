@@ -101,6 +101,7 @@ export const Problem = z.looseObject({
   status: z.number(),
   code: z.enum(Object.keys(errors) as [ErrorCode]),
   title: z.string(),
+  detail: z.string().optional().describe('More for a programmer, in English'),
   params: params.optional(),
   errors: z.array(FieldError).optional(),
 });

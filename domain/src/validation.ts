@@ -116,12 +116,19 @@ export type Checked<T> = { ok: true; value: T } | { ok: false; errors: FieldErro
 
 const MOST_ERRORS = 50;
 
+/** To a form, null is an empty field. A program may have meant it as "no value" for a field that is optional. */
+const NOT_NULL = 'This field cannot be null. Give a value, or leave it out if it is optional.';
+
+function errorOf(issue: z.core.$ZodIssue): FieldError {
+  const error = fieldError(issue.path.map((step) => `/${String(step)}`).join(''), describeIssue(issue));
+  return error.rule === 'required' && issue.input === null ? { ...error, detail: NOT_NULL } : error;
+}
+
 /** Checks input against its schema. Forms and the server both call this, so that they refuse alike. */
 export function check<S extends z.ZodType>(schema: S, input: unknown): Checked<z.output<S>> {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return { ok: true, value: result.data };
-  const errors = result.error.issues
-    .slice(0, MOST_ERRORS)
-    .map((issue) => fieldError(issue.path.map((step) => `/${String(step)}`).join(''), describeIssue(issue)));
-  return { ok: false, errors };
+  const errors = result.error.issues.slice(0, MOST_ERRORS).map(errorOf);
+  // Two checks of one field may break the same rule.
+  return { ok: false, errors: [...new Map(errors.map((error) => [error.pointer + error.detail, error])).values()] };
 }

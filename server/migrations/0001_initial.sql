@@ -57,6 +57,7 @@ CREATE TABLE "changes" (
 	"by_user" uuid,
 	"by_org_id" uuid,
 	"notice" jsonb,
+	"edits" jsonb,
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FieldChange } from '../audit/schemas';
 import { Problem } from '../errors';
 import { exportFormats } from '../exports/schemas';
 import { date, id } from '../fields';
@@ -64,7 +65,7 @@ export const ImportResult = z.object({
       ...ofRow,
       outcome: z.enum(['created', 'updated']),
       /** For a new record, the values as they were read. */
-      changes: z.array(z.object({ field: z.string(), from: z.string(), to: z.string() })),
+      changes: z.array(FieldChange),
     }),
   ),
   layout: FileLayout,

@@ -1,6 +1,7 @@
 import { auditedKinds, type AuditEntry } from '@sro/domain/audit/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { changeLabel } from '@/components/backOffice/changeLabel';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,9 +10,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { SelectField } from '@/components/ui/SelectField';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
 import { useAuditTrailInfiniteQuery } from '@/services/api/auditTrail';
 import { itemsOf } from '@/services/api/pagedList';
 import { formatDateTime } from '@/utils/format';
+import { editLine } from './editLine';
 
 const icons = { person: 'person-outline', key: 'key-outline', outlet: 'storefront-outline' } as const;
 
@@ -37,24 +41,35 @@ export function AuditTrailScreen(): ReactElement {
   }
 
   function entryRow(entry: AuditEntry): ReactElement {
-    const { by, at } = entry;
+    const { by, at, changes } = entry;
     const who = whoIs(by);
     return (
-      <Row
-        icon={by ? icons[by.kind] : 'server-outline'}
-        title={whatIs(entry)}
-        subtitle={`${who}\n${formatDateTime(at)}`}
-        right={
-          by &&
-          !only && (
-            <IconButton
-              icon="funnel-outline"
-              label={t('backOffice.audit.showOnly', { who })}
-              onPress={() => setOnly(by)}
-            />
-          )
-        }
-      />
+      <View>
+        <Row
+          icon={by ? icons[by.kind] : 'server-outline'}
+          title={whatIs(entry)}
+          subtitle={`${who}\n${formatDateTime(at)}`}
+          right={
+            by &&
+            !only && (
+              <IconButton
+                icon="funnel-outline"
+                label={t('backOffice.audit.showOnly', { who })}
+                onPress={() => setOnly(by)}
+              />
+            )
+          }
+        />
+        {changes.length > 0 && (
+          <View style={styles.edits}>
+            {changes.map((change) => (
+              <Text key={change.field} variant="secondary" numberOfLines={3}>
+                {editLine(change)}
+              </Text>
+            ))}
+          </View>
+        )}
+      </View>
     );
   }
 
@@ -90,3 +105,7 @@ export function AuditTrailScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  edits: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
+import { DayFields } from '@/components/ui/DayFields';
 import { ExportSheet } from '@/components/ui/ExportSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { IconDisc } from '@/components/ui/IconDisc';
@@ -43,6 +44,7 @@ export function SpreadsheetsScreen(): ReactElement {
   const kind = importKinds.find((one) => one === params.kind) ?? 'products';
   const mayImport = useSession().isAdmin || kind === 'products';
   const [exporting, setExporting] = useState(false);
+  const [days, setDays] = useState<{ from?: string; to?: string }>({});
   const { attempt, send, close } = useImport(kind);
   const picking = useAction(pickSpreadsheet, { onDone: (file) => void (file && send(file, { dryRun: true })) });
   const pick = (): void => void picking.run(undefined);
@@ -98,7 +100,10 @@ export function SpreadsheetsScreen(): ReactElement {
         hint={t(`imports.exportHints.${kind}`)}
         name={kind}
         url={`/exports/${kind}`}
-      />
+        params={kind === 'ledger' ? days : undefined}
+      >
+        {kind === 'ledger' && <DayFields {...days} onChange={(from, to) => setDays({ from, to })} />}
+      </ExportSheet>
     </Screen>
   );
 }

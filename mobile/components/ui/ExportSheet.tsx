@@ -1,6 +1,6 @@
 import { exportFormats, mediaTypes, type ExportFormat } from '@sro/domain/exports/schemas';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
 import { downloadTable } from '@/services/api/downloadTable';
@@ -29,7 +29,8 @@ export function ExportSheet({
   params,
   visible,
   onClose,
-}: ExportProps & { visible: boolean; onClose: () => void }): ReactElement {
+  children,
+}: ExportProps & { visible: boolean; onClose: () => void; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { run, busy } = useAction(
     async (format: ExportFormat) => {
@@ -42,6 +43,7 @@ export function ExportSheet({
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
       <Text variant="secondary">{hint}</Text>
+      {children}
       {busy ? (
         <Loading />
       ) : (

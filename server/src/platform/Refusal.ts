@@ -13,6 +13,9 @@ export class Refusal extends Error {
   }
 }
 
+/** `detail` tells a programmer what the code's text, which people see too, does not. */
+export const refusalWith = (code: ErrorCode, detail: string): Refusal => new Refusal(code, undefined, { detail });
+
 export function invalidField(pointer: string, breach: Breach): Refusal {
   return new Refusal('invalid', undefined, { errors: [fieldError(pointer, breach)] });
 }

@@ -1,14 +1,9 @@
+import type { FieldChange } from '@sro/domain/audit/schemas';
 import { check } from '@sro/domain/validation';
 import type { z } from 'zod';
 import { failure, inBatch, type ItemResult } from './batchResults';
 import type { Context } from './context';
 import { accepted, invalidField } from './Refusal';
-
-export interface FieldChange {
-  field: string;
-  from: string;
-  to: string;
-}
 
 export type UpsertResult = ItemResult & { changes?: FieldChange[] };
 
@@ -36,14 +31,6 @@ interface Upsert<Item, Row extends { id: string }> {
 export interface UpsertPlan<Item, Row> {
   decide: (item: Item) => Decision<Row> | Promise<Decision<Row>>;
   write: (decisions: Decision<Row>[]) => Promise<void>;
-}
-
-const textOf = (value: unknown): string => (value === null ? '' : String(value as string));
-
-export function changesBetween<Row>(before: Row, after: Row, fields: readonly (keyof Row & string)[]): FieldChange[] {
-  return fields
-    .filter((field) => before[field] !== after[field] && textOf(before[field]) !== textOf(after[field]))
-    .map((field) => ({ field, from: textOf(before[field]), to: textOf(after[field]) }));
 }
 
 /**

@@ -1,3 +1,4 @@
+import type { FieldChange } from '@sro/domain/audit/schemas';
 import type { ChangeAction, ChangeKind, Notice } from '@sro/domain/changes';
 import { sql, type SQL } from 'drizzle-orm';
 import { bigint, boolean, index, jsonb, pgTable, text, uniqueIndex, uuid, type PgColumn } from 'drizzle-orm/pg-core';
@@ -23,6 +24,8 @@ export const changes = pgTable(
     byUser: uuid(),
     byOrgId: uuid(),
     notice: jsonb().$type<Notice>(),
+    /** For the supplier's audit trail alone. */
+    edits: jsonb().$type<FieldChange[]>(),
     at: instant().notNull(),
   },
   (t) => [

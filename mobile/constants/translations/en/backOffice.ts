@@ -133,6 +133,7 @@ export const backOffice = {
     change: '{{change}} · {{label}}',
     orderStatus: 'Order {{label}}: {{status}}',
     by: { person: '{{name}}', key: '{{name}} (API key)', outlet: '{{name}} (outlet)' },
+    photos: 'Photos changed',
     nobody: 'The server',
     unnamed: 'A deleted account',
     onlyBy: 'Only changes by {{who}}',

@@ -11,7 +11,7 @@ export const imports = {
   exportHints: {
     products: 'Every product, archived ones too. A workbook keeps the zeros of a code such as 0017.',
     outlets: 'Every outlet. An admin also gets the invite codes.',
-    ledger: 'Every entry, oldest first.',
+    ledger: 'Entries, oldest first. Leave the days empty for all of them.',
   },
   importTitles: { products: 'Import products', outlets: 'Import outlets', ledger: 'Import ledger entries' },
   guide: 'What the file needs',

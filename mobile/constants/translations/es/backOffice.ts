@@ -136,6 +136,7 @@ export const backOffice: Spanish['backOffice'] = {
     change: '{{change}} · {{label}}',
     orderStatus: 'Pedido {{label}}: {{status}}',
     by: { person: '{{name}}', key: '{{name}} (clave de API)', outlet: '{{name}} (tienda)' },
+    photos: 'Fotos cambiadas',
     nobody: 'El servidor',
     unnamed: 'Una cuenta eliminada',
     onlyBy: 'Solo cambios de {{who}}',

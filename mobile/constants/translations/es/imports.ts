@@ -14,7 +14,7 @@ export const imports: Spanish['imports'] = {
     products:
       'Todos los productos, también los archivados. Un libro de Excel conserva los ceros de un código como 0017.',
     outlets: 'Todas las tiendas. Un administrador recibe también los códigos de invitación.',
-    ledger: 'Todos los movimientos, del más antiguo al más reciente.',
+    ledger: 'Movimientos, del más antiguo al más reciente. Sin fechas, se exportan todos.',
   },
   importTitles: { products: 'Importar productos', outlets: 'Importar tiendas', ledger: 'Importar movimientos' },
   guide: 'Qué necesita el archivo',

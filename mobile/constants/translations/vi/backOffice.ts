@@ -134,6 +134,7 @@ export const backOffice: Vietnamese['backOffice'] = {
     change: '{{change}} · {{label}}',
     orderStatus: 'Đơn {{label}}: {{status}}',
     by: { person: '{{name}}', key: '{{name}} (khóa API)', outlet: '{{name}} (cửa hàng)' },
+    photos: 'Đã đổi ảnh',
     nobody: 'Máy chủ',
     unnamed: 'Tài khoản đã xóa',
     onlyBy: 'Chỉ thay đổi của {{who}}',

@@ -13,7 +13,7 @@ export const imports: Vietnamese['imports'] = {
   exportHints: {
     products: 'Mọi sản phẩm, kể cả đã lưu trữ. Tệp Excel giữ nguyên số 0 ở đầu mã như 0017.',
     outlets: 'Mọi cửa hàng. Quản trị viên nhận được cả mã mời.',
-    ledger: 'Mọi bút toán, cũ nhất trước.',
+    ledger: 'Các bút toán, cũ nhất trước. Để trống ngày để xuất tất cả.',
   },
   importTitles: { products: 'Nhập sản phẩm', outlets: 'Nhập cửa hàng', ledger: 'Nhập bút toán' },
   guide: 'Tệp cần có gì',

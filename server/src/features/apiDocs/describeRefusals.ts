@@ -7,8 +7,15 @@ import { exampleParams } from './exampleValues';
 import { publishedSchemas } from './publishedSchemas';
 
 function codesOf(route: Route): ErrorCode[] {
-  const { method, access, params, query, body, multipart, versioned, errors: own = [], conflicts = {} } = route;
-  const codes: ErrorCode[] = [...own, ...Object.values(conflicts), 'too-many-requests', 'server-error', 'unavailable'];
+  const { method, access, params, versioned, errors: own = [], conflicts = {} } = route;
+  const codes: ErrorCode[] = [
+    ...own,
+    ...Object.values(conflicts),
+    'invalid',
+    'too-many-requests',
+    'server-error',
+    'unavailable',
+  ];
   if (access.who !== 'anyone') codes.push('not-signed-in');
   if (access.who === 'member') codes.push('no-organization');
   if (access.side || access.adminOnly || (access.who !== 'anyone' && !access.area)) codes.push('forbidden');
@@ -16,7 +23,6 @@ function codesOf(route: Route): ErrorCode[] {
   if (versioned) codes.push('stale');
   if (params) codes.push('not-found');
   if (method !== 'GET') codes.push('bad-request', 'too-large');
-  if (query ?? body ?? multipart) codes.push('invalid');
   return [...new Set(codes)];
 }
 

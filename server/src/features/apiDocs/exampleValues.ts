@@ -97,6 +97,7 @@ export const commonValues: Values = {
   nextCursor: null,
   imageUrl: null,
   reason: null,
+  detail: null,
   channel: `issue:${exampleIdOf('Issue')}`,
   timetoken: 1,
   upTo: 5120,

@@ -36,7 +36,7 @@ export const valuesByNoun: Record<string, Values> = {
     ending: '7c3e',
     key: 'sro_an-example-7c3e',
   },
-  AuditEntry: { kind: 'order', label: orderNumber },
+  AuditEntry: { kind: 'order', label: orderNumber, changes: [] },
   by: { kind: 'person' },
   ChangePage: { nextCursor: '5120.9f2c41d07ab35e68' },
   Webhook: {

@@ -116,3 +116,23 @@ test('an order takes a back-office id, by which it is found and moved, and which
   expect(await send()).toEqual(['updated', 'external-id-taken', 'updated', 'not-found', 'invalid']);
   expect(await send()).toEqual(['unchanged', 'external-id-taken', 'unchanged', 'not-found', 'invalid']);
 });
+
+test("a program's usual mistakes are refused with their cause, and write nothing", async () => {
+  const key = await newKey(server, await newSupplier(server));
+  const batch = { items: [{ sku: 'TEA', name: 'Tea', price: '2.50' }] };
+  const told = async (answer) => {
+    const { errors, detail, title } = (await answer).body;
+    return errors?.map((error) => error.detail).join() ?? detail ?? title;
+  };
+  expect(await told(key.call('POST /products/batch?dryRun=true', batch))).toBe('Unknown field: ?dryRun.');
+  expect(await told(key.call('GET /products?external_id=P-1'))).toBe('Unknown field: ?external_id.');
+  expect(await told(key.call('POST /products/batch', batch, { 'content-type': 'text/plain' }))).toContain(
+    'application/json',
+  );
+  expect(await told(key.call('POST /products', { ...batch.items[0], unit: null }))).toContain('cannot be null');
+  expect(await told(key.call('GET /orders?from=soon'))).toBe('Use a date written as YYYY-MM-DD.');
+  expect(await told(key.call('PUT /products/batch', batch))).toContain('No call has the method PUT');
+  expect(await told(key.call('GET /api-keys'))).toContain('No API key may');
+  expect(await told(server.call(`${key.accessToken}0`, 'GET /products'))).toContain('mistyped, expired or revoked');
+  expect((await key.ok('GET /products')).items).toEqual([]);
+});

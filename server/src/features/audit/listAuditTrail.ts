@@ -54,6 +54,7 @@ export async function listAuditTrail(ctx: Context, query: AuditQuery): Promise<P
       recordId: row.recordId,
       label: labelOf(row),
       status: row.kind === 'order' ? ((row.notice?.status ?? null) as AuditEntry['status']) : null,
+      changes: row.edits ?? [],
       by: row.by,
     })),
     nextCursor,

@@ -61,13 +61,16 @@ export function updateCategory(outer: Context, id: string, patch: CategoryPatch)
 /** Its products stay, with no category. The lock keeps others from being filed under it meanwhile. */
 export function deleteCategory(outer: Context, id: string): Promise<void> {
   return inTransaction(outer, async (ctx) => {
-    found(await ctx.db.select().from(categories).where(isOwn(ctx, id)).for('update'));
-    await emptyCategory(ctx, id);
+    const category = found(await ctx.db.select().from(categories).where(isOwn(ctx, id)).for('update'));
+    await emptyCategory(ctx, category);
     await ctx.db.delete(categories).where(isOwn(ctx, id));
     await logCatalogueChange(ctx, 'category', 'deleted', [id]);
   });
 }
 
 export function readCategories({ db, caller }: Context, ids: string[]): Promise<Category[]> {
-  return db.select().from(categories).where(and(inArray(categories.id, ids), eq(categories.supplierId, caller.orgId)));
+  return db
+    .select()
+    .from(categories)
+    .where(and(inArray(categories.id, ids), eq(categories.supplierId, caller.orgId)));
 }

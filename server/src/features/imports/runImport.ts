@@ -49,7 +49,7 @@ function report(kind: ImportKind, outcomes: Outcome[]): Omit<ImportResult, 'layo
       to && ![...naming, ...UNSHOWN].includes(field) ? [{ field, from: '', to }] : [],
     );
     const shown = (changes ?? read).map(({ field, from, to }) => ({
-      field: field === 'categoryId' ? 'category' : field,
+      field,
       from: shorten(from),
       to: shorten(to),
     }));

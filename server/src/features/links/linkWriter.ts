@@ -3,12 +3,13 @@ import { searchText } from '@sro/domain/search';
 import { and, or } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
 import type { z } from 'zod';
+import { changesBetween } from '../../platform/changesBetween';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/isAnyOf';
 import { upsertRows } from '../../platform/database/upsertRows';
 import { logChange } from '../../platform/logChange';
 import { invalidField, Refusal } from '../../platform/Refusal';
-import { changesBetween, upsertBatch } from '../../platform/upsertBatch';
+import { upsertBatch } from '../../platform/upsertBatch';
 import type { BatchWriter, Decision, UpsertPlan } from '../../platform/upsertBatch';
 import { links } from '../../schema/links';
 import { freshCode } from './inviteCodes';
@@ -81,8 +82,15 @@ function planner(): (
       await upsertRows(ctx.db, links, rows, [...FIELDS, 'searchText']);
       await logChange(
         ctx,
-        decisions.map(({ row: { id: recordId, outletId }, changes }) => {
-          return { kind: 'link', action: changes ? 'updated' : 'created', recordId, supplierId, outletId } as const;
+        decisions.map(({ row: { id: recordId, outletId }, changes: edits }) => {
+          return {
+            kind: 'link',
+            action: edits ? 'updated' : 'created',
+            recordId,
+            supplierId,
+            outletId,
+            edits,
+          } as const;
         }),
       );
     }

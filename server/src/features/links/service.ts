@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Link, LinkPatch, NewLink } from '@sro/domain/links/schemas';
 import { searchText } from '@sro/domain/search';
 import { and, eq } from 'drizzle-orm';
+import { changesBetween } from '../../platform/changesBetween';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
 import { logChange } from '../../platform/logChange';
@@ -33,9 +35,12 @@ export function createLink(outer: Context, input: NewLink): Promise<Creation<Lin
 /** Writes to a link that the transaction has locked. An outlet that gains or loses the link hears of it. */
 export async function saveLink(ctx: Context, link: LinkRow, update: Partial<LinkRow>): Promise<Link> {
   const { id, supplierId } = link;
+  const after = { ...link, ...update };
+  if (isDeepStrictEqual(link, after)) return readLink(ctx, id);
   await ctx.db.update(links).set(update).where(eq(links.id, id));
   const outletId = update.outletId ?? link.outletId;
-  await logChange(ctx, { kind: 'link', action: 'updated', recordId: id, supplierId, outletId });
+  const edits = changesBetween(link, after, ['name', 'externalId', 'status']);
+  await logChange(ctx, { kind: 'link', action: 'updated', recordId: id, supplierId, outletId, edits });
   return readLink(ctx, id);
 }
 

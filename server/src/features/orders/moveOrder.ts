@@ -2,11 +2,11 @@ import type { Batch, BatchResult } from '@sro/domain/batches';
 import { isAdmin } from '@sro/domain/members/schemas';
 import { lowerQuantities } from '@sro/domain/orders/lowerQuantities';
 import { BatchStatusChange, type Order, type OrderPatch, type StatusChange } from '@sro/domain/orders/schemas';
-import { mayCallOff, moves } from '@sro/domain/orders/statuses';
+import { mayCallOff, moves, nextStatuses } from '@sro/domain/orders/statuses';
 import { takeTurn, type ItemResult } from '../../platform/batchResults';
 import { inTransaction, type Context } from '../../platform/context';
 import { brokenUnique } from '../../platform/database/failures';
-import { accepted, invalidField, Refusal } from '../../platform/Refusal';
+import { accepted, invalidField, Refusal, refusalWith } from '../../platform/Refusal';
 import { runBatch, type BatchPlan } from '../../platform/runBatch';
 import { recordSellIn, type Arrival } from '../stockLevels/recordSellIn';
 import { orderEvent } from './orderEvent';
@@ -24,11 +24,19 @@ function deliveryTime({ now }: Context, row: FullRow, at: string, pointer: strin
   return new Date(Math.min(time, now.getTime())).toISOString();
 }
 
+function statusConflict({ caller }: Context, { status }: FullRow): Refusal {
+  const next = nextStatuses(status, caller.side).join(' or ');
+  return refusalWith(
+    'status-conflict',
+    `The order's status is ${status}. You ${next ? `can move it to ${next}` : 'cannot move it'}.`,
+  );
+}
+
 function decideMove(ctx: Context, row: FullRow, change: StatusChange): Partial<OrderRow> {
   const { status, reason, at } = change;
   const move = moves[status];
   if (move && move.by !== ctx.caller.side) throw new Refusal('forbidden');
-  if (move?.from !== row.status) throw new Refusal('status-conflict');
+  if (move?.from !== row.status) throw statusConflict(ctx, row);
 
   const event = orderEvent(ctx, status, reason);
   if (at) event.at = deliveryTime(ctx, row, at, '/at');
@@ -55,7 +63,7 @@ async function planMoves(batch: Context, items: BatchStatusChange[]): Promise<Ba
   async function move(ctx: Context, { id: given, externalId, ...change }: BatchStatusChange): Promise<ItemResult> {
     const id = given ?? (await orderIdOf(ctx, externalId ?? ''));
     const decide = (row: FullRow): Partial<OrderRow> => ({
-      ...(row.status !== change.status && decideMove(ctx, row, change)),
+      ...(!wasMade(row, change) && decideMove(ctx, row, change)),
       ...decideTag(row, externalId),
     });
     const { changed } = await updateOrder(ctx, id, decide, arrivals);
@@ -74,7 +82,16 @@ async function planMoves(batch: Context, items: BatchStatusChange[]): Promise<Ba
   };
 }
 
-/** An order that has the status already is unchanged, so that a batch can be sent again. */
+/** The order has this status, or passed it on its way to delivery, with the quantities that the change names. */
+function wasMade(row: FullRow, { status, lines = [] }: StatusChange): boolean {
+  const hasPassed =
+    row.status !== 'cancelled' && status in moves && row.events.some((event) => event.status === status);
+  const field = status === 'delivered' ? 'deliveredQty' : 'confirmedQty';
+  const made = new Map(row.lines.map((line) => [line.productId, line[field]]));
+  return (row.status === status || hasPassed) && lines.every(({ productId, qty }) => made.get(productId) === qty);
+}
+
+/** A move that was made before changes nothing, so that a batch can be sent again. */
 export const moveOrders = (ctx: Context, batch: Batch): Promise<BatchResult> =>
   runBatch(ctx, batch, BatchStatusChange, planMoves);
 

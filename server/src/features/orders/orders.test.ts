@@ -214,6 +214,22 @@ test('a batch gives a result for each order, can be tried dry, and can be sent a
   expect(await send(false)).toEqual(['unchanged', ...failures]);
 });
 
+test('a batch of several steps can be sent again, but not with other quantities', async () => {
+  const { supplier, place } = await trade();
+  const { id, lines } = await place();
+  const [{ productId, qty }] = lines;
+  const send = async (...items) =>
+    (await supplier.ok('POST /orders/status/batch', { items: items.map((item) => ({ id, ...item })) })).results.map(
+      ({ outcome, error }) => error?.detail ?? outcome,
+    );
+  const confirm = (units) => ({ status: 'confirmed', lines: [{ productId, qty: units }], reason: 'Short' });
+  expect(await send(confirm(qty), { status: 'shipping' })).toEqual(['updated', 'updated']);
+  expect(await send(confirm(qty), { status: 'shipping' })).toEqual(['unchanged', 'unchanged']);
+  expect(await send(confirm(qty - 1))).toEqual(["The order's status is shipping. You can move it to delivered."]);
+  await supplier.ok(`POST /orders/${id}/call-off`, { reason: 'Flood' });
+  expect(await send(confirm(qty))).toEqual(["The order's status is cancelled. You cannot move it."]);
+});
+
 test("a delivery's time can be set back to the order's, and an admin can correct it or call an order off", async () => {
   server.setTime('2030-05-01T23:55:00Z');
   const { supplier, place } = await trade();

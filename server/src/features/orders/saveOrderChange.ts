@@ -1,7 +1,7 @@
-import type { Notice } from '@sro/domain/changes';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { statement, type Marks } from '../../platform/database/statement';
+import type { changes } from '../../schema/changes';
 import type { OrderRow } from './orderViews';
 
 const save = statement('save_order_change', (db, { change }: Marks<{ change: string }>) => {
@@ -11,11 +11,11 @@ const save = statement('save_order_change', (db, { change }: Marks<{ change: str
       delivered_at = next."deliveredAt", updated_at = next."updatedAt"
     from json_to_record(${change}) as next (id uuid, version integer, status text, "externalId" text, subtotal numeric,
       discount numeric, total numeric, lines json, events jsonb, "deliveredAt" timestamptz, "updatedAt" timestamptz,
-      "byUser" uuid, "byOrgId" uuid, notice jsonb)
+      "byUser" uuid, "byOrgId" uuid, notice jsonb, edits jsonb)
     where orders.id = next.id and orders.version = next.version - 1
-    returning orders.id, supplier_id, outlet_id, "byUser", "byOrgId", notice, updated_at`);
+    returning orders.id, supplier_id, outlet_id, "byUser", "byOrgId", notice, edits, updated_at`);
   const logged = db.$with('logged', {}).as(sql`
-    insert into changes (kind, action, record_id, supplier_id, outlet_id, by_user, by_org_id, notice, at)
+    insert into changes (kind, action, record_id, supplier_id, outlet_id, by_user, by_org_id, notice, edits, at)
     select 'order', 'updated', * from saved`);
   return { query: db.with(saved, logged).select().from(saved) };
 });
@@ -24,8 +24,8 @@ const save = statement('save_order_change', (db, { change }: Marks<{ change: str
 export async function saveOrderChange(
   { db, caller }: Context,
   next: OrderRow,
-  notice: Notice | null,
+  entry: Pick<typeof changes.$inferSelect, 'notice' | 'edits'>,
 ): Promise<boolean> {
-  const change = JSON.stringify({ ...next, notice, byUser: caller.userId, byOrgId: caller.orgId });
+  const change = JSON.stringify({ ...next, ...entry, byUser: caller.userId, byOrgId: caller.orgId });
   return (await save(db, { change })).length > 0;
 }

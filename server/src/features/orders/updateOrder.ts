@@ -1,5 +1,7 @@
+import { formatAmount, parseAmount } from '@sro/domain/money';
 import type { Order } from '@sro/domain/orders/schemas';
 import { and, eq } from 'drizzle-orm';
+import { changesBetween } from '../../platform/changesBetween';
 import { inTransaction, type Context } from '../../platform/context';
 import { Refusal } from '../../platform/Refusal';
 import { deliveries } from '../../schema/deliveries';
@@ -20,18 +22,26 @@ async function assertNoDelivery({ db }: Context, supplierId: string, externalId:
   if (await db.$count(deliveries, isTwin)) throw new Refusal('external-id-taken');
 }
 
+const shown = (row: FullRow): FullRow => ({ ...row, total: formatAmount(parseAmount(row.total), row.currency) });
+
 async function save(outer: Context, before: FullRow, row: FullRow, arrivals?: Arrival[]): Promise<boolean> {
   const { status, deliveredAt } = row;
   const notice = status === before.status ? null : { number: String(row.number), status };
+  // The time of delivery is an edit only where it is corrected.
+  const edits = changesBetween(shown(before), shown(row), [
+    'total',
+    'externalId',
+    ...(notice ? [] : (['deliveredAt'] as const)),
+  ]);
   const arrival = deliveredAt && deliveredAt !== before.deliveredAt && arrivalOf(row, deliveredAt);
   if (arrival && !arrivals) {
     return inTransaction(outer, async (ctx) => {
-      const isSaved = await saveOrderChange(ctx, row, notice);
+      const isSaved = await saveOrderChange(ctx, row, { notice, edits });
       if (isSaved) await recordSellIn(ctx.db, [arrival]);
       return isSaved;
     });
   }
-  const isSaved = await saveOrderChange(outer, row, notice);
+  const isSaved = await saveOrderChange(outer, row, { notice, edits });
   if (isSaved && arrival) arrivals?.push(arrival);
   return isSaved;
 }

@@ -1,3 +1,4 @@
+import type { FieldChange } from '@sro/domain/audit/schemas';
 import type { ChangeAction } from '@sro/domain/changes';
 import type { Context } from '../../platform/context';
 import { logChange } from '../../platform/logChange';
@@ -8,10 +9,11 @@ export function logCatalogueChange(
   kind: 'product' | 'category',
   action: ChangeAction,
   ids: string[],
+  editsOf?: (id: string) => FieldChange[] | undefined,
 ): Promise<void> {
   const supplierId = ctx.caller.orgId;
   return logChange(
     ctx,
-    ids.map((recordId) => ({ kind, action, recordId, supplierId, broadcast: true })),
+    ids.map((recordId) => ({ kind, action, recordId, supplierId, broadcast: true, edits: editsOf?.(recordId) })),
   );
 }

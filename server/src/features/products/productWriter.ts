@@ -1,4 +1,4 @@
-import { checkDecimals, formatAmount, parseAmount } from '@sro/domain/money';
+import { checkDecimals } from '@sro/domain/money';
 import { NewProduct, ProductItem } from '@sro/domain/products/schemas';
 import { sql, type SQL } from 'drizzle-orm';
 import { v7 as newId } from 'uuid';
@@ -6,28 +6,15 @@ import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/isAnyOf';
 import { upsertRows } from '../../platform/database/upsertRows';
 import { invalidField, readInput, Refusal } from '../../platform/Refusal';
-import { changesBetween, upsertBatch } from '../../platform/upsertBatch';
+import { upsertBatch } from '../../platform/upsertBatch';
 import type { BatchWriter, Decision, UpsertPlan } from '../../platform/upsertBatch';
 import { products } from '../../schema/products';
 import { batchCategories } from './batchCategories';
 import { logCatalogueChange } from './logCatalogueChange';
+import { editedFields, productChanges } from './productChanges';
 import { attachImages, derivedColumns, lockCurrency } from './service';
 
 type Row = typeof products.$inferSelect;
-
-const FIELDS = [
-  'sku',
-  'name',
-  'unit',
-  'price',
-  'categoryId',
-  'description',
-  'imageUrls',
-  'barcode',
-  'orderMultiple',
-  'archived',
-  'externalId',
-] as const;
 
 const Essentials = NewProduct.pick({ id: true, sku: true, name: true, price: true }).strip();
 
@@ -101,12 +88,6 @@ async function plan(
   const usedIds = new Set(used.map(({ id }) => id));
   const match = matcher(stored, isFree);
 
-  const shown = (row: Row): Row => ({
-    ...row,
-    price: formatAmount(parseAmount(row.price), currency),
-    categoryId: row.categoryId && categories.nameOf(row.categoryId),
-  });
-
   async function decide(item: ProductItem): Promise<Decision<Row>> {
     const { id, category: _category, ...fields } = item;
     const before = match(item);
@@ -119,16 +100,17 @@ async function plan(
     // Assigned in place, since spreading several objects into one is most of the cost of a large import.
     Object.assign(row, fields, categoryId === undefined ? undefined : { categoryId });
     Object.assign(row, derivedColumns(row, ctx.now));
-    return { row, changes: before && changesBetween(shown(before), shown(row), FIELDS) };
+    return { row, changes: before && productChanges(before, row, currency, categories.nameOf) };
   }
 
   async function write(decisions: Decision<Row>[]): Promise<void> {
     const rows = decisions.map(({ row }) => row);
     await categories.create(rows.map(({ categoryId }) => categoryId));
-    await upsertRows(ctx.db, products, rows, [...FIELDS, 'searchText', 'sortName', 'updatedAt']);
+    await upsertRows(ctx.db, products, rows, [...editedFields, 'searchText', 'sortName', 'updatedAt']);
+    const editsById = new Map(decisions.map(({ row, changes }) => [row.id, changes]));
     for (const action of ['created', 'updated'] as const) {
       const ids = decisions.filter(({ changes }) => !changes === (action === 'created')).map(({ row }) => row.id);
-      await logCatalogueChange(ctx, 'product', action, ids);
+      await logCatalogueChange(ctx, 'product', action, ids, (id) => editsById.get(id));
     }
   }
   return { decide, write };

@@ -4,12 +4,14 @@ import { searchText } from '@sro/domain/search';
 import { and, eq, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { found, invalidField } from '../../platform/Refusal';
 import { categories } from '../../schema/categories';
 import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
 import { attachUploads } from '../uploads/attachUploads';
 import { logCatalogueChange } from './logCatalogueChange';
+import { productChanges } from './productChanges';
 import { readProduct } from './queries';
 
 /** Folding can make a name many times longer, and an index entry has a size limit. */
@@ -74,23 +76,38 @@ export function createProduct(outer: Context, input: NewProduct): Promise<Creati
   });
 }
 
+async function categoryNames({ db }: Context, ids: (string | null)[]): Promise<(id: string) => string> {
+  const rows = await db.select().from(categories).where(isAnyOf(categories.id, ids));
+  return (id) => rows.find((row) => row.id === id)?.name ?? '';
+}
+
+/** A patch that changes nothing is not logged, so a back office that echoes the feed comes to rest. */
 export function updateProduct(outer: Context, id: string, patch: ProductPatch): Promise<Product> {
   return inTransaction(outer, async (ctx) => {
     // The category is locked before the product, as when one is deleted, so the two cannot deadlock.
+    const currency = await lockCurrency(ctx);
     await checkFields(ctx, patch);
     const isOwn = and(eq(products.id, id), eq(products.supplierId, ctx.caller.orgId));
     const product = found(await ctx.db.select().from(products).where(isOwn).for('no key update'));
-    await ctx.db
-      .update(products)
-      .set({ ...patch, ...derivedColumns({ ...product, ...patch }, ctx.now) })
-      .where(isOwn);
-    await logCatalogueChange(ctx, 'product', 'updated', [id]);
+    const after = { ...product, ...patch };
+    const nameOf = await categoryNames(ctx, [product.categoryId, after.categoryId]);
+    const edits = productChanges(product, after, currency, nameOf);
+    if (edits.length > 0) {
+      await ctx.db
+        .update(products)
+        .set({ ...patch, ...derivedColumns(after, ctx.now) })
+        .where(isOwn);
+      await logCatalogueChange(ctx, 'product', 'updated', [id], () => edits);
+    }
     return readProduct(ctx, id);
   });
 }
 
 /** Takes every product out of a category that the transaction has locked. */
-export async function emptyCategory(ctx: Context, categoryId: string): Promise<void> {
+export async function emptyCategory(
+  ctx: Context,
+  { id: categoryId, name }: { id: string; name: string },
+): Promise<void> {
   const moved = await ctx.db
     .update(products)
     .set({ categoryId: null, updatedAt: ctx.now.toISOString() })
@@ -101,5 +118,6 @@ export async function emptyCategory(ctx: Context, categoryId: string): Promise<v
     'product',
     'updated',
     moved.map(({ id }) => id),
+    () => [{ field: 'category', from: name, to: '' }],
   );
 }

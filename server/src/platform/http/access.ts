@@ -2,7 +2,12 @@ import { grants, type Area, type Scope } from '@sro/domain/apiKeys/scopes';
 import { isAdmin } from '@sro/domain/members/schemas';
 import { sideOf, type Side } from '@sro/domain/organizations/schemas';
 import type { Member, Person } from '../context';
-import { Refusal } from '../Refusal';
+import { Refusal, refusalWith } from '../Refusal';
+
+const HOW_TO_SIGN_IN =
+  'Send "Authorization: Bearer" with an access token or an API key. One that is mistyped, expired or revoked is refused.';
+
+const closedToKeys = (): Refusal => refusalWith('forbidden', 'No API key may make this call, whatever its scopes.');
 
 interface Rule {
   side?: Side;
@@ -25,7 +30,7 @@ export const anyone: Access<Person | null> = { who: 'anyone', admit: (person) =>
 export const signedIn: Access<Person> = {
   who: 'person',
   admit(person) {
-    if (!person) throw new Refusal('not-signed-in');
+    if (!person) throw refusalWith('not-signed-in', HOW_TO_SIGN_IN);
     return person;
   },
 };
@@ -41,7 +46,7 @@ export function member(rule: Rule = {}): Access<Member> {
       if (!organization || !role) throw new Refusal('no-organization');
       const ownSide = sideOf(organization.kind);
       const hasRank = !adminOnly || (person.scopes ? keysToo : isAdmin(role));
-      if ((side && side !== ownSide) || !hasRank) throw new Refusal('forbidden');
+      if ((side && side !== ownSide) || !hasRank) throw person.scopes ? closedToKeys() : new Refusal('forbidden');
       return { ...person, organization, role, orgId: organization.id, side: ownSide };
     },
   };
@@ -58,7 +63,7 @@ export function assertScope({ scopes }: Person, scope: Scope): void {
 }
 
 export function admit<Caller>(access: Access<Caller>, method: string, person: Person | null): Caller {
-  if (person?.scopes && access.who !== 'anyone' && !access.area) throw new Refusal('forbidden');
+  if (person?.scopes && access.who !== 'anyone' && !access.area) throw closedToKeys();
   const caller = access.admit(person);
   const scope = scopeOf(access, method);
   if (person && scope) assertScope(person, scope);

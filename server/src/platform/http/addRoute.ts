@@ -5,6 +5,7 @@ import type { Creation } from '../createOnce';
 import { brokenUnique } from '../database/failures';
 import { readInput, Refusal } from '../Refusal';
 import { admit } from './access';
+import { assertKnownQuery } from './assertKnownQuery';
 import { ifMatch } from './ifMatch';
 import { toJson } from './JsonText';
 import { statusOf, type Route } from './route';
@@ -47,6 +48,7 @@ export function addRoute(app: FastifyInstance, services: Services, route: Route)
     async handler(request, reply) {
       const ctx = { services, db: services.db, now: services.clock(), caller: callerOf(request) };
       const params = readParams(route, request);
+      assertKnownQuery(route, request);
       const input = {
         params,
         query: read(route.query, request.query),

@@ -4,7 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import { limits } from '@sro/domain/limits';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Person, Services } from '../context';
-import { Refusal } from '../Refusal';
+import { Refusal, refusalWith } from '../Refusal';
 import { addRoute } from './addRoute';
 import { addSecurityHeaders } from './addSecurityHeaders';
 import { REQUEST_ID_HEADER, requestId } from './requestId';
@@ -31,9 +31,11 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
     frameworkErrors: (error, request, reply) =>
       sendProblem(error, request, reply.header(REQUEST_ID_HEADER, request.id)),
   });
-  app.setErrorHandler(sendProblem).setNotFoundHandler(() => {
-    throw new Refusal('not-found');
+  app.setErrorHandler(sendProblem).setNotFoundHandler(({ method }) => {
+    throw refusalWith('not-found', `No call has the method ${method} and this path. /docs lists the calls.`);
   });
+  // `fetch` labels JSON as plain text unless it is told otherwise, and the caller should hear of that.
+  app.removeContentTypeParser('text/plain');
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.raw.setHeader(REQUEST_ID_HEADER, request.id);

@@ -23,7 +23,7 @@ interface Declaration<Caller, Params, Query, Body, Answer, Result> {
   details?: string;
   access: Access<Caller>;
   params?: z.ZodType<Params>;
-  query?: z.ZodType<Query>;
+  query?: z.ZodType<Query> & Pick<z.ZodObject, 'shape'>;
   body?: z.ZodType<Body>;
   /** For a `Batch`, what the handler checks each item against. */
   batchItem?: z.ZodType;

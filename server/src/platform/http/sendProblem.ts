@@ -8,6 +8,8 @@ const megabytes = (bytes: number): string => `${bytes / 2 ** 20} MB`;
 function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE')
     return new Refusal('too-large', { limit: megabytes(limits.jsonBytes) });
+  if (error.code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE')
+    return new Refusal('bad-request', { cause: 'send JSON, with the header Content-Type: application/json' });
   if (error.statusCode && error.statusCode < 500) return new Refusal('bad-request', { cause: error.message });
   return refusalOf(error, request.log);
 }
