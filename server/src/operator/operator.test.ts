@@ -129,6 +129,8 @@ test('a setting that cannot work stops the start, and is named without its secre
   );
   await start({ DATA_DIR: join(import.meta.filename, 'data') }).toThrow(/Cannot use the folder .* Check DATA_DIR/);
   expect(() => configOf({ S3_URL: bucket.S3_URL })).toThrow('S3_SECRET_ACCESS_KEY together');
+  for (const TRUST_PROXY of ['true', '127.0.0.1, 0.0.0.0/0'])
+    expect(() => configOf({ TRUST_PROXY })).toThrow('TRUST_PROXY');
 });
 
 test('with supplier sign-up closed, only outlets and agents can be set up', async () => {

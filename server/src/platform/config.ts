@@ -2,8 +2,16 @@ import { join, resolve } from 'node:path';
 import { z } from 'zod';
 import { packageRoot } from './packageRoot';
 
+const blocks = [z.cidrv4(), z.cidrv6()] as const;
+
+const listOf = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
+  z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item));
+
 const Settings = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: z.coerce.number('Use a port number').int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: z
@@ -18,14 +26,14 @@ const Settings = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   SUPPLIER_SIGN_UP: z.enum(['open', 'closed']).default('open'),
   RATE_LIMITS: z.enum(['on', 'off']).default('on'),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: listOf(
+    z
+      .union([z.ipv4(), z.ipv6(), ...blocks], 'Use addresses or blocks such as 127.0.0.1, with commas between')
+      .refine((entry) => !entry.endsWith('/0'), 'This would believe every caller. Name your proxies'),
+  ).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   WEB_DIR: z.string().default(join(packageRoot, 'mobile', 'dist')),
-  WEBHOOK_ALLOW: z
-    .string()
-    .transform((list) => list.split(',').map((block) => block.trim()))
-    .pipe(z.array(z.union([z.cidrv4(), z.cidrv6()], 'Use address blocks such as 10.0.0.0/8, with commas between')))
-    .default([]),
+  WEBHOOK_ALLOW: listOf(z.union(blocks, 'Use address blocks such as 10.0.0.0/8, with commas between')).default([]),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
