@@ -544,11 +544,13 @@ CREATE UNIQUE INDEX "orders_external_id" ON "orders" USING btree ("supplier_id",
 CREATE INDEX "orders_by_status" ON "orders" USING btree ("supplier_id","status","number");--> statement-breakpoint
 CREATE INDEX "orders_by_date" ON "orders" USING btree ("supplier_id","order_date","number");--> statement-breakpoint
 CREATE INDEX "orders_by_outlet" ON "orders" USING btree ("outlet_id","created_at","number","status");--> statement-breakpoint
+CREATE INDEX "organizations_by_name" ON "organizations" USING btree ("search_text","id");--> statement-breakpoint
 CREATE INDEX "organizations_search" ON "organizations" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "posts_by_supplier" ON "posts" USING btree ("supplier_id","published_at","id");--> statement-breakpoint
 CREATE INDEX "posts_by_time" ON "posts" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_id" ON "products" USING btree ("supplier_id","id");--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("supplier_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "products_archived" ON "products" USING btree ("supplier_id","sort_name","id") WHERE "products"."archived";--> statement-breakpoint
 CREATE INDEX "products_by_category" ON "products" USING btree ("category_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_search" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "programs_by_supplier" ON "programs" USING btree ("supplier_id","created_at","id");--> statement-breakpoint

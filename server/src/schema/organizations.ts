@@ -20,6 +20,7 @@ export const organizations = pgTable(
     createdAt: instant().notNull(),
   },
   (t) => [
+    index('organizations_by_name').on(t.searchText, t.id),
     index('organizations_search').using('gin', t.searchText.op('gin_trgm_ops')),
     check('organizations_kind', isOneOf(t.kind, organizationKinds)),
     check('organizations_money', sql`${t.kind} <> 'supplier' or (${t.currency}, ${t.timeZone}) is not null`),

@@ -34,6 +34,9 @@ export const products = pgTable(
     unique('products_external_id').on(t.externalId, t.supplierId),
     index('products_by_id').on(t.supplierId, t.id),
     index('products_by_name').on(t.supplierId, t.sortName, t.id),
+    index('products_archived')
+      .on(t.supplierId, t.sortName, t.id)
+      .where(sql`${t.archived}`),
     index('products_by_category').on(t.categoryId, t.sortName, t.id),
     index('products_search').using('gin', t.searchText.op('gin_trgm_ops')),
     check('products_figures', sql`${t.price} >= 0 and ${t.orderMultiple} >= 1`),

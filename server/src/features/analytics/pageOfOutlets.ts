@@ -40,3 +40,13 @@ export function pageOfOutlets<Row extends { outletId: string; outletName: string
   const last = rest.length > limit ? rest[limit - 1] : undefined;
   return { items: rest.slice(0, limit).map(({ row }) => row), nextCursor: last ? writeCursor(last.key) : null };
 }
+
+/** The page with its rows replaced by the full ones, which are read for its outlets alone. */
+export async function fillPage<Full extends { outletId: string }>(
+  { items, nextCursor }: Page<{ outletId: string }>,
+  read: (outletIds: string[]) => Promise<Full[]>,
+): Promise<Page<Full>> {
+  const full = await read(items.map(({ outletId }) => outletId));
+  const byId = new Map(full.map((row) => [row.outletId, row]));
+  return { items: items.flatMap(({ outletId }) => byId.get(outletId) ?? []), nextCursor };
+}

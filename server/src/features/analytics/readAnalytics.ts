@@ -1,8 +1,9 @@
 import { lowCoverDays } from '@sro/domain/analytics/coverage';
-import type { Analytics, AnalyticsQuery, AnalyticsRow } from '@sro/domain/analytics/schemas';
+import type { Analytics, AnalyticsQuery, AnalyticsRow, AnalyticsSort, Coverage } from '@sro/domain/analytics/schemas';
 import { seriesOf, turnoverOf, type Delivered } from '@sro/domain/analytics/turnover';
 import { and, between, eq, sql, sum } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { asJson } from '../../platform/database/asJson';
 import { found } from '../../platform/Refusal';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
@@ -42,6 +43,10 @@ async function sumDeliveries({ db }: Context, query: AnalyticsQuery, receiverIds
   };
 }
 
+/** Only these sorts need every outlet's coverage. The others read it for their page alone. */
+const isCoverageFigure = (sort: AnalyticsSort): sort is AnalyticsSort & keyof Coverage =>
+  sort === 'latestStock' || sort === 'consumption' || sort === 'coverageDays';
+
 /** Lists every active outlet, and one whose link has ended only for a range in which it was delivered to. */
 export async function readAnalytics(ctx: Context, query: AnalyticsQuery): Promise<Analytics> {
   const { db, caller } = ctx;
@@ -49,14 +54,9 @@ export async function readAnalytics(ctx: Context, query: AnalyticsQuery): Promis
   const isOwn = and(eq(products.id, productId), eq(products.supplierId, caller.orgId));
   found(await db.select({ id: products.id }).from(products).where(isOwn));
 
+  const { id: linkId, status, externalId } = links;
   const linked = await db
-    .select({
-      linkId: links.id,
-      status: links.status,
-      externalId: links.externalId,
-      outletId: organizations.id,
-      outletName: organizations.name,
-    })
+    .select({ row: asJson({ linkId, status, externalId, outletId: organizations.id, outletName: organizations.name }) })
     .from(links)
     .innerJoin(organizations, eq(organizations.id, links.outletId))
     .where(
@@ -66,26 +66,42 @@ export async function readAnalytics(ctx: Context, query: AnalyticsQuery): Promis
         await matchesOutlet(ctx, q),
       ),
     );
-  const shelves = linked.map((link) => ({ productId, ...link }));
-  const receiverIds = linked.flatMap((link) => [link.outletId, link.linkId]);
+  const shelves = linked.map(({ row }) => Object.assign(row, { productId }));
+  const receiverIds = shelves.flatMap((shelf) => [shelf.outletId, shelf.linkId]);
   const [covered, { byReceiver, byDay }, schedule] = await Promise.all([
-    readCoverage(db, shelves, query.to),
+    isCoverageFigure(sort) ? readCoverage(db, shelves, query.to) : [],
     sumDeliveries(ctx, query, receiverIds),
     readSchedule(ctx, caller.orgId),
   ]);
 
-  const rows = covered.flatMap(({ shelf, coverage }): AnalyticsRow[] => {
+  const rows = shelves.flatMap((shelf, place) => {
     const delivered = [shelf.outletId, shelf.linkId].flatMap((id) => byReceiver.get(id) ?? []);
     if (shelf.status !== 'active' && delivered.length === 0) return [];
-    const { outletId: id, outletName, externalId } = shelf;
-    // V8 builds an object that opens with a spread several times more slowly, which shows over thousands of outlets.
-    return [{ outletId: id, outletName, externalId, ...turnoverOf(delivered, query), ...coverage }];
+    return [Object.assign(shelf, { turnover: turnoverOf(delivered, query), coverage: covered[place]?.coverage })];
   });
-  const figure = sort === 'outletName' ? undefined : (row: AnalyticsRow): number | null => row[sort];
+  const figure =
+    sort === 'outletName'
+      ? undefined
+      : ({ turnover, coverage }: (typeof rows)[number]): number | null =>
+          isCoverageFigure(sort) ? (coverage?.[sort] ?? null) : turnover[sort];
+  const { items, nextCursor } = pageOfOutlets(rows, query, { figure, direction });
   return {
-    ...pageOfOutlets(rows, query, { figure, direction }),
+    items: (await readCoverage(db, items, query.to)).map(({ shelf, coverage }): AnalyticsRow => ({
+      outletId: shelf.outletId,
+      outletName: shelf.outletName,
+      externalId: shelf.externalId,
+      ...shelf.turnover,
+      ...coverage,
+    })),
+    nextCursor,
     series: seriesOf(byDay, query),
-    totals: { ...turnoverOf(rows, query), outlets: rows.length },
+    totals: {
+      ...turnoverOf(
+        rows.map(({ turnover }) => turnover),
+        query,
+      ),
+      outlets: rows.length,
+    },
     lowCoverDays: lowCoverDays(schedule),
   };
 }

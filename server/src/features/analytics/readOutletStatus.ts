@@ -11,7 +11,7 @@ import { listOrders } from '../orders/listOrders';
 import { listDisplays } from '../stock/displays';
 import { readSchedule } from '../stock/settings';
 import type { Pair } from '../stockLevels/readCoverage';
-import { readMonitorRows } from './monitor';
+import { readMonitorRows } from './monitorRows';
 
 const DAYS_SHOWN = 12 * 7;
 
@@ -45,7 +45,7 @@ async function readLastOrder(ctx: Context, outletId: string): Promise<OutletStat
 export async function readOutletStatus(ctx: Context, outletId: string): Promise<OutletStatus> {
   const { orgId: supplierId, scopes } = ctx.caller;
   const schedule = await readSchedule(ctx, supplierId);
-  const row = found(await readMonitorRows(ctx, schedule, { outletId }));
+  const row = found(await readMonitorRows(ctx, schedule, [outletId]));
   const pair = { linkId: row.linkId, supplierId, outletId };
   return {
     ...row,

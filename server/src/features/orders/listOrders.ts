@@ -44,7 +44,7 @@ export async function listOrders(ctx: Context, query: OrderQuery): Promise<Page<
     });
   }
 
-  // No index holds this order, so it is kept to the open orders, which stay few.
+  // No one index holds this order, so it is kept to the open orders, which stay few.
   const isOpenOnly = query.status?.every((status) => openStatuses.includes(status));
   if (!filters.isSupplier || !isOpenOnly) throw invalidField('/sort', { rule: 'not-allowed' });
   return readByOutlet(db, query, filters, {

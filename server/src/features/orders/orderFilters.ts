@@ -42,7 +42,7 @@ export async function readFilters(ctx: Context, filter: OrderFilter): Promise<Fi
   };
 }
 
-/** For a select that joins both parties. */
+/** A select must join both parties where the filters have words. */
 export function matching({ isSupplier, ...filters }: Marks<Filters>): SQL | undefined {
   return and(
     ownOrders({ side: isSupplier ? 'supplier' : 'outlet', orgId: filters.orgId }),

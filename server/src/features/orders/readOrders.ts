@@ -15,8 +15,8 @@ import { headView, orderView, type OrderRow } from './orderViews';
 
 export const supplier = alias(organizations, 'supplier');
 export const outlet = alias(organizations, 'outlet');
-const isSupplierOf = eq(supplier.id, orders.supplierId);
-const isOutletOf = eq(outlet.id, orders.outletId);
+export const isSupplierOf = eq(supplier.id, orders.supplierId);
+export const isOutletOf = eq(outlet.id, orders.outletId);
 
 const { note, lines, events, ...figures } = getTableColumns(orders);
 

@@ -8,19 +8,24 @@ import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { posts } from '../../schema/posts';
 
-function isVisible({ db, caller: { side, orgId } }: Context): SQL {
+/** Told who an outlet's suppliers are, the planner knows whether to go by their posts or down the whole list. */
+async function isVisible({ db, caller: { side, orgId } }: Context): Promise<SQL> {
   if (side === 'supplier') return eq(posts.supplierId, orgId);
   const isActiveLink = and(eq(links.outletId, orgId), eq(links.status, 'active'));
-  return inArray(posts.supplierId, db.select({ id: links.supplierId }).from(links).where(isActiveLink));
+  const suppliers = await db.select({ id: links.supplierId }).from(links).where(isActiveLink);
+  return inArray(
+    posts.supplierId,
+    suppliers.map(({ id }) => id),
+  );
 }
 
-function pageOfPosts(ctx: Context, page: PageQuery, where: SQL | undefined): Promise<Page<Post>> {
+async function pageOfPosts(ctx: Context, page: PageQuery, where: SQL | undefined): Promise<Page<Post>> {
   const select = ctx.db
     .select({ ...getTableColumns(posts), supplierName: organizations.name })
     .from(posts)
     .innerJoin(organizations, eq(organizations.id, posts.supplierId));
   return paginate(select, page, {
-    where: and(isVisible(ctx), where),
+    where: and(await isVisible(ctx), where),
     by: [posts.publishedAt, posts.id],
     key: (post) => [post.publishedAt, post.id],
     direction: 'desc',

@@ -17,14 +17,17 @@ const orderable = (qty: number, multiple: number): number =>
 export async function listUsualItems(ctx: Context, supplierId: string): Promise<UsualItems> {
   await assertMayBrowse(ctx, supplierId);
   const { rows } = await ctx.db.execute<{ id: string; qty: number; orders: number }>(sql`
-    select p.id, percentile_disc(0.5) within group (order by line.qty) as qty, count(*)::int as orders
-    from orders o
-    cross join json_to_recordset(o.lines) as line ("productId" uuid, qty int)
-    join products p on p.id = line."productId" and not p.archived
-    where o.outlet_id = ${ctx.caller.orgId} and o.supplier_id = ${supplierId}
-      and o.created_at >= ${later(ctx.now, { days: -DAYS_BACK })} and o.status not in ('cancelled', 'rejected')
-    group by p.id
-    order by count(*) desc, max(o.created_at) desc, p.sort_name
+    select p.id, usual.qty, usual.orders
+    from (
+      select line."productId" as id, percentile_disc(0.5) within group (order by line.qty) as qty,
+        count(*)::int as orders, max(o.created_at) as last_at
+      from orders o cross join json_to_recordset(o.lines) as line ("productId" uuid, qty int)
+      where o.outlet_id = ${ctx.caller.orgId} and o.supplier_id = ${supplierId}
+        and o.created_at >= ${later(ctx.now, { days: -DAYS_BACK })} and o.status not in ('cancelled', 'rejected')
+      group by 1
+    ) usual
+    join products p on p.id = usual.id and not p.archived
+    order by usual.orders desc, usual.last_at desc, p.sort_name
     limit ${MOST_ITEMS}`);
   const products = await readProducts(
     ctx,

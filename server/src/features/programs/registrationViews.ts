@@ -3,14 +3,19 @@ import { sql } from 'drizzle-orm';
 import { programs, registrations } from '../../schema/programs';
 import { sellIn } from '../../schema/sellIn';
 
-/** For a select that joins a registration with its program. Outside deliveries count, and those before the registration. */
+/**
+ * For a select that joins a registration with its program. Outside deliveries count, and those before the registration.
+ * Each shelf is summed by itself, with its dates out of the planner's sight, which would choose a wider index for them.
+ */
 export const progressQty = sql`(
-  select coalesce(sum(${sellIn.qty}), 0) from ${sellIn}
-  where ${sellIn.receiverId} in (${registrations.outletId}, (
-      select l.id from links l where l.outlet_id = ${registrations.outletId} and l.supplier_id = ${programs.supplierId}
-    ))
-    and ${sellIn.deliveredOn} between ${programs.start} and ${programs.end}
-    and ${sellIn.productId} = any(${programs.productIds})
+  select coalesce(sum((
+    select sum(${sellIn.qty}) filter (where ${sellIn.deliveredOn} between ${programs.start} and ${programs.end})
+    from ${sellIn}
+    where ${sellIn.productId} = counted.id and ${sellIn.receiverId} in (${registrations.outletId}, own.id)
+  )), 0)
+  from unnest(${programs.productIds}) as counted (id)
+  left join links own on own.outlet_id = ${registrations.outletId} and own.supplier_id = ${programs.supplierId}
+  where ${registrations.outletId} is not null
 )`.mapWith(Number);
 
 export function viewRegistration(

@@ -7,11 +7,22 @@ import { programs, registrations } from '../../schema/programs';
 import type { Pair } from '../stockLevels/readCoverage';
 import { isoTime } from './countFacts';
 
+const latestReport = sql`(
+  select * from stock_reports r where r.program_id = registrations.program_id and r.outlet_id = registrations.outlet_id
+  order by r.counted_at desc, r.arrival desc limit 1
+) latest`;
+
+const stateOfLatest = sql`case latest.display_status when 'unreviewed' then 'waiting' else latest.display_status end`;
+
+/** For a select from `registrations`. */
+export const displayState = sql<
+  DisplayRecord['state']
+>`coalesce((select ${stateOfLatest} from ${latestReport}), 'silent')`;
+
 /** For a select from `registrations`. */
 export const displayRecord = sql<DisplayRecord>`(
   select json_build_object(
-    'state', case when latest.id is null then 'silent' when latest.display_status = 'unreviewed' then 'waiting'
-      else latest.display_status end,
+    'state', coalesce(${stateOfLatest}, 'silent'),
     'lastReportId', latest.id, 'lastReportAt', ${isoTime('latest.counted_at')},
     'reason', latest.verdicts -> -1 ->> 'reason',
     'reports', tally.reports, 'compliantReports', tally.compliant, 'nonCompliantReports', tally.non_compliant
@@ -21,10 +32,7 @@ export const displayRecord = sql<DisplayRecord>`(
       count(*) filter (where r.display_status = 'non_compliant') as non_compliant
     from stock_reports r where r.program_id = registrations.program_id and r.outlet_id = registrations.outlet_id
   ) tally
-  left join (
-    select * from stock_reports r where r.program_id = registrations.program_id and r.outlet_id = registrations.outlet_id
-    order by r.counted_at desc, r.arrival desc limit 1
-  ) latest on true
+  left join ${latestReport} on true
 )`;
 
 /** The display programs that the outlet is approved for, the latest to end first. */

@@ -1,61 +1,51 @@
 import type { StockLine, StockReport } from '@sro/domain/stock/schemas';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { found } from '../../platform/Refusal';
 import { programs } from '../../schema/programs';
-import { hasPhotos, stockReports } from '../../schema/stock';
+import { stockReports } from '../../schema/stock';
 import { lastCountSql, packCount, unpackCount, type PackedCount } from '../stockLevels/lastCountSql';
+import { isoTime } from './countFacts';
 import { pageOfReports } from './listReports';
 
-async function readLines({ db }: Context, reportId: string): Promise<StockLine[]> {
-  const { rows } = await db.execute<Omit<StockLine, 'previous'> & { previous: PackedCount }>(sql`
-    select p.id as "productId", p.sku, p.name, p.unit, shelf.qty as "qtyOnHand", ${packCount('previous')} as previous
-    from stock_lines shelf
-    join products p on p.id = shelf.product_id
-    left join ${lastCountSql(sql`c.counted_on < shelf.counted_on`)} previous on true
-    where shelf.report_id = ${reportId}
-    order by p.sort_name, p.id`);
-  return rows.map((row) => ({ ...row, previous: unpackCount(row.previous) }));
-}
+const packedLines = sql<(Omit<StockLine, 'previous'> & { previous: PackedCount })[]>`(
+  select coalesce(json_agg(json_build_object(
+    'productId', p.id, 'sku', p.sku, 'name', p.name, 'unit', p.unit, 'qtyOnHand', shelf.qty,
+    'previous', ${packCount('previous')}
+  ) order by p.sort_name, p.id), '[]')
+  from stock_lines shelf
+  join products p on p.id = shelf.product_id
+  left join ${lastCountSql(sql`c.counted_on < shelf.counted_on`)} previous on true
+  where shelf.report_id = stock_reports.id
+)`;
 
-async function readPreviousPhotos(
-  ctx: Context,
-  report: typeof stockReports.$inferSelect,
-): Promise<StockReport['previousPhotos']> {
-  const isEarlier = and(
-    eq(stockReports.outletId, report.outletId),
-    eq(stockReports.supplierId, report.supplierId),
-    report.programId ? eq(stockReports.programId, report.programId) : isNull(stockReports.programId),
-    hasPhotos,
-    sql`${[stockReports.countedAt, stockReports.arrival]} < ${[report.countedAt, report.arrival]}`,
-  );
-  const [previous] = (await pageOfReports(ctx, { limit: 1 }, isEarlier)).items;
-  if (!previous) return null;
-  const { id, countedAt, photoUrls, displayStatus, reason } = previous;
-  return { id, countedAt, photoUrls, displayStatus, reason };
-}
-
-export async function readReport(ctx: Context, id: string): Promise<StockReport> {
-  const isWanted = eq(stockReports.id, id);
-  const summary = found((await pageOfReports(ctx, { limit: 1 }, isWanted)).items);
-  const { report, programRules } = found(
-    await ctx.db
-      .select({ report: stockReports, programRules: programs.body })
-      .from(stockReports)
-      .leftJoin(programs, eq(programs.id, stockReports.programId))
-      .where(isWanted),
-  );
-  return {
-    ...summary,
-    programRules,
-    verdicts: report.verdicts,
-    lines: await readLines(ctx, id),
-    previousPhotos: await readPreviousPhotos(ctx, report),
-  };
-}
+const previousPhotos = sql<StockReport['previousPhotos']>`(
+  select json_build_object(
+    'id', r.id, 'countedAt', ${isoTime('r.counted_at')}, 'photoUrls', r.photo_urls, 'displayStatus', r.display_status,
+    'reason', r.verdicts -> -1 ->> 'reason'
+  )
+  from stock_reports r
+  where r.outlet_id = stock_reports.outlet_id and r.supplier_id = stock_reports.supplier_id
+    and r.program_id is not distinct from stock_reports.program_id and r.photo_urls <> '{}'
+    and (r.counted_at, r.arrival) < (stock_reports.counted_at, stock_reports.arrival)
+  order by r.counted_at desc, r.arrival desc limit 1
+)`;
 
 export async function readReports(ctx: Context, ids: string[]): Promise<StockReport[]> {
-  const reports: StockReport[] = [];
-  for (const id of ids) reports.push(await readReport(ctx, id));
-  return reports;
+  const { id, verdicts } = stockReports;
+  const { items } = await pageOfReports(ctx, { limit: ids.length }, isAnyOf(id, ids));
+  const summaries = new Map(items.map((summary) => [summary.id, summary]));
+  const details = await ctx.db
+    .select({ id, verdicts, programRules: programs.body, lines: packedLines, previousPhotos })
+    .from(stockReports)
+    .leftJoin(programs, eq(programs.id, stockReports.programId))
+    .where(isAnyOf(id, [...summaries.keys()]));
+  return details.flatMap((detail) => {
+    const summary = summaries.get(detail.id);
+    const lines = detail.lines.map((line) => ({ ...line, previous: unpackCount(line.previous) }));
+    return summary ? [{ ...summary, ...detail, lines }] : [];
+  });
 }
+
+export const readReport = async (ctx: Context, id: string): Promise<StockReport> => found(await readReports(ctx, [id]));
