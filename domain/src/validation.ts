@@ -71,7 +71,7 @@ export const fieldRules = {
   'not-allowed': 'This field does not apply here.',
 } as const;
 
-export type FieldRule = keyof typeof fieldRules;
+type FieldRule = keyof typeof fieldRules;
 
 export interface Breach {
   rule: FieldRule;
@@ -79,7 +79,7 @@ export interface Breach {
 }
 
 /** The rule that a zod issue stands for. */
-export function describeIssue(issue: z.core.$ZodIssue): Breach {
+function describeIssue(issue: z.core.$ZodIssue): Breach {
   if (issue.message in fieldRules) {
     return { rule: issue.message as FieldRule, params: issue.code === 'custom' ? issue.params : undefined };
   }

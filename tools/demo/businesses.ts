@@ -1,7 +1,7 @@
 // Every business, person, address and product of the demo is invented.
 import type { Shape } from './drawPicture';
 
-export type DemoProduct = [name: string, unit: string, price: string, shape: Shape, colour: string, multiple?: number];
+type DemoProduct = [name: string, unit: string, price: string, shape: Shape, colour: string, multiple?: number];
 
 export interface DemoSupplier {
   name: string;

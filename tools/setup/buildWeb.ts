@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import { dirname, join } from 'node:path';
 import { root } from '../support/root';
 import { runExpo } from '../support/runExpo';
+import { compressFiles } from './compressFiles';
 
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|expo-env\.d\.ts)$|\.test\.tsx?$|\.tsbuildinfo$/;
 const stamp = join(root, '.cache/web-build');
@@ -24,6 +25,7 @@ if (!isBuilt || readFileSync(stamp, 'utf8') !== sources) {
   console.log('Building the web app. This takes about a minute, and happens again only when its code changes.');
   rmSync(stamp, { force: true });
   await runExpo(['export', '--platform', 'web']);
+  await compressFiles(join(root, 'mobile/dist'));
   mkdirSync(dirname(stamp), { recursive: true });
   writeFileSync(stamp, sources);
 }

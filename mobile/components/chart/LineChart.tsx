@@ -8,7 +8,7 @@ import { formatNumber } from '@/utils/format';
 import { CHART_HEIGHT, chartLayout } from './chartLayout';
 import { Plot } from './Plot';
 
-export interface ChartPoint {
+interface ChartPoint {
   /** Short, for the axis. */
   tick: string;
   value: number;

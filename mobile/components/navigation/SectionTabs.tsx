@@ -1,13 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CatalogueKeeper } from '@/components/catalogue/CatalogueKeeper';
-import { DebtKeeper } from '@/components/ledger/DebtKeeper';
-import { OrderKeeper } from '@/components/orders/OrderKeeper';
-import { StockKeeper } from '@/components/stock/StockKeeper';
 import { sectionsAt } from '@/constants/sections';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSession } from '@/hooks/useSession';
+import { OfflineKeepers } from './OfflineKeepers';
 import { tabRouteName, TabBar } from './TabBar';
 
 export function SectionTabs(): ReactElement {
@@ -18,10 +15,7 @@ export function SectionTabs(): ReactElement {
 
   return (
     <>
-      {side === 'outlet' && <CatalogueKeeper />}
-      {side === 'outlet' && <DebtKeeper />}
-      {side === 'outlet' && <StockKeeper />}
-      <OrderKeeper />
+      <OfflineKeepers />
       <Tabs
         screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
         tabBar={(props) => <TabBar {...props} tabs={offered} rail={wide} />}

@@ -4,8 +4,6 @@ import { isNetworkError, isProblem, type ApiError } from './ApiError';
 import { request } from './request';
 import type { ApiRequest } from './send';
 
-export type { ApiError };
-
 const baseQuery: BaseQueryFn<ApiRequest | string, unknown, ApiError> = async (call) => {
   try {
     return { data: await request(typeof call === 'string' ? { url: call } : call) };

@@ -58,7 +58,7 @@ export function scopeOf({ area }: Rule, method: string): Scope | undefined {
 }
 
 /** Passes a person, and a key that has the scope. */
-export function assertScope({ scopes }: Person, scope: Scope): void {
+function assertScope({ scopes }: Person, scope: Scope): void {
   if (scopes && !grants(scopes, scope)) throw new Refusal('missing-scope', { scope });
 }
 
