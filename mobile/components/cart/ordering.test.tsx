@@ -1,6 +1,7 @@
 import { expect, it, jest } from '@jest/globals';
 import { Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { BackHandler, Keyboard } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { CatalogueScreen } from '@/components/catalogue/CatalogueScreen';
@@ -77,6 +78,11 @@ it('takes an order from the catalogue through the cart and the outbox to the ser
   expect(screen.queryByText('Green tea')).toBeNull();
   await press('Add Sữa to cart');
 
+  const [onBack, dismiss] = [jest.spyOn(BackHandler, 'addEventListener'), jest.spyOn(Keyboard, 'dismiss')];
+  await press('Open cart: 2 products, £57.00');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  act(() => void onBack.mock.lastCall?.[1]({} as never));
+  expect(screen.queryByText('Place order')).toBeNull();
   await press('Open cart: 2 products, £57.00');
   expect(await screen.findByText('£3.00')).toBeTruthy();
   await press('Place order');

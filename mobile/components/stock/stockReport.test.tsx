@@ -2,6 +2,7 @@ import { beforeEach, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -109,12 +110,23 @@ it('counts with no signal, across a restart, and sends a zero but not a blank', 
   await screen.findByText('Stock count for Harbour');
   const callsTo = serve();
   await press('Send now');
-  await screen.findByText('Everything has been sent');
+  await screen.findByText('Nothing is waiting');
   const lines = [
     { productId: products[0]!.id, qtyOnHand: 12 },
     { productId: products[2]!.id, qtyOnHand: 0 },
   ];
   expect(callsTo('/stock-reports')).toMatchObject([{ body: { supplierId, lines } }]);
+});
+
+it('gives the count sheet the room of its buttons while the keyboard is open', async () => {
+  const keyboard = (move: string) =>
+    act(() => DeviceEventEmitter.emit(`keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${move}`, {}));
+  show(<CountScreen />);
+  await field('Tea');
+  await keyboard('Show');
+  expect(screen.queryByRole('button', { name: 'Send count' })).toBeNull();
+  await keyboard('Hide');
+  expect(screen.getByRole('button', { name: 'Send count' })).toBeVisible();
 });
 
 it('asks a display report for a photo, and sends the camera’s once the signal returns', async () => {

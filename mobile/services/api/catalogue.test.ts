@@ -1,4 +1,5 @@
 import { expect, it, jest } from '@jest/globals';
+import { askAgain, selectHasUnanswered } from '@/store/askAgain';
 import { restoreSession, signIn } from '@/store/session';
 import { store } from '@/store/store';
 import { restart } from '@/test/fakePhone';
@@ -25,4 +26,21 @@ it('takes a cut download up where it stopped, after a restart too, and shows no 
   await restart();
   expect((await download()).data?.products.map(({ id }) => id)).toEqual(['p0', 'p1', 'p2', 'p3']);
   expect(asked).toEqual([0, 1, 2, 2, 3]);
+});
+
+it('repeats a read that got no answer once the server answers, and no other', async () => {
+  let hasSignal = true;
+  const calls = fakeServer(() => (hasSignal ? ok({ items: [], nextCursor: '1', more: false }) : 'no-signal'));
+  await store.dispatch(catalogueApi.endpoints.savedCatalogue.initiate('answered'));
+  hasSignal = false;
+  await store.dispatch(catalogueApi.endpoints.savedCatalogue.initiate('lost'));
+  await store.dispatch(askAgain());
+  expect(selectHasUnanswered(store.getState())).toBe(true);
+
+  hasSignal = true;
+  calls.length = 0;
+  await store.dispatch(askAgain());
+  await jest.advanceTimersByTimeAsync(100);
+  expect(calls).toMatchObject([{ url: '/health' }, { params: { supplierId: 'lost' } }]);
+  expect(selectHasUnanswered(store.getState())).toBe(false);
 });

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { NewStockReport } from '@sro/domain/stock/schemas';
+import type { StockStatus } from '@sro/domain/stock/statusSchemas';
 import { File } from 'expo-file-system';
 import { holdPhoto } from '@/services/photos/heldPhotos';
 import { listCopies } from '@/services/photos/photoCopies';
@@ -9,6 +10,7 @@ import { noteServerTime } from '@/services/serverClock';
 import { pickedFile, restart, signInAs, wipePhone } from '@/test/fakePhone';
 import { fakeServer, ok, refusal, tokensOf, type Reply } from '@/test/fakeServer';
 import { newId } from '@/utils/newId';
+import { dropClosedDisplays } from '../dropClosedDisplays';
 import { draftActions, selectDraft } from '../reportDrafts';
 import { signOut } from '../session';
 import { store } from '../store';
@@ -207,4 +209,19 @@ it('keeps a half-done count for its owner alone, and sweeps only the photos that
   const kept = await listCopies('ana');
   expect(kept).toHaveLength(2);
   expect(kept).not.toContain(abandoned.split('/')[2]);
+});
+
+it('drops the draft of a display that has closed, with its photo, and keeps the others', async () => {
+  type(tea, '5');
+  const displayOf = (programId: string) => ({ supplierId, form: 'display', programId }) as const;
+  for (const programId of ['running', 'ended']) {
+    const photoUrls = [await holdPhoto(pickedFile(programId).uri)];
+    store.dispatch(draftActions.photosChanged({ subject: displayOf(programId), photoUrls, at: Date.now() }));
+  }
+
+  store.dispatch(dropClosedDisplays([{ displays: [{ programId: 'running' }] } as StockStatus]));
+  expect(selectDraft(store.getState(), displayOf('ended')).photoUrls).toEqual([]);
+  expect(selectDraft(store.getState(), displayOf('running')).photoUrls).toHaveLength(1);
+  expect(selectDraft(store.getState(), subject).counts).toEqual({ [tea]: '5' });
+  expect(await listCopies('ana')).toHaveLength(1);
 });

@@ -19,7 +19,7 @@ export const outbox = {
   withdraw: 'Withdraw',
   removeTitle: 'Remove this from the queue?',
   removeMessage: '{{name}} has not received it, and it cannot be brought back.',
-  empty: 'Everything has been sent',
+  empty: 'Nothing is waiting',
   emptyHint: 'Orders, reports and answers that you send with no connection wait here.',
   toOrders: 'See orders',
   signOutWarning: 'Not sent yet: {{count}}. Nothing is sent until you sign in on this device again.',

@@ -22,7 +22,7 @@ export const outbox: Spanish['outbox'] = {
   withdraw: 'Retirar',
   removeTitle: '¿Quitar esto de la cola?',
   removeMessage: '{{name}} no lo ha recibido, y no se podrá recuperar.',
-  empty: 'Todo está enviado',
+  empty: 'No hay nada pendiente',
   emptyHint: 'Aquí esperan los pedidos, reportes y respuestas que envías sin conexión.',
   toOrders: 'Ver pedidos',
   signOutWarning: 'Por enviar: {{count}}. No se enviará nada hasta que vuelvas a iniciar sesión en este dispositivo.',

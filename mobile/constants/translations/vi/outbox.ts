@@ -20,7 +20,7 @@ export const outbox: Vietnamese['outbox'] = {
   withdraw: 'Rút lại',
   removeTitle: 'Xóa khỏi danh sách chờ gửi?',
   removeMessage: '{{name}} chưa nhận được mục này, và không thể khôi phục.',
-  empty: 'Đã gửi hết',
+  empty: 'Không có gì đang chờ gửi',
   emptyHint: 'Đơn hàng, báo cáo và câu trả lời gửi khi không có mạng sẽ chờ ở đây.',
   toOrders: 'Xem đơn hàng',
   signOutWarning: 'Chưa gửi: {{count}}. Các mục này chỉ được gửi khi bạn đăng nhập lại trên thiết bị này.',

@@ -174,7 +174,7 @@ test('a count falls due by the setting, and a request stands until a count made 
   expect(await status()).toMatchObject({ countState: 'current', lastCountedAt: NOW, request: null });
 });
 
-test('the count sheet holds what the outlet buys and can still order, with the last counts', async () => {
+test('the count sheet holds what the outlet buys and can still order, by name, with the last counts', async () => {
   const [bought, ordered, dropped] = await Promise.all(
     ['Bought', 'Ordered', 'Dropped', 'Never bought'].map((name) => newProduct(supplier, { name })),
   );
@@ -182,6 +182,7 @@ test('the count sheet holds what the outlet buys and can still order, with the l
   await deliverOrder(supplier, outlet, [bought, dropped].map(oneOf));
   await outlet.ok('POST /orders', { supplierId: supplier.id, lines: [oneOf(ordered)] });
   await supplier.ok(`PATCH /products/${dropped.id}`, { archived: true });
+  await supplier.ok(`PATCH /products/${bought.id}`, { price: '2.00' });
   await report(teaAt(0));
   expect((await outlet.ok(`GET /count-sheet?supplierId=${supplier.id}`)).items).toMatchObject([
     { product: { name: 'Bought' }, lastCount: null },
