@@ -70,6 +70,42 @@ test('the outlet sees a short confirmation and a short delivery on the line', as
   expect((await supplier.api.get<Order>(`/orders/${order.id}`)).deliveredAt).not.toBe(before.deliveredAt);
 });
 
+test('Tab walks a long list in order, and a batch needs no mouse', async ({ given, openApp }) => {
+  const { supplier, outlet, order, lines } = await placedOrder(given);
+  const other = await given.outlet({ name: 'Alder Stores' });
+  const { id: linkId } = await given.link(supplier, other);
+  await supplier.api.post('/ledger', { linkId, kind: 'invoice', amount: '80', ref: 'A', dueDate: '2020-01-01' });
+  await Promise.all(Array.from({ length: 14 }, () => given.order(outlet, supplier, lines)));
+  await given.order(other, supplier, lines);
+  const desk = await openApp(supplier, '/orders');
+  await desk.setViewportSize({ width: 1280, height: 800 });
+  const button = (name: string) => desk.getByRole('button', { name });
+  const card = (index: number) => button(`Order ${Number(order.number) + index},`);
+
+  await button('Newest first').press('Enter');
+  await expect(desk.getByRole('heading', { level: 2 })).toContainText(['Alder Stores', 'Corner Shop']);
+  await expect(card(15)).toContainText('£80.00 overdue');
+  await card(15).focus();
+  for (let index = 0; index < 12; index++) {
+    await expect(card(index)).toBeAttached();
+    await desk.keyboard.press('Tab');
+    await expect(card(index)).toBeFocused();
+  }
+
+  await desk.getByRole('searchbox').fill('alder');
+  await desk.getByRole('radio', { name: 'Submitted (1)' }).press('Space');
+  await expect(desk.getByRole('radio', { name: 'Submitted (1)' })).toBeChecked();
+  await button('Select orders').press('Enter');
+  await expect(desk.getByText('0 selected')).toBeVisible();
+  for (const key of ['Tab', 'Enter']) await desk.keyboard.press(key);
+  await button('Confirm 1').press('Enter');
+  await expect(desk.getByRole('dialog')).toContainText('Orders from outlets with overdue debt: 1.');
+  await desk.keyboard.press('Enter');
+  await expect(desk.getByRole('dialog', { name: '1 of 1 order done' })).toBeFocused();
+  await desk.keyboard.press('Enter');
+  await expect(desk.getByRole('dialog')).toBeHidden();
+});
+
 test('a desk works by keyboard, calls an order off and filters by date', async ({ given, openApp }) => {
   const { supplier, outlet, order: older, lines } = await placedOrder(given);
   const order = await given.order(outlet, supplier, lines);
@@ -90,6 +126,7 @@ test('a desk works by keyboard, calls an order off and filters by date', async (
   await expect(desk.getByRole('dialog', { name: `Confirm order ${order.number}?` })).toBeFocused();
   await desk.keyboard.press('Enter');
 
+  await expect(desk.getByRole('button', { name: 'Ship 1' })).toBeVisible();
   await desk.getByRole('button', { name: 'Call off this order' }).click();
   await desk.getByRole('textbox', { name: 'Reason' }).pressSequentially('Van broken');
   await answer(desk, 'Call off');

@@ -50,14 +50,10 @@ test('the desk exports the filtered orders, and prints papers in which names sta
   await desk.getByRole('button', { name: 'Select orders' }).click();
   await desk.getByRole('button', { name: 'Select all' }).click();
   await print(desk, 'Pick list');
-  await expect(paper(desk).locator('tbody tr').first().locator('td')).toHaveText([
-    '0017',
-    NAME,
-    'case',
-    '7',
+  await expect(paper(desk).locator('tbody tr').first().locator('td')).toHaveText(['0017', NAME, 'case', '7', '☐']);
+  await expect(paper(desk).locator('tbody tr').nth(1)).toContainText(
     `${order.number}:\u00a03 · ${second.number}:\u00a04`,
-    '☐',
-  ]);
+  );
   await print(desk, 'Delivery notes');
   await expect(paper(desk).locator('tbody tr').first().locator('td')).toHaveText([
     '0017',

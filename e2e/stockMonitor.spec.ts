@@ -94,6 +94,8 @@ test('the monitor finds overdue outlets, asks them for a count and opens what th
   await button(desk, 'Save').click();
   await expect(desk.getByRole('dialog').getByRole('alert')).toContainText('1');
   await desk.getByRole('textbox', { name: 'Days between counts' }).fill('2');
+  await supplier.api.patch('/stock-settings', { coverDays: 21 });
+  await expect(desk.getByRole('textbox', { name: 'Days that an order should cover' })).toHaveValue('21');
   await button(desk, 'Save').click();
   await expect(button(desk, /^Kiosk/)).toContainText('Overdue');
 

@@ -48,6 +48,7 @@ test('displays are judged by tap and key, no verdict replaces a colleague’s un
   await expect(text(desk, 'Three facings at eye level.')).toBeVisible();
   await expect(text(desk, 'over a day later')).toBeVisible();
   await button(desk, 'Compliant').click();
+  await expect(text(desk, 'Last verdict: Compliant · Alder')).toBeVisible();
   await expect(text(desk, 'Photo 1 was sent before, by Alder')).toBeVisible();
   await button(desk, 'Not compliant: Photo is not new').click();
 

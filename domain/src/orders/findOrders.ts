@@ -2,9 +2,17 @@ import type { Side } from '../organizations/schemas';
 import { matchesSearch, searchText, searchWords } from '../search';
 import type { OrderQuery, OrderSummary } from './schemas';
 
-type Filters = Pick<OrderQuery, 'supplierId' | 'outletId' | 'from' | 'to' | 'q'> & { status?: string };
+type Filters = Pick<OrderQuery, 'supplierId' | 'outletId' | 'from' | 'to' | 'q' | 'sort'> & { status?: string };
 
-/** Gives the answers of `GET /orders` out of saved orders, newest first. `status` has commas between several. */
+const newestFirst = (one: OrderSummary, other: OrderSummary): number =>
+  Date.parse(other.createdAt) - Date.parse(one.createdAt);
+
+const byOutlet = (one: OrderSummary, other: OrderSummary): number =>
+  one.outletName.localeCompare(other.outletName) ||
+  one.outletId.localeCompare(other.outletId) ||
+  newestFirst(other, one);
+
+/** Gives the answers of `GET /orders` out of saved orders. `status` has commas between several. */
 export function findOrders(orders: readonly OrderSummary[], filters: Filters, side: Side): OrderSummary[] {
   const { supplierId, outletId, status, from, to, q = '' } = filters;
   const words = searchWords(q);
@@ -19,7 +27,7 @@ export function findOrders(orders: readonly OrderSummary[], filters: Filters, si
     .filter((order) => !status || status.split(',').includes(order.status))
     .filter(({ orderDate }) => (from ?? orderDate) <= orderDate && orderDate <= (to ?? orderDate))
     .filter(matches)
-    .sort((one, other) => Date.parse(other.createdAt) - Date.parse(one.createdAt));
+    .sort(filters.sort === 'outlet' ? byOutlet : newestFirst);
 }
 
 /** The order number that a search asks for, if it is one. */

@@ -16,6 +16,7 @@ export function SeriesChart({ series, measure }: Props): ReactElement {
     return {
       value,
       tick: formatDay(from),
+      year: from.slice(0, 4),
       reading: t(measure === 'sellIn' ? 'analytics.chart.units' : 'analytics.chart.rate', { value }),
       period: measure === 'sellIn' ? period : t('analytics.chart.delivered', { period, total: sellIn }),
     };

@@ -2,6 +2,7 @@ import { dateIn } from '@sro/domain/dates';
 import { discountFinder, isRunning, type LineDiscount } from '@sro/domain/programs/discounts';
 import type { Program } from '@sro/domain/programs/schemas';
 import { useMemo } from 'react';
+import type { ListQuery } from '@/components/ui/List';
 import { useAllProgramsQuery } from '@/services/api/programs';
 
 export interface Offers {
@@ -22,8 +23,12 @@ function offersOf(programs: Program[], today: string): Offers {
 }
 
 /** An outlet gets its own. A supplier that takes an order down names the outlet. */
+export function useOfferedPrograms(supplierId: string, outletId?: string): ListQuery & { currentData?: Program[] } {
+  return useAllProgramsQuery({ supplierId, outletId, status: 'active' });
+}
+
 export function useOffers(supplierId: string, outletId?: string): Offers {
-  const { currentData: programs } = useAllProgramsQuery({ supplierId, outletId, status: 'active' });
+  const { currentData: programs } = useOfferedPrograms(supplierId, outletId);
   const timeZone = programs?.[0]?.timeZone;
   const today = timeZone ? dateIn(timeZone, new Date()) : '';
   return useMemo(() => offersOf(programs ?? [], today), [programs, today]);

@@ -11,6 +11,8 @@ import { Plot } from './Plot';
 interface ChartPoint {
   /** Short, for the axis. */
   tick: string;
+  /** Written under the first tick, and wherever it changes. */
+  year: string;
   value: number;
   /** The point in words, shown when it is touched: its value, and under that its time. */
   reading: string;

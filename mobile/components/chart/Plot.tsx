@@ -6,13 +6,14 @@ import { formatNumber } from '@/utils/format';
 import { CHART_HEIGHT, labelledIndexes, type ChartLayout } from './chartLayout';
 
 interface Props {
-  points: readonly { tick: string; value: number }[];
+  points: readonly { tick: string; year: string; value: number }[];
   layout: ChartLayout;
   width: number;
   chosen: number;
 }
 
 const LABEL_WIDTH = 64;
+const LINE = 16;
 /** Dots that are closer than this would hide the line. */
 const DOT_ROOM = 8;
 const lettering = { fill: colors.secondary, fontFamily: fonts.regular, fontSize: typography.caption.fontSize };
@@ -37,10 +38,17 @@ export function Plot({
           </SvgText>
         </G>
       ))}
-      {labelledIndexes(points.length, Math.floor((right - left) / LABEL_WIDTH) + 1).map((index) => (
-        <SvgText key={index} {...lettering} x={x(index)} y={CHART_HEIGHT - spacing.sm} textAnchor="middle">
-          {points[index]?.tick}
-        </SvgText>
+      {labelledIndexes(points.length, Math.floor((right - left) / LABEL_WIDTH) + 1).map((index, place, labelled) => (
+        <G key={index}>
+          <SvgText {...lettering} x={x(index)} y={bottom + LINE + spacing.xs} textAnchor="middle">
+            {points[index]?.tick}
+          </SvgText>
+          {points[index]?.year !== points[labelled[place - 1] ?? -1]?.year && (
+            <SvgText {...lettering} x={x(index)} y={bottom + 2 * LINE + spacing.xs} textAnchor="middle">
+              {points[index]?.year}
+            </SvgText>
+          )}
+        </G>
       ))}
       <Polygon points={`${x(0)},${y(0)} ${line} ${x(points.length - 1)},${y(0)}`} fill={tint(accent)} />
       <Line x1={x(chosen)} x2={x(chosen)} y1={top} y2={bottom} stroke={accent} strokeDasharray="3 3" />

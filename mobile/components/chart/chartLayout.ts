@@ -29,9 +29,9 @@ export interface ChartLayout {
   indexAt: (x: number) => number;
 }
 
-export const CHART_HEIGHT = 220;
+export const CHART_HEIGHT = 234;
 const DIGIT_WIDTH = 8;
-const margin = { left: 12, right: 24, top: 12, bottom: 28 };
+const margin = { left: 12, right: 24, top: 12, bottom: 42 };
 
 export function chartLayout(values: readonly number[], width: number, format: (value: number) => string): ChartLayout {
   const ticks = valueTicks(values);

@@ -11,7 +11,7 @@ import { LatestOrders } from './LatestOrders';
 
 export function SupplierHome(): ReactElement {
   const { t } = useTranslation();
-  const query = useOrderCountsQuery();
+  const query = useOrderCountsQuery({});
 
   return (
     <QueryState query={query}>

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { tones } from '@/constants/theme';
-import { useBalancesInfiniteQuery } from '@/services/api/ledger';
-import { itemsOf } from '@/services/api/pagedList';
 import { formatMoney } from '@/utils/format';
+import { useOverdue } from './useOverdue';
 
 /** Warns the supplier, on an order, that its outlet is behind with payments. */
 export function OverdueNotice({ outletId }: { outletId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const [debt] = itemsOf(useBalancesInfiniteQuery({ outletId }).currentData);
-  if (!debt || Number(debt.overdue) === 0) return null;
+  const debt = useOverdue()(outletId);
+  if (!debt) return null;
   return (
     <Notice tone="danger" message={t('ledger.overdueOnOrder', { amount: formatMoney(debt.overdue, debt.currency) })}>
       <Button

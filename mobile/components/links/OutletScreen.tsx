@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { sections } from '@/constants/sections';
 import { useSession } from '@/hooks/useSession';
 import { useLinkQuery } from '@/services/api/links';
 import { EndLinkDialog } from './EndLinkDialog';
@@ -26,15 +27,27 @@ export function OutletScreen(): ReactElement {
         {(link) => (
           <>
             <OutletCard link={link} />
-            {link.outletId ? (
-              <Card rows>
+            <Card rows>
+              {link.outletId ? (
+                <Row
+                  icon={sections.orders.icon}
+                  title={t('sections.orders')}
+                  onPress={() => router.dismissTo({ pathname: '/orders', params: { outletId: link.outletId } })}
+                />
+              ) : null}
+              <Row
+                icon={sections.ledger.icon}
+                title={t('sections.ledger')}
+                onPress={() => router.push(`/balance/${id}`)}
+              />
+              {link.outletId ? (
                 <Row
                   icon="trending-up-outline"
                   title={t('monitor.status.title')}
                   onPress={() => router.push(`/outlet-status/${link.outletId}`)}
                 />
-              </Card>
-            ) : null}
+              ) : null}
+            </Card>
             {isAdmin ? <LinkControls link={link} /> : <Notice message={t('links.outlets.adminsOnly')} />}
           </>
         )}

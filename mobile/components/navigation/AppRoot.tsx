@@ -5,7 +5,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { PaperProvider } from 'react-native-paper';
 import { Notifier } from '@/components/notifications/Notifier';
@@ -13,6 +13,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { paperTheme } from '@/constants/paperTheme';
 import { i18n } from '@/constants/translations/i18n';
 import { useStoredLanguage } from '@/hooks/useStoredLanguage';
+import { followKeys } from '@/services/keyboard';
 import { StoreProvider } from '@/store/StoreProvider';
 import { LinkKeeper } from './LinkKeeper';
 import { PageLanguage } from './PageLanguage';
@@ -23,6 +24,7 @@ void preventAutoHideAsync();
 export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font });
   const hasLanguage = useStoredLanguage();
+  useEffect(followKeys, []);
   return (
     <I18nextProvider i18n={i18n}>
       <StoreProvider>

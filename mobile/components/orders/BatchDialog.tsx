@@ -1,11 +1,15 @@
+import { isDeliveryTime } from '@sro/domain/orders/isDeliveryTime';
 import { StatusChange, type OrderSummary } from '@sro/domain/orders/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOverdue } from '@/components/ledger/useOverdue';
 import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useShortcuts } from '@/hooks/useShortcuts';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useChangeOrderStatusesMutation } from '@/services/api/orders';
+import { formatDateTime } from '@/utils/format';
 import type { Outcome } from './BatchResults';
 import { DeliveryTimeField } from './DeliveryTimeField';
 
@@ -26,9 +30,20 @@ export function BatchDialog({ status, orders, onDone, onClose }: Props): ReactEl
   const { run, busy } = useAction(changeStatuses, {
     onDone: ({ results }) => onDone(orders.map((order, index) => ({ order, status, error: results[index]?.error }))),
   });
-  const send = (): void => void form.handleSubmit((change) => run(orders.map(({ id }) => ({ id, ...change }))))();
-  useShortcuts({ Enter: send }, 'dialog');
   const lastPlaced = orders.reduce((last, { createdAt }) => (createdAt > last ? createdAt : last), '');
+  const overdueOf = useOverdue();
+  const owing = status === 'delivered' ? 0 : orders.filter(({ outletId }) => overdueOf(outletId)).length;
+
+  const submit = form.handleSubmit(async (change) => {
+    // The server would refuse a mistyped time order by order, after the dialog has closed.
+    if (change.at && !isDeliveryTime(change.at, lastPlaced, new Date())) {
+      form.setError('at', { message: t('orders.batch.timeRange', { time: formatDateTime(lastPlaced) }) });
+    } else {
+      await run(orders.map(({ id }) => ({ id, ...change })));
+    }
+  });
+  const send = (): void => void submit();
+  useShortcuts({ Enter: send }, 'dialog');
 
   return (
     <Dialog
@@ -41,6 +56,7 @@ export function BatchDialog({ status, orders, onDone, onClose }: Props): ReactEl
       onConfirm={send}
       onClose={onClose}
     >
+      {owing > 0 && <Notice tone="warning" message={t('ledger.overdueInBatch', { total: owing })} />}
       {status === 'delivered' && (
         <DeliveryTimeField
           control={form.control}

@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors } from '@/constants/theme';
+import { useShortcuts } from '@/hooks/useShortcuts';
 import { errorText } from '@/utils/errorText';
 
 export interface Outcome {
@@ -19,6 +20,7 @@ export interface Outcome {
 /** What became of each order of a batch, failures first. */
 export function BatchResults({ outcomes, onClose }: { outcomes: Outcome[]; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  useShortcuts({ Enter: onClose }, 'dialog');
   const failed = outcomes.filter(({ error }) => error);
   const done = outcomes.filter(({ error }) => !error);
 

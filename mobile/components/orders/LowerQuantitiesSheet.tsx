@@ -68,6 +68,7 @@ export function LowerQuantitiesSheet({
         label={t('orders.move.reason')}
         value={reason}
         onChangeText={setReason}
+        onSubmitEditing={confirm}
         error={reasonError && fieldErrorText(reasonError)}
       />
       <Text variant="strong" tabular>

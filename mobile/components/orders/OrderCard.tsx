@@ -3,8 +3,10 @@ import { openStatuses } from '@sro/domain/orders/statuses';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useOverdue } from '@/components/ledger/useOverdue';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, spacing } from '@/constants/theme';
@@ -28,6 +30,9 @@ export function OrderCard({ order, onPress, selected, ticked, children }: Props)
   const { t } = useTranslation();
   const name = otherPartyName(order, useSession().side);
   const total = formatMoney(order.total, order.currency);
+  const isOpen = openStatuses.includes(order.status);
+  const debt = useOverdue()(order.outletId);
+  const overdue = isOpen && debt && t('ledger.overdueAmount', { amount: formatMoney(debt.overdue, debt.currency) });
   const label = t('orders.cardLabel', {
     number: order.number,
     name,
@@ -40,7 +45,7 @@ export function OrderCard({ order, onPress, selected, ticked, children }: Props)
       <Touchable
         role={ticked === undefined ? 'button' : 'checkbox'}
         aria-checked={ticked}
-        aria-label={label}
+        aria-label={overdue ? `${label}, ${overdue}` : label}
         aria-current={selected}
         onPress={() => onPress()}
         style={styles.summary}
@@ -64,11 +69,12 @@ export function OrderCard({ order, onPress, selected, ticked, children }: Props)
         <Text variant="secondary">
           {t('orders.lineCount', { count: order.lineCount })} · {formatDateTime(order.createdAt)}
         </Text>
-        {order.requestedDate && openStatuses.includes(order.status) ? (
+        {order.requestedDate && isOpen ? (
           <Text variant="label" color={colors.orange}>
             {t('orders.wantedOn', { date: formatDate(order.requestedDate) })}
           </Text>
         ) : null}
+        {overdue ? <Pill tone="danger" icon="wallet-outline" label={overdue} /> : null}
       </Touchable>
       {children ? <View style={styles.buttons}>{children}</View> : null}
     </Card>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OverdueNotice } from '@/components/ledger/OverdueNotice';
 import { OrderIssues } from '@/components/issues/OrderIssues';
+import { FocusPoint } from '@/components/ui/FocusPoint';
 import { List } from '@/components/ui/List';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { Text } from '@/components/ui/Text';
@@ -53,6 +54,7 @@ export function OrderDetail({ order, query }: Props): ReactElement {
       empty={{ icon: 'search-outline', title: t('common.noMatch') }}
       header={
         <>
+          <FocusPoint />
           <OrderFacts order={order} />
           {side === 'supplier' && <OverdueNotice outletId={order.outletId} />}
           {!linesFirst && timeline}

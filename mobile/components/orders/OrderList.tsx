@@ -3,11 +3,15 @@ import type { OrderSummary } from '@sro/domain/orders/schemas';
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { QueuedOrderCard } from '@/components/outbox/QueuedOrderCard';
+import { Button } from '@/components/ui/Button';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { sections } from '@/constants/sections';
+import { colors, spacing } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import type { Selection } from '@/hooks/useSelection';
 import { useSession } from '@/hooks/useSession';
@@ -44,7 +48,7 @@ function useEmptyState(view: OrderView): EmptyStateProps {
 export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Props): ReactElement {
   const { side } = useSession();
   const { t } = useTranslation();
-  const { orders, query, isPartial } = useOrderList(filters.request);
+  const { orders, query, isPartial } = useOrderList(filters.request, filters.sort);
   const empty = useEmptyState(filters.view);
   const list = useRef<FlashListRef<OrderSummary>>(null);
   const outbox = useAppSelector((state) => state.outbox);
@@ -67,11 +71,22 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
   return (
     <List
       // Other filters start from the top.
-      key={JSON.stringify(filters.request)}
+      key={JSON.stringify([filters.request, filters.sort])}
       ref={list}
       items={orders}
       query={query}
       dated
+      caption={
+        filters.isSortable &&
+        orders.length > 1 && (
+          <Button
+            variant="text"
+            icon="swap-vertical"
+            label={t(`orders.sort.${filters.sort ?? 'newest'}`)}
+            onPress={() => filters.setSort(filters.sort ? undefined : 'outlet')}
+          />
+        )
+      }
       header={
         isPartial ? (
           <Notice message={t('orders.savedOnly')} />
@@ -82,16 +97,25 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
       empty={empty}
       filtered={isNarrowed}
       onClearFilters={filters.clear}
-      renderItem={(order) => (
-        <OrderCard
-          order={order}
-          selected={order.id === selectedId}
-          ticked={selection.isOn ? selection.has(order.id) : undefined}
-          onPress={() => (selection.isOn ? selection.toggle(order) : onOpen(order.id))}
-        >
-          {hasButtons && order.nextStatuses.length > 0 && <MoveButtons order={order} onMove={onMove} />}
-        </OrderCard>
+      renderItem={(order, index) => (
+        <>
+          {filters.sort && order.outletId !== orders[index - 1]?.outletId && (
+            <Text variant="label" color={colors.secondary} role="heading" aria-level={2} style={styles.outlet}>
+              {order.outletName}
+            </Text>
+          )}
+          <OrderCard
+            order={order}
+            selected={order.id === selectedId}
+            ticked={selection.isOn ? selection.has(order.id) : undefined}
+            onPress={() => (selection.isOn ? selection.toggle(order) : onOpen(order.id))}
+          >
+            {hasButtons && order.nextStatuses.length > 0 && <MoveButtons order={order} onMove={onMove} />}
+          </OrderCard>
+        </>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ outlet: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm } });

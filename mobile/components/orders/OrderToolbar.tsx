@@ -22,12 +22,12 @@ export function OrderToolbar({ filters }: { filters: ListFilters }): ReactElemen
   const { t } = useTranslation();
   const { side } = useSession();
   const { from, to } = filters;
-  const counts: Partial<Record<OrderStatus, number>> | undefined = useOrderCountsQuery().data;
+  const { status: _status, ...narrowing } = filters.request;
+  const counts: Partial<Record<OrderStatus, number>> | undefined = useOrderCountsQuery(narrowing).currentData;
 
   function labelOf(status: OrderStatus): string {
     const label = t(`orders.status.${status}`);
-    // The counts are of all orders, and would contradict a narrowed list.
-    const count = filters.isNarrowed ? undefined : counts?.[status];
+    const count = counts?.[status];
     return count ? t('orders.filters.counted', { label, total: formatNumber(count) }) : label;
   }
 

@@ -42,6 +42,7 @@ export function OrdersScreen(): ReactElement {
   const enter = { icon: 'add', label: t('phonedOrder.title'), onPress: () => router.push('/phoned-order') } as const;
   // A phone's band has no room for a fourth button, and Home offers it too.
   const deskActions = wide ? [enter, pickDays, select] : [pickDays, select];
+  const selectionBar = selection.isOn && <SelectionBar selection={selection} filters={filters} />;
 
   return (
     <Screen
@@ -58,7 +59,7 @@ export function OrdersScreen(): ReactElement {
         />
       }
       actions={side === 'supplier' ? deskActions : [pickDays]}
-      footer={selection.isOn && <SelectionBar selection={selection} request={filters.request} />}
+      footer={!wide && selectionBar}
       headerContent={
         <View style={styles.choices}>
           {!filters.hasDays && <ViewTabs value={filters.view} onChange={filters.setView} />}
@@ -76,6 +77,7 @@ export function OrdersScreen(): ReactElement {
             onOpen={wide ? setSelectedId : (id) => router.push(`/order/${id}`)}
             onMove={askToMove}
           />
+          {wide && selectionBar && <View style={styles.selection}>{selectionBar}</View>}
           {wide && hasKeyboard && (
             <Text variant="caption" style={styles.keys}>
               {t(`orders.keys.${side}`)}
@@ -113,6 +115,13 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', gap: spacing.sm },
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  selection: {
+    padding: spacing.md,
+    gap: spacing.sm,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   keys: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   beside: { width: '45%', maxWidth: 480, borderRightWidth: 1, borderColor: colors.border },
 });

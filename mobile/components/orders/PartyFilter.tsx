@@ -63,7 +63,7 @@ export function PartyFilter({ value, onChange }: { value?: string; onChange: (id
       />
       <Sheet visible={open} title={title} onClose={() => setOpen(false)} scroll={false}>
         <View style={styles.search}>
-          <SearchBox value={search} onChangeText={setSearch} placeholder={t(`orders.filters.${side}.find`)} />
+          <SearchBox leads value={search} onChangeText={setSearch} placeholder={t(`orders.filters.${side}.find`)} />
         </View>
         <List
           variant="rows"

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { FocusPoint } from '@/components/ui/FocusPoint';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
@@ -13,16 +14,18 @@ import { toast } from '@/utils/toast';
 import { BatchDialog, type BatchMove } from './BatchDialog';
 import { BatchResults, type Outcome } from './BatchResults';
 import { PapersButtons } from './PapersButtons';
+import type { ListFilters } from './useOrderFilters';
+import { useOrderList } from './useOrderList';
 
 const batchStatuses = ['confirmed', 'shipping', 'delivered'] as const;
 
 /** What can be done to the ticked orders. Each button takes those of them that are ready for it. */
 export function SelectionBar({
   selection,
-  request,
+  filters: { request, sort },
 }: {
   selection: Selection<OrderSummary>;
-  request: OrderFilters;
+  filters: ListFilters;
 }): ReactElement {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<BatchMove>();
@@ -35,22 +38,30 @@ export function SelectionBar({
     },
   });
   const count = selection.items.length;
+  // A ticked order may have been moved since, here or by someone else.
+  const listed = new Map(useOrderList(request, sort).orders.map((order) => [order.id, order]));
+  const ticked = selection.items.map((order) => {
+    const latest = listed.get(order.id);
+    return latest && latest.version > order.version ? latest : order;
+  });
   const batches = batchStatuses
-    .map((status) => ({ status, orders: selection.items.filter((order) => order.nextStatuses.includes(status)) }))
+    .map((status) => ({ status, orders: ticked.filter((order) => order.nextStatuses.includes(status)) }))
     .filter(({ orders }) => orders.length > 0);
 
   /** The moved orders stay ticked, ready for their papers and their next step. */
   function finish({ status, orders }: BatchMove, results: Outcome[]): void {
+    const sent = new Set(orders.map(({ id }) => id));
     const moved = results
       .filter(({ error }) => !error)
       .map(({ order }): OrderSummary => ({ ...order, status, nextStatuses: nextStatuses(status, 'supplier') }));
-    selection.set([...selection.items.filter((order) => !orders.includes(order)), ...moved]);
+    selection.set([...selection.items.filter(({ id }) => !sent.has(id)), ...moved]);
     setAsked(undefined);
     setOutcomes(results);
   }
 
   return (
     <>
+      <FocusPoint />
       <View style={styles.line}>
         <Text variant="strong" role="status" style={styles.grow}>
           {t('orders.batch.selected', { count })}

@@ -7,7 +7,7 @@ import { useSession } from '@/hooks/useSession';
 import type { OrderFilters } from '@/services/api/orders';
 
 export type OrderView = 'open' | 'history';
-type Params = Partial<Record<'view' | 'status' | 'day' | 'from' | 'to' | 'outletId' | 'supplierId', string>>;
+type Params = Partial<Record<'view' | 'status' | 'day' | 'from' | 'to' | 'outletId' | 'supplierId' | 'sort', string>>;
 
 export interface ListFilters {
   view: OrderView;
@@ -23,6 +23,10 @@ export interface ListFilters {
   /** Whether anything but view and status narrows the list. */
   isNarrowed: boolean;
   request: OrderFilters;
+  /** Only a supplier's open orders can be listed by outlet. */
+  isSortable: boolean;
+  sort?: 'outlet';
+  setSort: (sort?: 'outlet') => void;
   setView: (view: OrderView) => void;
   setStatus: (status?: OrderStatus) => void;
   setPartyId: (partyId?: string) => void;
@@ -53,6 +57,7 @@ export function useOrderFilters(): ListFilters {
   const isHistory = status ? closedStatuses.includes(status) : params.view === 'history';
   const view = isHistory ? 'history' : 'open';
   const statuses = hasDays ? orderStatuses : viewStatuses[view];
+  const isSortable = partyKey === 'outletId' && !partyId && !isHistory && (!hasDays || status !== undefined);
 
   return {
     view,
@@ -65,6 +70,9 @@ export function useOrderFilters(): ListFilters {
     search,
     isNarrowed: hasDays || Boolean(partyId ?? q),
     request: { status: status ?? statuses.join(','), [partyKey]: partyId, from, to, q: q || undefined },
+    isSortable,
+    sort: isSortable && params.sort === 'outlet' ? 'outlet' : undefined,
+    setSort: (sort) => change({ sort }),
     setView: (next) => change({ view: next, status: undefined }),
     setStatus: (next) => change({ view, status: next }),
     setPartyId: (next) => change({ [partyKey]: next }),

@@ -16,9 +16,9 @@ interface OrderList {
   isPartial: boolean;
 }
 
-export function useOrderList(request: OrderFilters): OrderList {
+export function useOrderList(request: OrderFilters, sort?: 'outlet'): OrderList {
   const { side } = useSession();
-  const query = useOrdersInfiniteQuery(request);
+  const query = useOrdersInfiniteQuery({ ...request, sort });
   const open = useOrdersInfiniteQuery(viewRequest('open'));
   const history = useOrdersInfiniteQuery(viewRequest('history'));
   // On a signal that carries nothing, the request would take its whole timeout to fail.
@@ -29,7 +29,7 @@ export function useOrderList(request: OrderFilters): OrderList {
   // An order that closed between the two refreshes is in both lists.
   const saved = new Map([...itemsOf(open.currentData), ...itemsOf(history.currentData)].map((one) => [one.id, one]));
   return {
-    orders: findOrders([...saved.values()], request, side),
+    orders: findOrders([...saved.values()], { ...request, sort }, side),
     query: { ...query, isFetching: false, fulfilledTimeStamp: open.fulfilledTimeStamp },
     isPartial,
   };

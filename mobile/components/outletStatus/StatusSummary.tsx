@@ -7,6 +7,7 @@ import { RecordCard } from '@/components/compliance/RecordCard';
 import { CountStatePill } from '@/components/stockMonitor/CountStatePill';
 import { openReport } from '@/components/stockMonitor/openReport';
 import { OutletReportsRow } from '@/components/stockMonitor/OutletReportsRow';
+import { useLastCount } from '@/components/stockMonitor/useLastCount';
 import { Card } from '@/components/ui/Card';
 import { Group } from '@/components/ui/Group';
 import { Notice } from '@/components/ui/Notice';
@@ -18,6 +19,7 @@ import { formatDate, formatMoney } from '@/utils/format';
 export function StatusSummary({ status }: { status: OutletStatus }): ReactElement {
   const { t } = useTranslation();
   const { outletId, lastOrder, lastCountedAt, request, displays } = status;
+  const lastCount = useLastCount(outletId);
   const orderFacts = lastOrder && [
     formatDate(lastOrder.createdAt),
     formatMoney(lastOrder.total, lastOrder.currency),
@@ -39,6 +41,7 @@ export function StatusSummary({ status }: { status: OutletStatus }): ReactElemen
           icon={sections.stock.icon}
           title={t('monitor.status.lastCount')}
           subtitle={lastCountedAt && formatDate(lastCountedAt)}
+          onPress={lastCount && (() => openReport(lastCount.id, 'quantities'))}
           right={status.active && <CountStatePill state={status.countState} />}
         />
         <OutletReportsRow outletId={outletId} onOpen={openReport} />

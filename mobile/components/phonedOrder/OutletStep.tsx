@@ -25,7 +25,7 @@ export function OutletStep({ onChoose }: { onChoose: (outlet: { id: string; name
       subtitle={t('phonedOrder.whose')}
       back
       scroll={false}
-      toolbar={<SearchBox value={search} onChangeText={setSearch} placeholder={t('phonedOrder.findOutlet')} />}
+      toolbar={<SearchBox leads value={search} onChangeText={setSearch} placeholder={t('phonedOrder.findOutlet')} />}
     >
       <List
         variant="rows"

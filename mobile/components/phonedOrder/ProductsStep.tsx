@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QuantityRow } from '@/components/cart/QuantityRow';
 import { QuantityStepper } from '@/components/cart/QuantityStepper';
+import { useOfferedPrograms } from '@/components/catalogue/useOffers';
 import { useProductFilters } from '@/components/products/useProductFilters';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
+import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/hooks/useSession';
 import { itemsOf } from '@/services/api/pagedList';
 import { useProductsInfiniteQuery } from '@/services/api/products';
 import { cartLineOf } from '@/store/carts';
@@ -21,8 +24,9 @@ interface Props {
 
 export function ProductsStep({ order: { draft, currency, priced, setLine }, onBack, onReview }: Props): ReactElement {
   const { t } = useTranslation();
-  const { filters, toolbar, listProps } = useProductFilters();
+  const { filters, toolbar, listProps } = useProductFilters(undefined, true);
   const query = useProductsInfiniteQuery({ ...filters, archived: false });
+  const programs = useOfferedPrograms(useSession().organization?.id ?? '', draft.outlet?.id);
   const quantities = new Map(draft.lines.map((line) => [line.productId, line.qty]));
   const count = draft.lines.length;
 
@@ -49,10 +53,15 @@ export function ProductsStep({ order: { draft, currency, priced, setLine }, onBa
       toolbar={toolbar}
       footer={
         count > 0 && (
-          <Button
-            label={t('phonedOrder.review', { count, total: formatMoney(priced.total, currency) })}
-            onPress={onReview}
-          />
+          // A total without the outlet's discounts would be read out over the phone.
+          <QueryState query={programs} showsAge={false}>
+            {() => (
+              <Button
+                label={t('phonedOrder.review', { count, total: formatMoney(priced.total, currency) })}
+                onPress={onReview}
+              />
+            )}
+          </QueryState>
         )
       }
     >

@@ -13,7 +13,7 @@ interface ProductFilters {
 }
 
 /** Narrows a list of products. An outlet names the supplier, and searches its saved catalogue at every letter. */
-export function useProductFilters(supplierId?: string): ProductFilters {
+export function useProductFilters(supplierId?: string, leads = false): ProductFilters {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosenId, setChosenId] = useState('');
@@ -36,6 +36,7 @@ export function useProductFilters(supplierId?: string): ProductFilters {
     toolbar: (
       <>
         <ScanSearchBox
+          leads={leads}
           onScanned={findBarcode}
           value={search}
           onChangeText={setSearch}

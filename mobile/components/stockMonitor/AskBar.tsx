@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { FocusPoint } from '@/components/ui/FocusPoint';
 import { layouts } from '@/components/ui/layouts';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
@@ -30,6 +31,7 @@ export function AskBar({
 
   return (
     <>
+      <FocusPoint />
       <View style={layouts.wrap}>
         <Text variant="strong" role="status" style={layouts.grow}>
           {t('monitor.ask.selected', { total })}

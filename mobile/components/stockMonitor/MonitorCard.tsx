@@ -29,7 +29,7 @@ function warningColor({ outOfStock, lowCover }: MonitorRow): string | undefined 
 
 export function MonitorCard({ row, lowCoverDays, ticked, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { lastReportAt, lowestCoverageDays, outOfStock, lowCover, waitingReviews, request } = row;
+  const { lastReportAt, lastCountedAt, lowestCoverageDays, outOfStock, lowCover, waitingReviews, request } = row;
   const warning = warningColor(row);
   const pills = [
     outOfStock > 0 && <Pill key="out" tone="danger" label={t('monitor.out', { total: outOfStock })} />,
@@ -63,6 +63,10 @@ export function MonitorCard({ row, lowCoverDays, ticked, onPress }: Props): Reac
             <Text variant="secondary">
               {lastReportAt ? t('monitor.lastReport', { date: formatDate(lastReportAt) }) : t('monitor.noReport')}
             </Text>
+            {/* A report of photos alone is no count, and the state beside it is about counts. */}
+            {lastCountedAt && lastCountedAt !== lastReportAt ? (
+              <Text variant="secondary">{t('monitor.lastCount', { date: formatDate(lastCountedAt) })}</Text>
+            ) : null}
           </View>
           <CountStatePill state={row.countState} />
         </View>

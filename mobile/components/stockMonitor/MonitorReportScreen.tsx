@@ -13,9 +13,11 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { sections } from '@/constants/sections';
 import { useStockReportQuery } from '@/services/api/stockReports';
+import { formatDate } from '@/utils/format';
 import { CountedLine } from './CountedLine';
-import type { ReportView } from './openReport';
+import { openReport, type ReportView } from './openReport';
 import { OutletReportsRow } from './OutletReportsRow';
+import { useLastCount } from './useLastCount';
 
 function viewsOf({ lineCount, photoUrls }: StockReport): ReportView[] {
   if (lineCount === 0) return ['display'];
@@ -28,6 +30,7 @@ export function MonitorReportScreen(): ReactElement {
   const { id, view: wanted } = useLocalSearchParams<{ id: string; view?: string }>();
   const query = useStockReportQuery(id);
   const report = query.currentData;
+  const lastCount = useLastCount(report?.lineCount === 0 ? report.outletId : undefined);
   const page = { section: 'stock', title: t('monitor.report.title'), back: true } as const;
   if (!report)
     return (
@@ -68,6 +71,15 @@ export function MonitorReportScreen(): ReactElement {
     return (
       <Screen key={id} {...page} onRefresh={query.refetch} footer={<VerdictBar report={report} />}>
         {heading}
+        {lastCount && (
+          <Card rows>
+            <Row
+              icon={sections.stock.icon}
+              title={t('monitor.lastCount', { date: formatDate(lastCount.countedAt) })}
+              onPress={() => openReport(lastCount.id, 'quantities')}
+            />
+          </Card>
+        )}
         <DisplayEvidence report={report} />
         {outletLinks}
       </Screen>

@@ -7,9 +7,12 @@ import { FormField } from '@/components/ui/FormField';
 import { QueryState } from '@/components/ui/QueryState';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAction } from '@/hooks/useAction';
+import { useMergedChanges } from '@/hooks/useMergedChanges';
 import { useZodForm } from '@/hooks/useZodForm';
 import { useStockSettingsQuery, useUpdateStockSettingsMutation } from '@/services/api/stockMonitor';
 import { typedNumber } from '@/utils/typedNumber';
+
+const names = ['countIntervalDays', 'coverDays'] as const;
 
 const Typed = z
   .object({ countIntervalDays: typedNumber, coverDays: typedNumber })
@@ -22,24 +25,37 @@ export function SettingsSheet({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <Sheet visible title={t('monitor.settings.title')} onClose={onClose}>
       <QueryState query={query}>
-        {(settings) => <SettingsForm key={JSON.stringify(settings)} settings={settings} onSaved={onClose} />}
+        {(settings) => <SettingsForm settings={settings} readAt={query.fulfilledTimeStamp} onSaved={onClose} />}
       </QueryState>
     </Sheet>
   );
 }
 
-function SettingsForm({ settings, onSaved }: { settings: StockSettings; onSaved: () => void }): ReactElement {
+interface FormProps {
+  settings: StockSettings;
+  readAt?: number;
+  onSaved: () => void;
+}
+
+function SettingsForm({ settings, readAt, onSaved }: FormProps): ReactElement {
   const { t } = useTranslation();
-  const form = useZodForm(Typed, {
-    countIntervalDays: String(settings.countIntervalDays),
-    coverDays: String(settings.coverDays),
-  });
+  const stored = { countIntervalDays: String(settings.countIntervalDays), coverDays: String(settings.coverDays) };
+  const form = useZodForm(Typed, stored);
   const [update] = useUpdateStockSettingsMutation();
   const { run, busy } = useAction(update, { form, success: t('common.saved'), onDone: onSaved });
-  const save = (): void => void form.handleSubmit((values) => run(values))();
+  useMergedChanges({ form, stored, version: readAt, quotable: names, paused: busy });
+
+  // Only what was changed is sent, so that a colleague's change to the other number stands.
+  const submit = form.handleSubmit((values) =>
+    run(
+      Object.fromEntries(names.filter((name) => values[name] !== settings[name]).map((name) => [name, values[name]])),
+    ),
+  );
+  const save = (): void => void submit();
+
   return (
     <>
-      {(['countIntervalDays', 'coverDays'] as const).map((name) => (
+      {names.map((name) => (
         <FormField
           key={name}
           control={form.control}

@@ -2,7 +2,6 @@ import type { Review, StockReport } from '@sro/domain/stock/schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openReport } from '@/components/stockMonitor/openReport';
 import { Button } from '@/components/ui/Button';
 import { layouts } from '@/components/ui/layouts';
 import { Notice } from '@/components/ui/Notice';
@@ -16,7 +15,7 @@ import { VerdictButtons } from './VerdictButtons';
 interface Props {
   report: StockReport;
   /** In the queue: moves on, after a verdict or past someone else's. */
-  onNext?: () => void;
+  onNext?: (report: StockReport) => void;
 }
 
 /**
@@ -25,17 +24,15 @@ interface Props {
  */
 export function VerdictBar({ report, onNext }: Props): ReactElement {
   const { t } = useTranslation();
-  const { id, version, outletName, verdicts } = report;
+  const { id, version, verdicts } = report;
   const [changingFrom, setChangingFrom] = useState<number>();
   const [typingFrom, setTypingFrom] = useState<number>();
   const [review] = useReviewMutation();
   const { run, busy } = useAction(review, {
-    onDone: (_report, { displayStatus }) => {
+    onDone: (judged) => {
       setTypingFrom(undefined);
       setChangingFrom(undefined);
-      const reopen = onNext && { label: t('review.reopen'), onPress: () => openReport(id, 'display') };
-      toast.success(t('review.given', { name: outletName, verdict: t(`review.states.${displayStatus}`) }), reopen);
-      onNext?.();
+      onNext?.(judged);
     },
     onRefused: ({ code }) => {
       if (code !== 'stale') return false;
@@ -65,7 +62,7 @@ export function VerdictBar({ report, onNext }: Props): ReactElement {
               onPress={() => setChangingFrom(version)}
               style={layouts.grow}
             />
-            {onNext && <Button label={t('review.next')} onPress={onNext} style={layouts.grow} />}
+            {onNext && <Button label={t('review.next')} onPress={() => onNext(report)} style={layouts.grow} />}
           </View>
         </>
       ) : (

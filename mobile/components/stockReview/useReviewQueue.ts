@@ -14,6 +14,7 @@ export interface Queue {
   reports: StockReportSummary[];
   total?: number;
   openId?: string;
+  nextPhotoUrl?: string;
   open: (id: string) => void;
   step: (by: 1 | -1) => void;
   /** Leaves a report that has its verdict. */
@@ -53,6 +54,7 @@ export function useReviewQueue(programId?: string): Queue {
     reports,
     total: total === undefined ? undefined : total - (loaded.length - reports.length),
     openId: place?.id,
+    nextPhotoUrl: reports[ahead]?.photoUrls[0],
     open: (id) => setPlace(placeAt(reports.findIndex((report) => report.id === id))),
     step: (by) => setPlace((by === 1 ? placeAt(ahead) : placeAt(index - 1)) ?? placeAt(0)),
     finish: (id) => setFinished((before) => new Set(before).add(id)),

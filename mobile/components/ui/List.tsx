@@ -7,6 +7,7 @@ import { SavedAt } from '@/components/outbox/SavedAt';
 import { isNetworkError } from '@/services/api/ApiError';
 import { colors, radius, spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { keyMarks } from '@/services/keyboard';
 import { Divider } from './Divider';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { LoadError } from './LoadError';
@@ -80,7 +81,8 @@ export function List<Item>({
     ) : null;
 
   function placeholder(): ReactElement {
-    if (query?.isFetching) return <Loading />;
+    // An empty answer stays while it is refreshed, as a full one does.
+    if (query?.isFetching && query.fulfilledTimeStamp === undefined) return <Loading />;
     if (failure) return failure;
     if (!filtered) return <EmptyState {...empty} />;
     const action = onClearFilters && { label: t('common.clearFilters'), onPress: onClearFilters };
@@ -90,9 +92,17 @@ export function List<Item>({
   }
 
   function cell({ item, index }: { item: Item; index: number }): ReactElement {
-    if (variant === 'cards') return <View style={styles.card}>{renderItem(item, index)}</View>;
+    if (variant === 'cards')
+      return (
+        <View {...keyMarks.listRow} style={styles.card}>
+          {renderItem(item, index)}
+        </View>
+      );
     return (
-      <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+      <View
+        {...keyMarks.listRow}
+        style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}
+      >
         {index > 0 && <Divider inset />}
         {renderItem(item, index)}
       </View>
@@ -124,7 +134,7 @@ export function List<Item>({
       }
       ListEmptyComponent={placeholder()}
       ListFooterComponent={
-        <View style={[styles.footer, { paddingBottom: spacing.lg + bottomInset }]}>
+        <View {...keyMarks.listEnd} style={[styles.footer, { paddingBottom: spacing.lg + bottomInset }]}>
           {query?.isFetchingNextPage && <Loading />}
           {items.length > 0 && failure}
           {footer}

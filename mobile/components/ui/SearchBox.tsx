@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { colors } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
+import { hasKeyboard } from '@/hooks/useShortcuts';
 import { useAccent } from './accent';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -12,11 +14,14 @@ interface Props {
   onChangeText: (text: string) => void;
   /** Also the box's accessible name. */
   placeholder: string;
+  /** For a search that is the first thing to do. It takes the focus at a desk, where no keyboard slides over the list. */
+  leads?: boolean;
 }
 
-export function SearchBox({ value, onChangeText, placeholder }: Props): ReactElement {
+export function SearchBox({ value, onChangeText, placeholder, leads }: Props): ReactElement {
   const { t } = useTranslation();
   const accent = useAccent();
+  const isAtDesk = useIsWide() && hasKeyboard;
   const [focused, setFocused] = useState(false);
   return (
     <View style={[inputStyles.frame, { borderColor: focused ? accent : colors.border }]}>
@@ -32,6 +37,7 @@ export function SearchBox({ value, onChangeText, placeholder }: Props): ReactEle
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        autoFocus={leads && isAtDesk}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={100}

@@ -7,6 +7,7 @@ import type {
   NewOrder,
   Order,
   OrderCounts,
+  OrderCountsQuery,
   OrderQuery,
   OrderSummary,
   StatusChange,
@@ -16,6 +17,7 @@ import { pagedList, type Cursor, type Page } from './pagedList';
 
 /** `status` is one status, or several with commas between. */
 export type OrderFilters = Pick<OrderQuery, 'supplierId' | 'outletId' | 'from' | 'to' | 'q'> & { status?: string };
+type SortedFilters = OrderFilters & Pick<OrderQuery, 'sort'>;
 
 // An order carries both parties' names.
 const providesTags = ['order', 'organization'] as const;
@@ -23,8 +25,8 @@ const invalidatesTags = ['order'] as const;
 
 export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
-    orders: build.infiniteQuery<Page<OrderSummary>, OrderFilters, Cursor>({
-      ...pagedList<OrderFilters>('/orders'),
+    orders: build.infiniteQuery<Page<OrderSummary>, SortedFilters, Cursor>({
+      ...pagedList<SortedFilters>('/orders'),
       providesTags,
     }),
     /** As many as one page can hold, for "Select all". */
@@ -32,7 +34,10 @@ export const ordersApi = api.injectEndpoints({
       query: (filters) => ({ url: '/orders', params: { ...filters, limit: limits.pageRows } }),
     }),
     order: build.query<Order, string>({ query: (id) => `/orders/${encodeURIComponent(id)}`, providesTags }),
-    orderCounts: build.query<OrderCounts, void>({ query: () => '/orders/counts', providesTags: ['order'] }),
+    orderCounts: build.query<OrderCounts, OrderCountsQuery>({
+      query: (params) => ({ url: '/orders/counts', params }),
+      providesTags: ['order'],
+    }),
     placeOrder: build.mutation<Order, NewOrder>({
       query: (data) => ({ url: '/orders', method: 'POST', data }),
       invalidatesTags,

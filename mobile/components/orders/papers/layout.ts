@@ -13,7 +13,8 @@ const STYLE = new Markup(`
   tr, footer { break-inside: avoid; }
   th, td { padding: 4pt 6pt; text-align: left; vertical-align: top; border-bottom: 1px solid ${colors.outline}; }
   td:not(.figure) { min-width: 5em; overflow-wrap: anywhere; }
-  td small { max-width: 50mm; }
+  tr:has(+ .detail) { break-after: avoid; }
+  tr:has(+ .detail) td { border: 0; padding-bottom: 0; }
   .figure { text-align: right; white-space: nowrap; }
   .across { display: flex; gap: 18pt; }
   .across > * { flex: 1; }
@@ -26,12 +27,17 @@ interface Column<Row> {
   cell: (row: Row) => string | Markup;
 }
 
-export function table<Row>(rows: Row[], columns: Column<Row>[]): Markup {
+/** `detailOf` gives a row small print of its own, across the whole width. */
+export function table<Row>(rows: Row[], columns: Column<Row>[], detailOf?: (row: Row) => string): Markup {
   const classOf = ({ isFigure }: Column<Row>): string => (isFigure ? 'figure' : '');
   const head = columns.map((column) => markup`<th class="${classOf(column)}">${column.heading}</th>`);
   const cellsOf = (row: Row): Markup[] =>
     columns.map((column) => markup`<td class="${classOf(column)}">${column.cell(row)}</td>`);
-  return markup`<table><thead><tr>${head}</tr></thead><tbody>${rows.map((row) => markup`<tr>${cellsOf(row)}</tr>`)}</tbody></table>`;
+  const detail = (row: Row): Markup | null =>
+    detailOf
+      ? markup`<tr class="detail"><td colspan="${String(columns.length)}"><small>${detailOf(row)}</small></td></tr>`
+      : null;
+  return markup`<table><thead><tr>${head}</tr></thead><tbody>${rows.map((row) => markup`<tr>${cellsOf(row)}</tr>${detail(row)}`)}</tbody></table>`;
 }
 
 export function productColumns(): Column<Record<'sku' | 'name' | 'unit', string>>[] {

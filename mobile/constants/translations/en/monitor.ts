@@ -12,6 +12,7 @@ export const monitor = {
   },
   countState: { never: 'Never counted', overdue: 'Overdue', due: 'Due today', current: 'Up to date' },
   lastReport: 'Last report {{date}}',
+  lastCount: 'Last count {{date}}',
   noReport: 'No report yet',
   out: '{{total, number}} out of stock',
   low: '{{total, number}} low on cover',

@@ -15,6 +15,7 @@ export const orders = {
     cancelled: 'Cancelled',
     rejected: 'Rejected',
   },
+  sort: { newest: 'Newest first', outlet: 'By outlet' },
   views: { open: 'Open', history: 'History' },
   filters: {
     status: 'Status',
@@ -95,6 +96,7 @@ export const orders = {
     selected: '{{count}} selected',
     all: 'Select all',
     none: 'Clear',
+    timeRange: 'Use a time between {{time}}, when the newest of these orders was placed, and now.',
     capped: 'The newest {{total}} orders are selected. Narrow the list to reach the rest.',
     effect: 'Quantities stay as they are. This cannot be undone.',
     result_one: '{{done}} of {{count}} order done',

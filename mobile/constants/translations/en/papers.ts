@@ -22,7 +22,7 @@ export const papers = {
     orders_one: '{{count}} order: {{numbers}}',
     orders_other: '{{count}} orders: {{numbers}}',
     leftOut: 'Left out, as cancelled or rejected: {{numbers}}',
-    shares: 'By order',
+    shares: 'By order — {{shares}}',
     picked: 'Picked',
   },
   deliveryNotes: {

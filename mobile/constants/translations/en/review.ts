@@ -34,7 +34,7 @@ export const review = {
   reasonHint: 'The outlet sees this, and can answer with a new photo.',
   change: 'Change verdict',
   keep: 'Keep the verdict',
-  given: '{{name}}: {{verdict}}',
+  given: 'Last verdict: {{verdict}} · {{name}}',
   decided: '{{name}} marked this “{{verdict}}” on {{date}}.',
   overtaken: 'Someone else gave a verdict first, so yours was not saved.',
   history: 'Verdict history',

@@ -14,6 +14,7 @@ export const monitor: Spanish['monitor'] = {
   },
   countState: { never: 'Sin conteos', overdue: 'Atrasada', due: 'Toca hoy', current: 'Al día' },
   lastReport: 'Último reporte: {{date}}',
+  lastCount: 'Último conteo: {{date}}',
   noReport: 'Aún sin reportes',
   out: 'Agotados: {{total}}',
   low: '{{total}} con cobertura baja',

@@ -18,6 +18,7 @@ export const orders: Spanish['orders'] = {
     cancelled: 'Cancelado',
     rejected: 'Rechazado',
   },
+  sort: { newest: 'Más recientes', outlet: 'Por tienda' },
   views: { open: 'En curso', history: 'Historial' },
   filters: {
     status: 'Estado',
@@ -97,6 +98,7 @@ export const orders: Spanish['orders'] = {
     selected: 'Selección: {{count}}',
     all: 'Todos',
     none: 'Ninguno',
+    timeRange: 'Usa una hora entre {{time}}, cuando se hizo el más reciente de estos pedidos, y ahora.',
     capped: 'Se seleccionaron los {{total}} pedidos más recientes. Filtra la lista para llegar al resto.',
     effect: 'Las cantidades no cambian. No se puede deshacer.',
     result_one: 'Hecho en {{done}} de {{count}} pedido',

@@ -22,7 +22,7 @@ export const papers: Spanish['papers'] = {
     orders_many: '{{count}} de pedidos: {{numbers}}',
     orders_other: '{{count}} pedidos: {{numbers}}',
     leftOut: 'Omitidos por cancelación o rechazo: {{numbers}}',
-    shares: 'Por pedido',
+    shares: 'Por pedido — {{shares}}',
     picked: 'Listo',
   },
   deliveryNotes: {

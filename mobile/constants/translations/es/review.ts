@@ -36,7 +36,7 @@ export const review: Spanish['review'] = {
   reasonHint: 'La tienda lo verá y podrá responder con otra foto.',
   change: 'Cambiar evaluación',
   keep: 'Mantener evaluación',
-  given: '{{name}}: {{verdict}}',
+  given: 'Anterior: {{verdict}} · {{name}}',
   decided: '{{name}} lo marcó como “{{verdict}}” el {{date}}.',
   overtaken: 'Otra persona lo evaluó antes, así que tu evaluación no se guardó.',
   history: 'Historial de evaluaciones',

@@ -14,6 +14,7 @@ export const monitor: Vietnamese['monitor'] = {
   },
   countState: { never: 'Chưa kiểm kho', overdue: 'Quá hạn', due: 'Hạn hôm nay', current: 'Đúng hạn' },
   lastReport: 'Báo cáo gần nhất {{date}}',
+  lastCount: 'Lần kiểm gần nhất {{date}}',
   noReport: 'Chưa có báo cáo',
   out: '{{total}} hết hàng',
   low: '{{total}} sắp hết',

@@ -16,6 +16,7 @@ export const orders: Vietnamese['orders'] = {
     cancelled: 'Đã hủy',
     rejected: 'Bị từ chối',
   },
+  sort: { newest: 'Mới nhất trước', outlet: 'Theo cửa hàng' },
   views: { open: 'Đang xử lý', history: 'Lịch sử' },
   filters: {
     status: 'Trạng thái',
@@ -95,6 +96,7 @@ export const orders: Vietnamese['orders'] = {
     selected: 'Đã chọn {{count}}',
     all: 'Chọn hết',
     none: 'Bỏ chọn',
+    timeRange: 'Hãy chọn thời điểm từ {{time}}, lúc đặt đơn mới nhất trong số này, đến hiện tại.',
     capped: 'Đã chọn {{total}} đơn mới nhất. Hãy lọc danh sách để chọn các đơn còn lại.',
     effect: 'Số lượng giữ nguyên. Không thể hoàn tác.',
     result_other: 'Đã xong {{done}}/{{count}} đơn',

@@ -20,7 +20,7 @@ export const papers: Vietnamese['papers'] = {
     hint: 'Số lượng cộng gộp theo sản phẩm',
     orders_other: '{{count}} đơn: {{numbers}}',
     leftOut: 'Không tính vì đã hủy hoặc bị từ chối: {{numbers}}',
-    shares: 'Theo đơn',
+    shares: 'Theo đơn — {{shares}}',
     picked: 'Đã soạn',
   },
   deliveryNotes: {

@@ -36,7 +36,7 @@ export const review: Vietnamese['review'] = {
   reasonHint: 'Cửa hàng thấy lý do này và có thể gửi ảnh mới.',
   change: 'Đổi kết quả',
   keep: 'Giữ kết quả',
-  given: '{{name}}: {{verdict}}',
+  given: 'Vừa xét: {{verdict}} · {{name}}',
   decided: '{{name}} đã chấm “{{verdict}}” ngày {{date}}.',
   overtaken: 'Người khác đã chấm trước nên kết quả của bạn không được lưu.',
   history: 'Lịch sử chấm',

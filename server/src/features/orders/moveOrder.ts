@@ -1,5 +1,6 @@
 import type { Batch, BatchResult } from '@sro/domain/batches';
 import { isAdmin } from '@sro/domain/members/schemas';
+import { isDeliveryTime } from '@sro/domain/orders/isDeliveryTime';
 import { lowerQuantities } from '@sro/domain/orders/lowerQuantities';
 import { BatchStatusChange, type Order, type OrderPatch, type StatusChange } from '@sro/domain/orders/schemas';
 import { mayCallOff, moves, nextStatuses } from '@sro/domain/orders/statuses';
@@ -14,14 +15,9 @@ import type { OrderRow } from './orderViews';
 import { holdOrders, orderIdOf, type FullRow } from './readOrders';
 import { updateOrder } from './updateOrder';
 
-/** A caller's clock may run a little ahead of the server's. */
-const CLOCK_SLACK_MS = 5 * 60_000;
-
 function deliveryTime({ now }: Context, row: FullRow, at: string, pointer: string): string {
-  const time = Date.parse(at);
-  if (time < Date.parse(row.createdAt) || time > now.getTime() + CLOCK_SLACK_MS)
-    throw invalidField(pointer, { rule: 'time-range' });
-  return new Date(Math.min(time, now.getTime())).toISOString();
+  if (!isDeliveryTime(at, row.createdAt, now)) throw invalidField(pointer, { rule: 'time-range' });
+  return new Date(Math.min(Date.parse(at), now.getTime())).toISOString();
 }
 
 function statusConflict({ caller }: Context, { status }: FullRow): Refusal {
