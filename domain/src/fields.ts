@@ -11,7 +11,7 @@ export const shortText = textUpTo(limits.name);
 export const name = shortText.min(1);
 export const longText = textUpTo(limits.text);
 export const date = z.iso.date('date').refine((value) => value >= '1900', 'date');
-export const time = z.iso.datetime({ offset: true, error: 'time' });
+export const time = z.iso.datetime({ offset: true, error: 'time' }).refine((value) => value >= '1900', 'time');
 export const amount = z.string().regex(/^\d{1,20}(\.\d+)?$/, 'amount');
 export const price = z.string().regex(/^\d{1,10}(\.\d{1,20})?$/, 'amount');
 export const uploadUrl = z.string().regex(/^\/uploads\/[0-9a-f-]{36}$/, 'upload');

@@ -38,6 +38,7 @@ const cursors = [1, 2, 3].flatMap((length) => [
   ...keyParts.map((part) => writeCursor(Array(length).fill(part))),
   ...(length > 1 ? keyParts.map((part) => writeCursor([...Array(length - 1).fill(part), randomUUID()])) : []),
 ]);
+const marked = digits.map((position) => `${position}.${'0'.repeat(16)}`);
 
 /** Text that does not compress, which an index has the least room for. */
 const noise = (length) =>
@@ -46,7 +47,7 @@ const around = (...bounds) => bounds.flatMap((bound) => (bound === undefined ? [
 
 function stringsFor({ name, schema, value }, ids) {
   const looksLike = (pattern) => pattern.test(`${name} ${schema.format}`);
-  if (name === 'cursor') return [...digits, ...texts, ...cursors];
+  if (name === 'cursor') return [...digits, ...marked, ...texts, ...cursors];
   if (schema.format === 'uuid' || /(^id|Ids?)$/.test(name)) return [...ids, randomUUID(), ...texts.slice(0, 3)];
   if (looksLike(/date|At |time/i)) return [...dates, ...times];
   if (schema.pattern || looksLike(/amount|price/)) return [...amounts, ...digits, ...texts.slice(0, 3)];

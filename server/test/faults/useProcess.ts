@@ -49,7 +49,8 @@ export function useProcess(env = {}) {
     server.url = server.process.url;
   });
 
-  afterEach(() => {
+  afterEach(({ task }) => {
+    if (task.result.state === 'fail') console.log(`The end of the server's log:\n${server.log.slice(-3000)}`);
     expect([...server.secrets].filter((secret) => server.log.includes(secret))).toEqual([]);
   });
 

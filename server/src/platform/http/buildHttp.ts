@@ -28,8 +28,9 @@ export async function buildHttp(services: Services, routes: Route[], identify: I
     bodyLimit: limits.jsonBytes,
     requestTimeout: RECEIVE_WITHIN_MS,
     trustProxy: config.TRUST_PROXY ?? false,
-    frameworkErrors: (error, request, reply) =>
-      sendProblem(error, request, reply.header(REQUEST_ID_HEADER, request.id)),
+    // The router could not read the address, which therefore names nothing.
+    frameworkErrors: (_error, request, reply) =>
+      sendProblem(new Refusal('not-found'), request, reply.header(REQUEST_ID_HEADER, request.id)),
   });
   app.setErrorHandler(sendProblem).setNotFoundHandler(({ method }) => {
     throw refusalWith('not-found', `No call has the method ${method} and this path. /docs lists the calls.`);

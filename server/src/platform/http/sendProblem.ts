@@ -14,8 +14,8 @@ function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
   return refusalOf(error, request.log);
 }
 
-export function sendProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { problem } = refusalFor(error, request);
+export function sendProblem(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { problem } = refusalFor(error as FastifyError, request);
   if (problem.code === 'too-many-requests') void reply.header('retry-after', problem.params?.seconds);
   void reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }
