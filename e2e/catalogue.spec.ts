@@ -215,3 +215,21 @@ test('acceptance check 2: an approved 10% program takes 3.00 off three at 10.00'
     { status: 'submitted', discount: '3.00', total: '27.00' },
   ]);
 });
+
+test('a long catalogue keeps its place, and draws only its rows in view, under an opened product', async ({
+  given,
+  openApp,
+}) => {
+  const { supplier, outlet } = await given.linkedPair();
+  const product = (n: number) => ({ externalId: `${n}`, sku: `${n}`, name: `Item ${n}`, unit: 'box', price: '1.00' });
+  await supplier.api.post('/products/batch', { items: Array.from({ length: 100 }, (_, n) => product(100 + n)) });
+  const page = await openApp(outlet, '/catalogue');
+  await button(page, /^Item 101/).hover();
+  await page.mouse.wheel(0, 3000);
+  await button(page, /^Item 128/).click();
+
+  await button(page, 'Increase Quantity of Item 128').click();
+  expect(await page.getByLabel(/^Add Item/).count()).toBeLessThan(20);
+  await button(page, 'Add to cart').click();
+  await expect(button(page, /^Item 128/)).toBeInViewport();
+});

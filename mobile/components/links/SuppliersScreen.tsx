@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { PartyCard } from '@/components/ui/PartyCard';
 import { Screen } from '@/components/ui/Screen';
@@ -39,10 +40,10 @@ export function SuppliersScreen(): ReactElement {
                 accessibilityLabel={t('links.end.actionFor', { name })}
                 onPress={() => setEnding(link)}
               />
-              <Button
-                variant="outlined"
-                label={t('sections.catalogue')}
-                accessibilityLabel={t('home.orderFrom', { name })}
+              <IconButton
+                variant="filled"
+                icon="cart-outline"
+                label={t('home.orderFrom', { name })}
                 onPress={() => router.dismissTo({ pathname: '/catalogue', params: { supplierId: link.supplierId } })}
               />
             </>

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { colors } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
+import './coveredScreens.css';
 
 /**
  * Who may open which screen. A route that is not listed is open to everyone, as the invitation is.
