@@ -17,8 +17,13 @@ interface Answer<Data> {
   response: Response;
 }
 
+function explain({ title, detail, errors }: Schemas['Problem']): string {
+  return errors?.map((field) => `${field.pointer}: ${field.detail}`).join(' ') ?? detail ?? title;
+}
+
 export function dataOf<Data>({ data, error, response }: Answer<Data>): Data {
-  if (data === undefined) throw new Error(`${response.url} answered ${response.status}. ${error?.title ?? ''}`);
+  if (data === undefined)
+    throw new Error(`${response.url} answered ${response.status}. ${error?.code ? explain(error) : 'Check SERVER.'}`);
   return data;
 }
 
@@ -35,8 +40,7 @@ export async function inBatches<Item>(
     const { created, updated, unchanged, failed, results } = dataOf(await send({ items: part }));
     console.log(`${label}: ${created} created, ${updated} updated, ${unchanged} unchanged, ${failed} failed`);
     for (const [index, { error }] of results.entries()) {
-      if (error)
-        console.error(`Refused: ${JSON.stringify(part[index])}\n  ${error.errors?.[0]?.detail ?? error.title}`);
+      if (error) console.error(`Refused: ${JSON.stringify(part[index])}\n  ${explain(error)}`);
     }
   }
 }

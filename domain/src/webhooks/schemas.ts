@@ -46,7 +46,15 @@ export const deliveryStatuses = ['pending', 'delivered', 'failed'] as const;
 
 export const Attempt = z.object({
   at: time,
-  outcome: z.enum(['accepted', 'refused', 'redirected', 'timed-out', 'unreachable', 'private-address']),
+  outcome: z.enum([
+    'accepted',
+    'refused',
+    'redirected',
+    'timed-out',
+    'unreachable',
+    'bad-certificate',
+    'private-address',
+  ]),
   httpStatus: z.number().nullable(),
   durationMs: z.number(),
 });

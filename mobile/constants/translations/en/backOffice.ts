@@ -117,6 +117,7 @@ export const backOffice = {
       redirected: 'Redirect not followed (HTTP {{httpStatus}})',
       'timed-out': 'No answer in time',
       unreachable: 'Could not connect',
+      'bad-certificate': 'Its HTTPS certificate is not trusted',
       'private-address': 'Private address, not allowed',
     },
     tries: 'Tries',

@@ -120,6 +120,7 @@ export const backOffice: Spanish['backOffice'] = {
       redirected: 'Redirección no seguida (HTTP {{httpStatus}})',
       'timed-out': 'Sin respuesta a tiempo',
       unreachable: 'No se pudo conectar',
+      'bad-certificate': 'Su certificado HTTPS no es de confianza',
       'private-address': 'Dirección privada, no permitida',
     },
     tries: 'Intentos',

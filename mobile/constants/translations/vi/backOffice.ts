@@ -118,6 +118,7 @@ export const backOffice: Vietnamese['backOffice'] = {
       redirected: 'Không theo chuyển hướng (HTTP {{httpStatus}})',
       'timed-out': 'Hết thời gian chờ',
       unreachable: 'Không kết nối được',
+      'bad-certificate': 'Chứng chỉ HTTPS không đáng tin cậy',
       'private-address': 'Địa chỉ nội bộ, không được phép',
     },
     tries: 'Các lần gửi',

@@ -1,5 +1,6 @@
 import { request as http, type IncomingMessage } from 'node:http';
 import { request as https } from 'node:https';
+import { TLSSocket } from 'node:tls';
 import type { Attempt } from '@sro/domain/webhooks/schemas';
 import { mayBeOpen } from './addressGuard';
 import { ClosedAddress, guardedLookup } from './guardedLookup';
@@ -39,7 +40,12 @@ export async function post({ url, headers, body, allowed, signal }: Letter): Pro
       };
       timer = setTimeout(finish, ANSWER_WITHIN_MS, { outcome: 'timed-out', httpStatus: null });
       request.on('response', (response) => finish(answerOf(response)));
-      request.on('error', reject).end(body);
+      request.on('error', (error) => {
+        const isUntrusted = request.socket instanceof TLSSocket && request.socket.authorizationError;
+        if (isUntrusted) finish({ outcome: 'bad-certificate', httpStatus: null });
+        else reject(error);
+      });
+      request.end(body);
     });
   } catch (error) {
     return { outcome: error instanceof ClosedAddress ? 'private-address' : 'unreachable', httpStatus: null };
