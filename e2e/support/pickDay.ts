@@ -4,6 +4,5 @@ import type { Page } from '@playwright/test';
 export async function pickDay(page: Page, label: string, day: string): Promise<void> {
   const [year, month, date] = day.split('-');
   await page.getByRole('button', { name: `${label}:` }).click();
-  await page.getByRole('button', { name: 'Type in date' }).click();
-  await page.getByRole('textbox', { name: label }).fill(`${date}/${month}/${year}`);
+  await page.getByRole('textbox', { name: 'Type the date' }).fill(`${date}/${month}/${year}`);
 }

@@ -53,7 +53,7 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export const shadows = {
-  card: { boxShadow: '0 1px 3px rgba(17, 24, 39, 0.08)' },
+  card: { boxShadow: '0 0 0 1px rgba(17, 24, 39, 0.04), 0 1px 3px rgba(17, 24, 39, 0.08)' },
   floating: { boxShadow: '0 4px 16px rgba(17, 24, 39, 0.22)' },
 } as const satisfies Record<string, ViewStyle>;
 

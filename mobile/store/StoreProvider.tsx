@@ -28,7 +28,8 @@ function SessionKeeper(): null {
   const hasUnanswered = useAppSelector(selectHasUnanswered);
   const isCutOff = (!useIsReachable() || hasUnanswered) && personId !== undefined;
 
-  useEffect(() => void dispatch(restoreSession()), [dispatch]);
+  // Back after a reload of the page mounts the whole app again, over a store that already has its sign-in.
+  useEffect(() => void (store.getState().session.isKnown || dispatch(restoreSession())), [dispatch]);
   // A socket hears one organisation's changes, so joining or leaving one needs a new socket.
   useEffect(() => (personId ? dispatch(followServer()) : undefined), [dispatch, personId, organizationId]);
   useEffect(() => void (personId && dispatch(sweepHeldPhotos(personId))), [dispatch, personId]);

@@ -21,9 +21,9 @@ export type Shape = keyof typeof shapes;
 // There is no lettering, which would depend on the machine's fonts.
 const LEAF = '<path d="M44 63q-1-13 13-13 1 13-11 12l5-7z"/>';
 
-function render(colour: string, drawing: string): Promise<Buffer> {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600" viewBox="0 0 100 100"
-    color="${colour}" fill="${colour}">${rect(0, 0, 100, 100, 0, '#fff')}${drawing}</svg>`;
+function render(colour: string, drawing: string, width = 100): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width * 6}" height="600" viewBox="0 0 ${width} 100"
+    color="${colour}" fill="${colour}">${rect(0, 0, width, 100, 0, '#fff')}${drawing}</svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
@@ -34,6 +34,12 @@ export function drawProduct(shape: Shape, colour: string): Promise<Buffer> {
   const ground =
     '<rect width="100" height="100" opacity=".12"/><ellipse cx="51" cy="88" rx="30" ry="3" opacity=".25"/>';
   return render(colour, ground + drawnPack(shape, colour));
+}
+
+/** Three of a pack in a row, for a post. */
+export function drawBanner(shape: Shape, colour: string): Promise<Buffer> {
+  const packs = [-3, 39, 81].map((x) => `<g transform="translate(${x} 14) scale(.72)">${drawnPack(shape, colour)}</g>`);
+  return render(colour, `<rect width="150" height="100" opacity=".12"/>${packs.join('')}`, 150);
 }
 
 export function drawLogo(colour: string): Promise<Buffer> {

@@ -1,3 +1,5 @@
+import type { BatchResult } from '@sro/domain/batches';
+import type { BatchDelivery } from '@sro/domain/deliveries/schemas';
 import type { Order } from '@sro/domain/orders/schemas';
 import type { Member } from '../support/people';
 import { DAY, HISTORY_DAYS, type Step } from './planOrders';
@@ -9,28 +11,53 @@ const LAST_COUNTED = [7, 2, 1, 3, 4, null, 19];
 /** Outlets count every week for their first supplier, and every other week for the rest. */
 const everyDays = (rank: number): number => (rank === 0 ? 7 : 14);
 
+const VAN_SALE_EVERY_DAYS = 28;
+
+interface Trade {
+  linkId: string;
+  orders: Step[];
+  place: number;
+  rank: number;
+  now: number;
+}
+
 /**
- * An outlet's counts of a shelf that its orders fill and its customers empty. `orders` come back among the steps,
- * watched for what they deliver, so that every count is one that the deliveries explain.
+ * An outlet's counts of a shelf that its customers empty, and that its orders and the supplier's van sales fill.
+ * `orders` come back among the steps, watched for what they deliver, so that the deliveries explain every count.
  */
 export function planCounts(
   { owner, clerk, products }: SeededSupplier,
   outlet: Member,
-  { orders, place, rank, now }: { orders: Step[]; place: number; rank: number; now: number },
+  { linkId, orders, place, rank, now }: Trade,
 ): Step[] {
   const lastCounted = LAST_COUNTED[place];
   if (!lastCounted) return orders;
   const scale = outlet.organization.kind === 'agent' ? 8 : 1;
   const shelf = new Map(products.map(({ id, orderMultiple }) => [id, 5 * orderMultiple * scale]));
+  const restock = (id: string, qty: number): unknown => shelf.set(id, (shelf.get(id) ?? 0) + qty);
 
   const steps = orders.map(({ at, run }) => ({
     at,
     async run(): Promise<void> {
-      for (const { productId, deliveredQty } of ((await run()) as Order).lines) {
-        shelf.set(productId, (shelf.get(productId) ?? 0) + (deliveredQty ?? 0));
-      }
+      for (const { productId, deliveredQty } of ((await run()) as Order).lines) restock(productId, deliveredQty ?? 0);
     },
   }));
+
+  /** A sale made outside the app, as the supplier's back office would report it. */
+  async function sellFromVan(daysAgo: number): Promise<void> {
+    const lines = products.slice(0, 3).map(({ id, sku, orderMultiple }) => {
+      const qty = 2 * orderMultiple * scale;
+      restock(id, qty);
+      return { sku, qty };
+    });
+    const deliveredAt = new Date(now - daysAgo * DAY).toISOString();
+    const sale: BatchDelivery = { externalId: `VAN-${place + 1}${100 - daysAgo}`, linkId, deliveredAt, lines };
+    const { failed } = await owner.api.post<BatchResult>('/deliveries/batch', { items: [sale] });
+    if (failed > 0) throw new Error(`The demo's delivery ${sale.externalId} was refused.`);
+  }
+  for (let daysAgo = lastCounted + 2; rank === 0 && daysAgo < HISTORY_DAYS; daysAgo += VAN_SALE_EVERY_DAYS) {
+    steps.push({ at: now - daysAgo * DAY, run: () => sellFromVan(daysAgo) });
+  }
 
   function count(daysAgo: number): Promise<unknown> {
     const lines = products.map(({ id, sku }) => {

@@ -39,13 +39,13 @@ export async function seedDemo(url: string, setTime: (time: number) => void): Pr
     signIns.push(signInLine(kind === 'agent' ? 'Agent' : 'Outlet', outlet));
     steps.push(planCatchingUp(outlet, now));
     for (const [rank, seller] of sellers.slice(0, linked).entries()) {
-      await link(seller.owner, outlet);
+      const { id: linkId } = await link(seller.owner, outlet);
       steps.push(...(enrolments[rank]?.(outlet) ?? []));
       steps.push(...(surveys[rank]?.planAnswers(outlet, index) ?? []));
       steps.push(...planConversations(seller, outlet, index + rank, now));
       // The lags leave today's lists with orders in every open status.
       const orders = planOrders(seller, outlet, (index + rank) % 4, now);
-      steps.push(...planCounts(seller, outlet, { orders, place: index, rank, now }));
+      steps.push(...planCounts(seller, outlet, { linkId, orders, place: index, rank, now }));
       steps.push(...(displays[rank]?.(outlet, index) ?? []));
     }
   }

@@ -12,7 +12,7 @@ function offersOf({ products }: SeededSupplier): Offer[] {
   return [
     {
       type: 'promotion',
-      title: '10% off our best sellers',
+      title: 'Best-seller savings',
       body: 'Register once, and the discount comes off every order until the offer ends.',
       discountPct: 10,
       productIds: range(0, 3),

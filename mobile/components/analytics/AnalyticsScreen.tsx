@@ -51,7 +51,7 @@ export function AnalyticsScreen(): ReactElement {
       }
       headerContent={
         request && (
-          <View style={layouts.line}>
+          <View style={layouts.wrap}>
             <ProductPill product={product} onChange={(chosen) => router.setParams({ productId: chosen })} />
             <PartyFilter value={outletId} onChange={(chosen) => router.setParams({ outletId: chosen })} />
           </View>

@@ -42,7 +42,7 @@ export function CartPill({ link }: { link: Link }): ReactElement {
       {count > 0 && (
         <Touchable aria-label={t('cart.open', { count, total })} onPress={() => setOpen(true)} style={styles.pill}>
           <Icon name="cart" size={22} color={colors.onAccent} />
-          <Text variant="label" color={colors.onAccent}>
+          <Text variant="label" color={colors.onAccent} numberOfLines={1} style={styles.count}>
             {t('products.count', { count })}
           </Text>
           <Text variant="title" color={colors.onAccent} tabular>
@@ -70,13 +70,15 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.lg,
     bottom: spacing.lg,
+    maxWidth: '90%',
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     borderRadius: radius.round,
     backgroundColor: colors.orange,
     ...shadows.floating,
   },
+  count: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { Product } from '@sro/domain/products/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { layouts } from '@/components/ui/layouts';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatMoney } from '@/utils/format';
@@ -21,7 +22,7 @@ export function QuantityRow({ product: { name, price, currency, unit }, detail, 
       <Text variant="strong" numberOfLines={2}>
         {name}
       </Text>
-      <View style={styles.line}>
+      <View style={layouts.split}>
         <View style={styles.words}>
           <Text variant="secondary" tabular>
             {t('products.pricePer', { price: formatMoney(price, currency), unit })}
@@ -30,7 +31,7 @@ export function QuantityRow({ product: { name, price, currency, unit }, detail, 
             {detail}
           </Text>
         </View>
-        {children}
+        <View style={layouts.end}>{children}</View>
       </View>
     </View>
   );
@@ -38,6 +39,5 @@ export function QuantityRow({ product: { name, price, currency, unit }, detail, 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexBasis: 88 },
 });

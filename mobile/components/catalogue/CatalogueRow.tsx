@@ -7,11 +7,10 @@ import { QuantityStepper } from '@/components/cart/QuantityStepper';
 import { useCartQuantity } from '@/components/cart/useCartQuantity';
 import { Thumbnail } from '@/components/products/Thumbnail';
 import { IconButton } from '@/components/ui/IconButton';
+import { STEPPER_WIDTH } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
-import { selectQuantity } from '@/store/carts';
-import { useAppSelector } from '@/store/hooks';
 import { formatMoney } from '@/utils/format';
 import { PromoBadge } from './PromoBadge';
 import type { Offers } from './useOffers';
@@ -24,8 +23,8 @@ interface Props {
 /** The stepper lies over the row's corner and not inside its button, with its plus where "add" was. */
 export const CatalogueRow = memo(function CatalogueRow({ product, offers }: Props): ReactElement {
   const { t } = useTranslation();
-  const isInCart = useAppSelector((state) => selectQuantity(state, product) > 0);
   const { name, sku, unit, orderMultiple: multiple } = product;
+  const facts = [t('products.perUnit', { unit }), sku, multiple > 1 && t('products.multiplesOf', { multiple })];
 
   return (
     <View>
@@ -35,22 +34,20 @@ export const CatalogueRow = memo(function CatalogueRow({ product, offers }: Prop
       >
         <Thumbnail url={product.imageUrls[0]} />
         <View style={styles.words}>
-          <View style={styles.heading}>
-            <Text variant="strong" numberOfLines={2} style={styles.words}>
-              {name}
-            </Text>
-            <PromoBadge productId={product.id} offers={offers} />
-          </View>
-          <Text variant="caption" numberOfLines={2}>
-            {multiple > 1 ? `${sku} · ${t('products.multiplesOf', { multiple })}` : sku}
+          <Text variant="strong" numberOfLines={2}>
+            {name}
           </Text>
-          <View style={[styles.price, isInCart && styles.besideStepper]}>
-            <Text variant="strong" color={colors.green} tabular>
-              {formatMoney(product.price, product.currency)}
-            </Text>
-            <Text variant="caption" numberOfLines={1}>
-              {t('products.perUnit', { unit })}
-            </Text>
+          <Text variant="caption" numberOfLines={3}>
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+          <View style={styles.foot}>
+            <View style={styles.price}>
+              <Text variant="strong" color={colors.green} tabular>
+                {formatMoney(product.price, product.currency)}
+              </Text>
+              <PromoBadge productId={product.id} offers={offers} />
+            </View>
+            <View style={styles.stepperRoom} />
           </View>
         </View>
       </Touchable>
@@ -73,8 +70,9 @@ function RowControl({ product }: { product: Product }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   words: { flex: 1 },
-  heading: { flexDirection: 'row', gap: spacing.sm },
-  price: { minHeight: sizes.touch, justifyContent: 'center', marginTop: spacing.xs, paddingRight: sizes.control },
-  besideStepper: { paddingRight: 156 },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginTop: spacing.xs },
+  price: { gap: 2 },
+  // Drops under a price that leaves it no room, and is kept free from the start so that adding moves nothing.
+  stepperRoom: { width: STEPPER_WIDTH, height: sizes.touch },
   control: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

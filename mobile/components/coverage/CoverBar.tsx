@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '@/constants/theme';
+import { Bar } from '@/components/ui/Bar';
 
 /** Half full where cover stops being low. The figure beside it carries the meaning. */
 export function CoverBar({
@@ -12,15 +12,11 @@ export function CoverBar({
   lowCoverDays: number;
   color: string;
 }): ReactElement {
-  const share = Math.min(1, days / Math.max(1, 2 * lowCoverDays));
   return (
-    <View aria-hidden style={styles.track}>
-      <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: color }]} />
+    <View style={styles.room}>
+      <Bar share={days / Math.max(1, 2 * lowCoverDays)} color={color} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { flex: 1, maxWidth: '40%', marginLeft: 'auto', borderRadius: radius.round, backgroundColor: colors.border },
-  bar: { height: 6, borderRadius: radius.round },
-});
+const styles = StyleSheet.create({ room: { flex: 1, maxWidth: '40%', marginLeft: 'auto' } });

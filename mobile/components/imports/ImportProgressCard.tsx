@@ -1,12 +1,10 @@
 import type { ImportProgress } from '@sro/domain/imports/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
-import { useAccent } from '@/components/ui/accent';
+import { Bar } from '@/components/ui/Bar';
 import { Card } from '@/components/ui/Card';
+import { Loading } from '@/components/ui/Loading';
 import { Text } from '@/components/ui/Text';
-import { colors, radius, spacing } from '@/constants/theme';
 import { formatNumber } from '@/utils/format';
 
 export function ImportProgressCard({
@@ -17,29 +15,15 @@ export function ImportProgressCard({
   isPreview: boolean;
 }): ReactElement {
   const { t } = useTranslation();
-  const accent = useAccent();
   const { done = 0, total = 0 } = progress ?? {};
   const rows = { done: formatNumber(done), total: formatNumber(total) };
   const text = progress ? t(isPreview ? 'imports.checking' : 'imports.writing', rows) : t('imports.reading');
   return (
     <Card>
-      <Text variant="strong" tabular>
+      <Text variant="strong" role="status" tabular>
         {text}
       </Text>
-      <View style={styles.bar}>
-        <ProgressBar
-          aria-label={text}
-          indeterminate={!progress}
-          progress={total && done / total}
-          color={accent}
-          style={styles.track}
-        />
-      </View>
+      {progress ? <Bar share={total && done / total} /> : <Loading />}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { height: spacing.sm },
-  track: { height: spacing.sm, borderRadius: radius.round, backgroundColor: colors.border },
-});

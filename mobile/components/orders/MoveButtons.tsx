@@ -40,6 +40,6 @@ export function MoveButtons({ order, onMove }: { order: OrderSummary; onMove: (m
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

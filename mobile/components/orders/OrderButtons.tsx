@@ -1,7 +1,9 @@
 import type { Order } from '@sro/domain/orders/schemas';
 import type { Side } from '@sro/domain/organizations/schemas';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { OrderAgainButton } from '@/components/reorder/OrderAgainButton';
+import { layouts } from '@/components/ui/layouts';
 import { useSession } from '@/hooks/useSession';
 import { MoveButtons, type Move } from './MoveButtons';
 
@@ -14,9 +16,17 @@ export function OrderButtons({ order, onMove }: { order: Order; onMove: (move: M
   const { side } = useSession();
   const canMove = order.nextStatuses.length > 0;
   return (
-    <>
-      {side === 'outlet' && <OrderAgainButton order={order} variant={canMove ? 'text' : 'filled'} />}
-      {canMove && <MoveButtons order={order} onMove={onMove} />}
-    </>
+    <View style={layouts.wrap}>
+      {canMove && (
+        <View style={styles.moves}>
+          <MoveButtons order={order} onMove={onMove} />
+        </View>
+      )}
+      {side === 'outlet' && (
+        <OrderAgainButton order={order} variant={canMove ? 'outlined' : 'filled'} style={layouts.grow} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ moves: { flexGrow: 1, maxWidth: '100%' } });

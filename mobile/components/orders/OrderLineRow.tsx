@@ -3,6 +3,7 @@ import type { Order, OrderLine } from '@sro/domain/orders/schemas';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { layouts } from '@/components/ui/layouts';
 import { Text } from '@/components/ui/Text';
 import { colors, spacing } from '@/constants/theme';
 import { formatMoney, formatNumber } from '@/utils/format';
@@ -12,8 +13,8 @@ export function OrderLineRow({ line, order: { currency, events } }: { line: Orde
   const { t } = useTranslation();
   const price = formatMoney(line.unitPrice, currency);
   return (
-    <View style={styles.row}>
-      <View style={styles.words}>
+    <View style={[layouts.split, styles.row]}>
+      <View style={layouts.lead}>
         <Text variant="strong">{line.name}</Text>
         <Text variant="secondary" color={colors.text}>
           {t('orders.detail.quantity', { qty: formatNumber(latestQty(line)), price, unit: line.unit })}
@@ -26,7 +27,7 @@ export function OrderLineRow({ line, order: { currency, events } }: { line: Orde
         ) : null}
         <LineShorts line={line} events={events} />
       </View>
-      <View>
+      <View style={layouts.end}>
         <Text variant="strong" align="right" tabular>
           {formatMoney(line.lineTotal, currency)}
         </Text>
@@ -41,6 +42,5 @@ export function OrderLineRow({ line, order: { currency, events } }: { line: Orde
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  words: { flex: 1 },
+  row: { alignItems: 'flex-start', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

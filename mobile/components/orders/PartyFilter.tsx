@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { HeaderPill } from '@/components/ui/HeaderPill';
+import { layouts } from '@/components/ui/layouts';
 import { List } from '@/components/ui/List';
 import { Row } from '@/components/ui/Row';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -54,7 +55,7 @@ export function PartyFilter({ value, onChange }: { value?: string; onChange: (id
   }
 
   return (
-    <View style={styles.pill}>
+    <View style={layouts.lead}>
       <HeaderPill
         icon={icon}
         label={name}
@@ -91,6 +92,5 @@ export function PartyFilter({ value, onChange }: { value?: string; onChange: (id
 }
 
 const styles = StyleSheet.create({
-  pill: { flexShrink: 1 },
-  search: { paddingHorizontal: spacing.lg },
+  search: { padding: spacing.lg, paddingBottom: 0 },
 });

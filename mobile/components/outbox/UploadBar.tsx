@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAccent } from '@/components/ui/accent';
+import { Bar } from '@/components/ui/Bar';
 import { Text } from '@/components/ui/Text';
-import { colors, radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 
 /** How far these photos have got, while one of them is on its way. */
 export function UploadBar({ urls }: { urls: string[] }): ReactElement | null {
   const { t } = useTranslation();
-  const accent = useAccent();
   const upload = useAppSelector((state) => state.uploadProgress);
   const index = upload ? urls.indexOf(upload.url) : -1;
   if (!upload || index < 0) return null;
@@ -26,14 +25,9 @@ export function UploadBar({ urls }: { urls: string[] }): ReactElement | null {
       style={styles.bar}
     >
       <Text variant="secondary">{label}</Text>
-      <View style={styles.track}>
-        <View style={{ flex: 1, width: `${percent}%`, backgroundColor: accent }} />
-      </View>
+      <Bar share={percent / 100} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { gap: spacing.xs },
-  track: { height: spacing.sm, borderRadius: radius.round, backgroundColor: colors.border, overflow: 'hidden' },
-});
+const styles = StyleSheet.create({ bar: { gap: spacing.xs } });

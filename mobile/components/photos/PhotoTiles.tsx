@@ -60,6 +60,7 @@ export function PhotoTiles({
                   label={t('photos.photo', { number: index + 1 })}
                 />
                 <View style={styles.remove}>
+                  <View style={styles.disc} />
                   <IconButton
                     icon="close-circle"
                     color={colors.danger}
@@ -106,6 +107,7 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   source: { flexGrow: 1 },
-  remove: { position: 'absolute', top: 0, right: 0, borderRadius: radius.round, backgroundColor: colors.card },
+  remove: { position: 'absolute', top: -spacing.xs, right: -spacing.xs },
+  disc: { position: 'absolute', inset: spacing.sm + 2, borderRadius: radius.round, backgroundColor: colors.card },
   pending: { width: TILE, height: TILE, borderRadius: radius.control, backgroundColor: colors.divider },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Bar } from '@/components/ui/Bar';
 import { Text } from '@/components/ui/Text';
-import { colors, radius, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { formatNumber } from '@/utils/format';
 
 /** Units delivered, against the program's target if it has one. */
@@ -10,25 +11,12 @@ export function Progress({ qty, target }: { qty: number; target: number | null }
   const { t } = useTranslation();
   const delivered = formatNumber(qty);
   if (target === null) return <Text variant="label">{t('programs.delivered', { delivered })}</Text>;
-  const share = Math.max(0, Math.min(1, qty / target));
   return (
     <View style={styles.progress}>
       <Text variant="label">{t('programs.deliveredOf', { delivered, target: formatNumber(target) })}</Text>
-      <View aria-hidden style={styles.track}>
-        <View style={{ flex: share, backgroundColor: share === 1 ? colors.green : colors.amber }} />
-        <View style={{ flex: 1 - share }} />
-      </View>
+      <Bar share={qty / target} color={qty >= target ? colors.green : colors.amber} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  progress: { gap: spacing.sm },
-  track: {
-    flexDirection: 'row',
-    height: spacing.sm,
-    borderRadius: radius.round,
-    backgroundColor: colors.border,
-    overflow: 'hidden',
-  },
-});
+const styles = StyleSheet.create({ progress: { gap: spacing.sm } });

@@ -37,7 +37,7 @@ export function Chips<Value>({ options, value, onChange, label }: Props<Value>):
             style={styles.target}
           >
             <View style={[styles.chip, chosen && { backgroundColor: accent, borderColor: accent }]}>
-              <Text variant="label" color={chosen ? colors.onAccent : colors.grey} align="center">
+              <Text variant="label" color={chosen ? colors.onAccent : colors.grey} align="center" numberOfLines={1}>
                 {option.label}
               </Text>
             </View>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   line: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   target: { minHeight: sizes.touch, minWidth: sizes.touch, justifyContent: 'center' },
   chip: {
+    maxWidth: 280,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm - 1,
     borderRadius: radius.round,

@@ -1,12 +1,9 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal } from 'react-native-paper-dates';
 import { formatDate } from '@/utils/format';
+import { CalendarSheet } from './CalendarSheet';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
-import { pickerLocale } from './pickerLocale';
 
 /** Days are written YYYY-MM-DD, as in the API. */
 interface Props extends FieldProps {
@@ -17,17 +14,13 @@ interface Props extends FieldProps {
   placeholder?: string;
 }
 
-function toDate(day: string | null | undefined): Date | undefined {
-  return day ? parseISO(day) : undefined;
-}
-
 export function DateField({ value, onChange, min, max, placeholder, ...field }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
 
-  function choose({ date }: { date: Date | undefined }): void {
+  function choose(day: string): void {
     setOpen(false);
-    onChange(date && formatISO(date, { representation: 'date' }));
+    onChange(day);
   }
 
   return (
@@ -41,20 +34,13 @@ export function DateField({ value, onChange, min, max, placeholder, ...field }: 
         onClear={() => onChange(undefined)}
       />
       {open && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={pickerLocale(i18n.language)}
-          label={field.label}
-          // The library gives its typed input no accessible name but this.
-          placeholder={field.label}
-          date={toDate(value)}
-          validRange={{ startDate: toDate(min), endDate: toDate(max) }}
-          startWeekOnMonday
-          // A tapped or fully typed day is the answer, and needs no second tap on Save.
-          onChange={choose}
-          onConfirm={choose}
-          onDismiss={() => setOpen(false)}
+        <CalendarSheet
+          title={field.label}
+          value={value}
+          min={min}
+          max={max}
+          onChoose={choose}
+          onClose={() => setOpen(false)}
         />
       )}
     </>

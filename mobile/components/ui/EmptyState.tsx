@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {message}
         </Text>
       ) : null}
-      {action && <Button {...action} style={styles.spaced} />}
+      {action && <Button {...action} style={[styles.spaced, styles.action]} />}
     </View>
   );
 }
@@ -42,4 +42,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   spaced: { marginTop: spacing.sm },
+  action: { minWidth: 160, maxWidth: '100%' },
 });

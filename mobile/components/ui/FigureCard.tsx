@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
@@ -14,26 +15,24 @@ interface Props {
   onPress: () => void;
 }
 
-/** One figure that opens its list. Two fit abreast in a row that wraps. */
+/** One figure that opens its list. In a row that wraps, two fit abreast on a phone and four on a desk. */
 export function FigureCard({ icon, label, value, color, onPress }: Props): ReactElement {
+  const wide = useIsWide();
   return (
-    <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={styles.card}>
+    <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={[styles.card, wide && styles.wide]}>
       <View style={styles.top}>
         <IconDisc icon={icon} color={color} />
-        <Icon name="chevron-forward" size={18} />
-      </View>
-      <View style={styles.words}>
-        <Text variant="secondary">{label}</Text>
         <Text variant="total" color={color} tabular>
           {value}
         </Text>
       </View>
+      <Text variant="secondary">{label}</Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm },
-  words: { flexGrow: 1, justifyContent: 'space-between' },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  wide: { flexBasis: '20%' },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
 });

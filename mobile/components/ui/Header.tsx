@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, readable, sizes, spacing } from '@/constants/theme';
 import { useBackButton } from '@/hooks/useBackButton';
@@ -23,6 +23,10 @@ export interface HeaderProps {
   /** Lifts the readable width, for a list beside its detail. */
   wide?: boolean;
 }
+
+/** Of an average letter in the large title, which gives way to the small one where it would not fit. */
+const LETTER_WIDTH = 16;
+const MOST_ENLARGED = 1.4;
 
 function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -47,6 +51,10 @@ export function Header({
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const accent = useAccent();
+  const { width, fontScale } = useWindowDimensions();
+  const buttons = (actions?.length ?? 0) + (moreActions ? 1 : 0);
+  const room = width - 2 * spacing.lg - buttons * (sizes.touch + spacing.md);
+  const isCrowded = title.length * LETTER_WIDTH * Math.min(fontScale, MOST_ENLARGED) > room;
   return (
     <View style={{ backgroundColor: accent, paddingTop: top }}>
       {typeof back === 'function' && <StepBack onBack={back} />}
@@ -62,11 +70,11 @@ export function Header({
           )}
           <View style={styles.words}>
             <Text
-              variant={back ? 'figure' : 'header'}
+              variant={back || isCrowded ? 'figure' : 'header'}
               color={colors.onAccent}
               role="heading"
-              numberOfLines={back ? 2 : 1}
-              maxFontSizeMultiplier={1.4}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MOST_ENLARGED}
             >
               {title}
             </Text>

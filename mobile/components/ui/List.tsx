@@ -149,6 +149,8 @@ export function List<Item>({
       // New records arrive at the top, where holding the scroll position would hide them.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // A list with nothing to press must still scroll by keyboard.
+      tabIndex={0}
     />
   );
 }

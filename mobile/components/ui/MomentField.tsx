@@ -1,14 +1,15 @@
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { set } from 'date-fns/set';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TimePickerModal } from 'react-native-paper-dates';
+import { View } from 'react-native';
 import { formatTime } from '@/utils/format';
 import { DateField } from './DateField';
-import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
-import { pickerLocale } from './pickerLocale';
+import { Field, type FieldProps } from './Field';
+import { layouts } from './layouts';
+import { Stepper } from './Stepper';
+import { Text } from './Text';
 
 /** Moments are ISO 8601, as in the API, and are picked in the device's zone. */
 interface Props extends FieldProps {
@@ -19,12 +20,16 @@ interface Props extends FieldProps {
   placeholder?: string;
 }
 
+const clockParts = [
+  { unit: 'hours', word: 'hour', max: 23, read: (moment: Date) => moment.getHours() },
+  { unit: 'minutes', word: 'minute', max: 59, read: (moment: Date) => moment.getMinutes() },
+] as const;
+
 const dayOf = (moment: Date): string => formatISO(moment, { representation: 'date' });
 
 /** A past moment: a day, and once that is chosen its time. */
 export function MomentField({ value, onChange, earliest, timeLabel, ...field }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const { t } = useTranslation();
   const moment = value ? parseISO(value) : undefined;
 
   function setDay(day: string | undefined): void {
@@ -43,29 +48,19 @@ export function MomentField({ value, onChange, earliest, timeLabel, ...field }: 
         max={dayOf(new Date())}
       />
       {moment && (
-        <PickerField
-          label={timeLabel}
-          text={formatTime(moment.toISOString())}
-          placeholder={t('common.choose')}
-          icon="time-outline"
-          onPress={() => setOpen(true)}
-        />
-      )}
-      {moment && open && (
-        <TimePickerModal
-          visible
-          locale={pickerLocale(i18n.language)}
-          label={timeLabel}
-          cancelLabel={t('common.cancel')}
-          confirmLabel={t('common.done')}
-          hours={moment.getHours()}
-          minutes={moment.getMinutes()}
-          onDismiss={() => setOpen(false)}
-          onConfirm={({ hours, minutes }) => {
-            setOpen(false);
-            onChange(set(moment, { hours, minutes }).toISOString());
-          }}
-        />
+        <Field label={timeLabel} hint={formatTime(moment.toISOString())}>
+          {clockParts.map(({ unit, word, max, read }) => (
+            <View key={unit} style={layouts.line}>
+              <Text style={layouts.fill}>{t(`common.picker.${word}`)}</Text>
+              <Stepper
+                label={t(`common.picker.${word}`)}
+                value={read(moment)}
+                max={max}
+                onChange={(amount) => onChange(set(moment, { [unit]: amount }).toISOString())}
+              />
+            </View>
+          ))}
+        </Field>
       )}
     </>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '@/constants/theme';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
 import { Divider } from './Divider';
+import { layouts } from './layouts';
 import { Text } from './Text';
 
 interface Props {
@@ -22,37 +22,40 @@ interface Props {
 export function PartyCard({ name, detail, logoUrl, pill, figures, action, onPress }: Props): ReactElement {
   return (
     <Card onPress={onPress}>
-      <View style={styles.line}>
+      <View style={layouts.line}>
         <Avatar name={name} url={logoUrl} size={48} />
-        <View style={styles.fill}>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-          {detail ? (
-            <Text variant="secondary" numberOfLines={2}>
-              {detail}
+        <View style={[layouts.fill, layouts.split]}>
+          <View style={layouts.lead}>
+            <Text variant="strong" numberOfLines={2}>
+              {name}
             </Text>
-          ) : null}
+            {detail ? (
+              <Text variant="secondary" numberOfLines={2}>
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          {pill}
         </View>
-        {pill}
       </View>
       <Divider />
-      <View style={styles.line}>
+      <View style={layouts.split}>
         {figures.map(({ label, value }) => (
-          <View key={label} style={styles.fill}>
+          <View key={label} style={[styles.figure, !action && styles.column]}>
             <Text variant="caption">{label}</Text>
             <Text variant="label" numberOfLines={2}>
               {value}
             </Text>
           </View>
         ))}
-        {action}
+        {action ? <View style={[layouts.wrap, layouts.end, styles.actions]}>{action}</View> : null}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+  figure: { flexGrow: 1, flexShrink: 1 },
+  column: { minWidth: '45%' },
+  actions: { flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -86,9 +86,12 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // What is at the right drops to a line of its own sooner than squeeze the words.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 156,
     minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
@@ -97,5 +100,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   words: { flex: 1 },
-  right: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.lg },
+  right: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginLeft: 'auto',
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.lg,
+  },
 });

@@ -55,6 +55,7 @@ export function Screen({
             <ScrollView
               keyboardShouldPersistTaps="handled"
               refreshControl={refreshControl}
+              tabIndex={0}
               contentContainerStyle={[styles.content, width]}
             >
               {children}

@@ -6,6 +6,9 @@ import { useAccent } from './accent';
 import { IconButton } from './IconButton';
 import { inputStyles } from './inputStyles';
 
+const FIELD_WIDTH = 56;
+export const STEPPER_WIDTH = FIELD_WIDTH + 2 * (sizes.touch + spacing.xs);
+
 interface Props {
   value: number;
   onChange: (value: number) => void;
@@ -73,5 +76,5 @@ export function Stepper({ value, onChange, label, min = 0, max = 9999, step = 1,
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  field: { width: 56, height: sizes.touch, borderColor: colors.border },
+  field: { width: FIELD_WIDTH, height: sizes.touch, borderColor: colors.border },
 });

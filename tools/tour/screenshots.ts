@@ -1,0 +1,63 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import sharp, { type Sharp } from 'sharp';
+import { root } from '../support/root';
+import { runCommand } from '../support/runCommand';
+import { contactSheet } from './contactSheet';
+import { launchBrowser, openGuide, views, type View } from './openGuide';
+import { openStage } from './openStage';
+import { stops, type Walker } from './stops';
+
+const FOLDER = join(root, 'docs/screenshots');
+
+/** Rounds a screenshot's corners and outlines it, so that it stands out on a white page and on a dark one. */
+async function framed(picture: Buffer, radius: number): Promise<Buffer> {
+  const { width, height } = await sharp(picture).metadata();
+  const shape = (paint: string): Buffer =>
+    Buffer.from(
+      `<svg width="${width}" height="${height}"><rect width="${width}" height="${height}" rx="${radius}" ${paint}/></svg>`,
+    );
+  return sharp(picture)
+    .composite([
+      { input: shape('fill="none" stroke="#94A3B8" stroke-width="3"') },
+      { input: shape(''), blend: 'dest-in' },
+    ])
+    .toBuffer();
+}
+
+async function save(name: string, picture: Sharp): Promise<void> {
+  await picture.webp({ quality: 88, smartSubsample: true }).toFile(join(FOLDER, name));
+  console.log(`Wrote docs/screenshots/${name}`);
+}
+
+await runCommand(async () => {
+  const { demo } = parseArgs({ options: { demo: { type: 'string' } } }).values;
+  await mkdir(FOLDER, { recursive: true });
+  const stage = await openStage(demo);
+  const browser = await launchBrowser();
+
+  async function shoot(walker: Walker, view: View, names: string[]): Promise<Buffer[]> {
+    const guide = await openGuide(browser, stage, { ...view, scale: 1.5 });
+    await guide.signIn(walker);
+    const pictures = [];
+    for (const stop of stops[walker].filter(({ name }) => names.includes(name))) {
+      await guide.visit(stop);
+      await guide.page.mouse.move(0, 0);
+      pictures.push(await framed(await guide.page.screenshot(), 24));
+    }
+    await guide.page.close();
+    return pictures;
+  }
+
+  try {
+    const [desk] = await shoot('desk', views.desk, ['orders-first']);
+    await save('desk.webp', sharp(desk));
+    const outlet = await shoot('outlet', views.phone, ['catalogue', 'count']);
+    const supplier = await shoot('supplier', views.phone, ['orders', 'review']);
+    await save('phones.webp', await contactSheet([...outlet, ...supplier], 4, 'transparent'));
+  } finally {
+    await browser.close();
+    await stage.close();
+  }
+});
