@@ -43,7 +43,7 @@ const holdLinks = statement('hold_links', (db, { supplierId, receiverIds }: Ids<
 }));
 
 /** Always in one order and in one statement, so that two writers cannot each hold a level that the other waits for. */
-const holdLevelsSince = statement('hold_levels', (db, asked: Ids<'supplierId' | 'outletIds' | 'json'>) => ({
+const holdLevelsSince = statement('hold_levels', (db, asked: Ids<'supplierId' | 'outletIds' | 'earliest'>) => ({
   query: db
     .select({ outletId: stockLevels.outletId, productId: stockLevels.productId })
     .from(stockLevels)
@@ -51,9 +51,8 @@ const holdLevelsSince = statement('hold_levels', (db, asked: Ids<'supplierId' | 
       and(
         eq(stockLevels.supplierId, asked.supplierId),
         isListed(stockLevels.outletId, asked.outletIds),
-        sql`exists (
-          select from json_to_recordset(${asked.json}) as came ("outletId" uuid, "productId" uuid, "deliveredAt" timestamptz)
-          where ("outletId", "productId") = (outlet_id, product_id) and "deliveredAt" <= counted_at)`,
+        // A look-up, since a join that the planner misjudges would read the whole list again for each level.
+        sql`counted_at >= (${asked.earliest}::jsonb ->> (outlet_id || ' ' || product_id))::timestamptz`,
       ),
     )
     .orderBy(stockLevels.outletId, stockLevels.productId)
@@ -72,13 +71,13 @@ async function refreshAffected(db: Db, rows: Row[]): Promise<void> {
     linkOf.set(outletId, id);
     outletOf.set(id, outletId).set(outletId, outletId);
   }
-  const came = rows.map(({ receiverId, productId, deliveredAt }) => ({
-    outletId: outletOf.get(receiverId),
-    productId,
-    deliveredAt,
-  }));
+  const earliest: Record<string, string> = {};
+  for (const { receiverId, productId, deliveredAt } of rows) {
+    const shelf = `${outletOf.get(receiverId)} ${productId}`;
+    if (deliveredAt <= (earliest[shelf] ?? deliveredAt)) earliest[shelf] = deliveredAt;
+  }
   const outletIds = [...linkOf.keys()].join();
-  const levels = await holdLevelsSince(db, { supplierId, outletIds, json: JSON.stringify(came) });
+  const levels = await holdLevelsSince(db, { supplierId, outletIds, earliest: JSON.stringify(earliest) });
   const shelves = levels.map((level) => ({ linkId: linkOf.get(level.outletId) ?? '', ...level }));
   await refreshShelves(db, supplierId, shelves);
 }
