@@ -13,6 +13,7 @@ import { createOwner, link } from './support/people';
 const { disk, copies } = vi.hoisted(() => ({ disk: new Map<string, string>(), copies: new Map<string, string>() }));
 vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 vi.mock('@/utils/toast', () => ({ toast: { success: vi.fn(), error: vi.fn() } }));
+vi.mock('expo-localization', () => ({ getLocales: () => [] }));
 vi.mock('expo-crypto', async () => ({ getRandomBytes: (await import('node:crypto')).randomBytes }));
 vi.mock('@/services/photos/photoPart', () => ({ photoPart: async (uri: string) => (await fetch(uri)).blob() }));
 vi.mock('@/services/photos/photoCopies', () => ({
@@ -24,6 +25,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
   default: { getItem: async (key: string) => disk.get(key) ?? null, setItem: disk.set.bind(disk) },
 }));
 vi.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 0,
   getItemAsync: async (key: string) => disk.get(key) ?? null,
   setItemAsync: async (key: string, value: string) => disk.set(key, value),
 }));
