@@ -47,7 +47,7 @@ export async function openDatabase(
   const pool = new pg.Pool({
     ...(embedded?.config ?? { connectionString: config.DATABASE_URL, ...PATIENCE }),
     // Compiling a query takes a tenth of a second or more, which none of these is long enough to win back.
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits this, though its types omit that
+    // The pool awaits this, though its types omit that.
     onConnect: (client) => client.query('set jit = off'),
   });
   // A connection that breaks, idle or in use, must not end the process. Its query fails, and the pool replaces it.
