@@ -512,7 +512,7 @@ ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_api_key_id_api_keys_id_fk" FOREI
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "api_keys_by_supplier" ON "api_keys" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "changes_unnumbered" ON "changes" USING btree ("id") WHERE "changes"."position" is null;--> statement-breakpoint
-CREATE INDEX "changes_by_kind" ON "changes" USING btree ("supplier_id","kind","position") WHERE "changes"."position" is not null and "changes"."kind" <> 'order';--> statement-breakpoint
+CREATE INDEX "changes_by_kind" ON "changes" USING btree ("supplier_id","kind","position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "changes_by_record" ON "changes" USING btree ("record_id") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "changes_by_actor" ON "changes" USING btree ((case when "by_org_id" <> "supplier_id" then "by_org_id" else "by_user" end),"position") WHERE "changes"."position" is not null;--> statement-breakpoint
 CREATE INDEX "changes_by_supplier" ON "changes" USING btree ("supplier_id","position") WHERE "changes"."position" is not null;--> statement-breakpoint
@@ -557,14 +557,15 @@ CREATE INDEX "programs_by_supplier" ON "programs" USING btree ("supplier_id","cr
 CREATE INDEX "registrations_by_program" ON "registrations" USING btree ("program_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "registrations_by_supplier" ON "registrations" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "registrations_by_status" ON "registrations" USING btree ("supplier_id","status","created_at","id");--> statement-breakpoint
-CREATE INDEX "sell_in_by_receiver" ON "sell_in" USING btree ("receiver_id","supplier_id","delivered_on");--> statement-breakpoint
-CREATE INDEX "sell_in_by_product" ON "sell_in" USING btree ("product_id","delivered_on","receiver_id","qty");--> statement-breakpoint
-CREATE INDEX "sell_in_by_shelf" ON "sell_in" USING btree ("product_id","receiver_id","delivered_at","delivered_on","qty");--> statement-breakpoint
+CREATE INDEX "sell_in_by_receiver" ON "sell_in" USING btree ("receiver_id","supplier_id","delivered_on","product_id");--> statement-breakpoint
+CREATE INDEX "sell_in_by_product" ON "sell_in" USING btree ("product_id","delivered_on","receiver_id","qty") WHERE qty <> 0;--> statement-breakpoint
+CREATE INDEX "sell_in_by_shelf" ON "sell_in" USING btree ("receiver_id","product_id","delivered_at","delivered_on","qty");--> statement-breakpoint
 CREATE INDEX "asked_outlets_by_pair" ON "asked_outlets" USING btree ("outlet_id","supplier_id","asked_at");--> statement-breakpoint
 CREATE INDEX "count_requests_by_supplier" ON "count_requests" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "stock_lines_history" ON "stock_lines" USING btree ("product_id","outlet_id","counted_on","counted_at","arrival","qty","report_id");--> statement-breakpoint
 CREATE INDEX "stock_reports_by_supplier" ON "stock_reports" USING btree ("supplier_id","counted_at","arrival");--> statement-breakpoint
 CREATE INDEX "stock_reports_by_pair" ON "stock_reports" USING btree ("outlet_id","supplier_id","counted_at","arrival");--> statement-breakpoint
+CREATE INDEX "stock_reports_by_outlet" ON "stock_reports" USING btree ("outlet_id","counted_at","arrival");--> statement-breakpoint
 CREATE INDEX "stock_reports_by_program" ON "stock_reports" USING btree ("program_id","outlet_id","counted_at","arrival") WHERE "stock_reports"."program_id" is not null;--> statement-breakpoint
 CREATE INDEX "stock_reports_waiting" ON "stock_reports" USING btree ("supplier_id","arrival") WHERE "stock_reports"."display_status" = 'unreviewed' and "stock_reports"."photo_urls" <> '{}';--> statement-breakpoint
 CREATE INDEX "stock_reports_by_verdict" ON "stock_reports" USING btree ("supplier_id","display_status","counted_at","arrival") WHERE "stock_reports"."photo_urls" <> '{}';--> statement-breakpoint

@@ -32,10 +32,9 @@ export const changes = pgTable(
     index('changes_unnumbered')
       .on(t.id)
       .where(sql`${t.position} is null`),
-    // Orders are most of the log, so `changes_by_supplier` finds them quickly enough.
     index('changes_by_kind')
       .on(t.supplierId, t.kind, t.position)
-      .where(sql`${t.position} is not null and ${t.kind} <> 'order'`),
+      .where(sql`${t.position} is not null`),
     index('changes_by_record')
       .on(t.recordId)
       .where(sql`${t.position} is not null`),

@@ -47,6 +47,7 @@ export const stockReports = pgTable(
   (t) => [
     index('stock_reports_by_supplier').on(t.supplierId, t.countedAt, t.arrival),
     index('stock_reports_by_pair').on(t.outletId, t.supplierId, t.countedAt, t.arrival),
+    index('stock_reports_by_outlet').on(t.outletId, t.countedAt, t.arrival),
     index('stock_reports_by_program')
       .on(t.programId, t.outletId, t.countedAt, t.arrival)
       .where(sql`${t.programId} is not null`),

@@ -8,7 +8,7 @@ import { found } from '../../platform/Refusal';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
-import { sellIn } from '../../schema/sellIn';
+import { acrossOutlets, sellIn } from '../../schema/sellIn';
 import { matchesOutlet } from '../links/matchesOutlet';
 import { readSchedule } from '../stock/settings';
 import { readCoverage } from '../stockLevels/readCoverage';
@@ -32,6 +32,7 @@ async function sumDeliveries({ db }: Context, query: AnalyticsQuery, receiverIds
     .where(
       and(
         eq(sellIn.productId, query.productId),
+        acrossOutlets,
         between(sellIn.deliveredOn, query.from, query.to),
         sql`${sellIn.receiverId} = any(${sql.param(receiverIds)}::uuid[])`,
       ),

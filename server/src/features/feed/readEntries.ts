@@ -1,4 +1,4 @@
-import type { EventType } from '@sro/domain/feed/eventTypes';
+import { kindOf, kindsOpenTo, type EventType } from '@sro/domain/feed/eventTypes';
 import type { FeedEntry } from '@sro/domain/feed/schemas';
 import { and, eq, gt, isNull, max, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
@@ -42,13 +42,13 @@ interface Stretch {
 function isOfTypes(supplierId: string, { after, types, limit }: Stretch): SQL {
   // Given `in`, the planner expects few rows to pass, and sorts the whole rest of the log for every page.
   const isWanted = sql`array_position(${sql.param(types)}::text[], kind || '.' || action) is not null`;
-  const kinds = [...new Set(types.map((type) => type.split('.')[0]))];
-  if (kinds.includes('order')) return isWanted;
-  // The other kinds may lie far apart among the orders, so each is followed in its own index.
+  const kinds = [...new Set(types.map(kindOf))];
+  if (kinds.length === kindsOpenTo().length) return isWanted;
+  // The wanted kinds may lie far apart among the others, so each is followed in its own index.
   return sql`${changes.position} = any(array(
     select next.position from unnest(${sql.param(kinds)}::text[]) as wanted, lateral (
       select position from changes
-      where supplier_id = ${supplierId} and kind = wanted and kind <> 'order' and position > ${after} and ${isWanted}
+      where supplier_id = ${supplierId} and kind = wanted and position > ${after} and ${isWanted}
       order by position limit ${limit}
     ) next order by 1 limit ${limit}))`;
 }

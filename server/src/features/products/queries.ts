@@ -1,10 +1,11 @@
 import type { Page } from '@sro/domain/fields';
 import { wholeCurrencies } from '@sro/domain/money';
 import type { CatalogueQuery, Product, ProductQuery } from '@sro/domain/products/schemas';
-import { and, eq, getTableColumns, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { asJson } from '../../platform/database/asJson';
 import { hasPatterns, wordPatterns } from '../../platform/database/hasWords';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { pagedStatement } from '../../platform/database/paginate';
 import type { Marks } from '../../platform/database/statement';
 import { JsonText } from '../../platform/http/JsonText';
@@ -90,5 +91,5 @@ export const listCatalogue = (ctx: Context, query: CatalogueQuery): Promise<Json
 
 /** For a caller that is known to be allowed this supplier's goods. */
 export function readProducts(ctx: Context, supplierId: string, ids: string[]): Promise<Product[]> {
-  return selectProducts(ctx, and(eq(products.supplierId, supplierId), inArray(products.id, ids)));
+  return selectProducts(ctx, and(eq(products.supplierId, supplierId), isAnyOf(products.id, ids)));
 }

@@ -5,7 +5,7 @@ import { sellIn } from '../../schema/sellIn';
 
 /**
  * For a select that joins a registration with its program. Outside deliveries count, and those before the registration.
- * Each shelf is summed by itself, with its dates out of the planner's sight, which would choose a wider index for them.
+ * Each shelf is summed by itself, with its dates out of the planner's sight, or it would read all that the outlet received.
  */
 export const progressQty = sql`(
   select coalesce(sum((
