@@ -37,9 +37,8 @@ test('a chosen language outlasts a restart, and reaches money, dates, the picker
 
   await desk.goto('/app/survey-editor');
   await button(desk, /^Último día para responder/).click();
-  await button(desk, 'Escribir la fecha').click();
-  await desk.getByRole('textbox', { name: /^Último día/ }).fill('10/04/2199');
-  await desk.getByTestId('react-native-paper-dates-save').click();
+  await expect(button(desk, 'Siguiente')).toBeVisible();
+  await desk.getByRole('textbox', { name: 'Escribir la fecha' }).fill('10/04/2199');
   await expect(button(desk, /^Último día.*10 abr 2199/)).toBeVisible();
 });
 

@@ -50,16 +50,6 @@ const dayFormat = perKey(
 const timeFormat = perKey(
   (language) => new Intl.DateTimeFormat(withRegion(language), { hour: 'numeric', minute: '2-digit' }),
 );
-const dateTimeFormat = perKey(
-  (language) =>
-    new Intl.DateTimeFormat(withRegion(language), {
-      day: 'numeric',
-      month: 'short',
-      year: 'numeric',
-      hour: 'numeric',
-      minute: '2-digit',
-    }),
-);
 
 /** Hermes formats only floats, which keep every cent below this. */
 const EXACT_BELOW = 1e13;
@@ -100,6 +90,7 @@ export function formatTime(iso: string): string {
   return timeFormat().format(parseISO(iso));
 }
 
+/** Joined here, since Vietnamese would run the minutes into the day: "14:51 6 thg 1". */
 export function formatDateTime(iso: string): string {
-  return dateTimeFormat().format(parseISO(iso));
+  return `${formatDate(iso)}, ${formatTime(iso)}`;
 }

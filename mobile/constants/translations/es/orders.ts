@@ -24,7 +24,7 @@ export const orders: Spanish['orders'] = {
     status: 'Estado',
     counted: '{{label}} ({{total}})',
     supplier: {
-      all: 'Todas las tiendas',
+      all: 'Todas',
       choose: 'Filtrar por tienda',
       chosen: 'Filtrar por tienda: {{name}}',
       find: 'Buscar tiendas',
@@ -32,7 +32,7 @@ export const orders: Spanish['orders'] = {
       search: 'Buscar número o tienda',
     },
     outlet: {
-      all: 'Proveedores',
+      all: 'Todos',
       choose: 'Filtrar por proveedor',
       chosen: 'Filtrar por proveedor: {{name}}',
       find: 'Buscar proveedores',

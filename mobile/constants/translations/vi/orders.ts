@@ -22,7 +22,7 @@ export const orders: Vietnamese['orders'] = {
     status: 'Trạng thái',
     counted: '{{label}} ({{total}})',
     supplier: {
-      all: 'Mọi cửa hàng',
+      all: 'Tất cả',
       choose: 'Lọc theo cửa hàng',
       chosen: 'Lọc theo cửa hàng: {{name}}',
       find: 'Tìm cửa hàng',
@@ -30,7 +30,7 @@ export const orders: Vietnamese['orders'] = {
       search: 'Tìm số đơn hoặc cửa hàng',
     },
     outlet: {
-      all: 'Mọi nhà cung cấp',
+      all: 'Tất cả',
       choose: 'Lọc theo nhà cung cấp',
       chosen: 'Lọc theo nhà cung cấp: {{name}}',
       find: 'Tìm nhà cung cấp',
