@@ -90,3 +90,9 @@ test('an admin connects a back office: a key, a webhook that fails and is resent
   await shown(`Order ${order.number}: Confirmed`);
   receiver.close();
 });
+
+test('the API reference loads from the server alone', async ({ page }) => {
+  await page.goto('/docs');
+  // The viewer works through the whole document before it draws.
+  await expect(page.getByText('Follow every change to your records')).toBeVisible({ timeout: 90_000 });
+});

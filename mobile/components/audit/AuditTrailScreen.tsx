@@ -106,6 +106,9 @@ export function AuditTrailScreen(): ReactElement {
   );
 }
 
+/** Where a row's words begin, beside its disc. */
+const TEXT_INSET = spacing.lg + 40 + spacing.md;
+
 const styles = StyleSheet.create({
-  edits: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  edits: { gap: spacing.xs, paddingLeft: TEXT_INSET, paddingRight: spacing.lg, paddingBottom: spacing.md },
 });
