@@ -9,6 +9,8 @@ import { AwsClient } from 'aws4fetch';
 import { freePort } from '../support/freePort';
 
 const PORT_FLAGS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
+/** A new master may hold writes for this long, which is longer than the server waits for one. */
+const WARM_UP_MS = 15_000;
 
 interface Seaweed {
   /** A server's settings for its one bucket. */
@@ -32,9 +34,7 @@ export async function startSeaweed(program: string): Promise<Seaweed> {
     ...{ s3: true, 's3.config': 's3.json', 's3.port.iceberg': 0, 's3.localSocket': 's3.sock' },
   };
   const args = ['server', ...Object.entries(flags).map(([name, value]) => `-${name}=${value}`)];
-  // Its first write makes one volume, not seven: a new master makes any more wait for 15 seconds.
-  const env = { WEED_MASTER_VOLUME_GROWTH_COPY_1: '1' };
-  const child = spawn(program, args, { cwd: folder, env, stdio: ['ignore', 'ignore', 'pipe'] });
+  const child = spawn(program, args, { cwd: folder, env: {}, stdio: ['ignore', 'ignore', 'pipe'] });
   let log = '';
   child.stderr.on('data', (text: Buffer) => (log += text.toString()));
   await once(child, 'spawn');
@@ -47,6 +47,7 @@ export async function startSeaweed(program: string): Promise<Seaweed> {
     if (child.exitCode !== null) throw new Error(`SeaweedFS ended before it was ready:\n${log}`);
     await sleep(100);
   }
+  await sleep(WARM_UP_MS);
   return {
     settings: { S3_URL: url, S3_ACCESS_KEY_ID: accessKey, S3_SECRET_ACCESS_KEY: secretKey },
     async stop() {
