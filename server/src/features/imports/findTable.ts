@@ -60,11 +60,13 @@ async function openFile(
   return { sheets: [openCsv(text, (cells) => scoreOf(kind, headingsOf(cells), options.columns))], encoding };
 }
 
+const isRuling = (cell: unknown): boolean => typeof cell === 'string' && /^[-=_*~`]*$/.test(cell);
+
 async function readBody({ sheet, row: heading }: Candidate): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
-  // A report that was laid out for printing repeats its headings on every page.
+  // A report that was laid out for printing repeats its headings on every page, and rules lines between its parts.
   const isData = ({ number, cells }: SheetRow): boolean =>
-    number > heading.number && heading.cells.some((cell, index) => cell !== cells[index]);
+    number > heading.number && heading.cells.some((cell, index) => cell !== cells[index]) && !cells.every(isRuling);
   for await (const part of sheet.read()) {
     for (const row of part) if (isData(row)) rows.push(row);
     if (rows.length > limits.importRows) throw new Refusal('too-many-rows', { limit: limits.importRows });

@@ -31,6 +31,11 @@ describe('a price list', () => {
     expect(await valuesOf('unit')).toEqual(['each', 'each', 'each']);
   });
 
+  test('or a customer list makes no record of a ruled line', async () => {
+    const { rows } = await send('outlets', 'Name,Customer code\n----,----\nKiosk,\n========\n');
+    expect(rows).toMatchObject([{ row: 3, label: 'Kiosk' }]);
+  });
+
   test('whose only clue is 12.500 asks which separator is meant, and writes nothing until told', async () => {
     const file = 'SKU;Name;Price\n1;A;7\n2;B;12.500';
     expect((await attempt('products', file)).body).toMatchObject({
