@@ -103,7 +103,11 @@ test('Tab walks a long list in order, and a batch needs no mouse', async ({ give
   await desk.keyboard.press('Enter');
   await expect(desk.getByRole('dialog', { name: '1 of 1 order done' })).toBeFocused();
   await desk.keyboard.press('Enter');
-  await expect(desk.getByRole('dialog')).toBeHidden();
+  await expect(button('Ship 1')).toBeFocused();
+
+  await desk.getByRole('tab', { name: 'Home' }).press('Enter');
+  await button('To ship: 1').press('Enter');
+  await expect(desk.getByRole('searchbox')).toHaveValue('');
 });
 
 test('a desk works by keyboard, calls an order off and filters by date', async ({ given, openApp }) => {

@@ -87,7 +87,16 @@ export function LowerQuantitiesSheet({
         items={lines}
         keyOf={(line) => line.productId}
         query={query}
-        header={searchBox && <SearchBox {...searchBox} />}
+        header={
+          <>
+            {order && (
+              <Text variant="secondary">
+                {t('orders.numbered', { number: order.number })} · {order.outletName}
+              </Text>
+            )}
+            {searchBox && <SearchBox {...searchBox} />}
+          </>
+        }
         empty={{ icon: 'search-outline', title: t('common.noMatch') }}
         renderItem={(line) => (
           <Row

@@ -53,6 +53,7 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
   const list = useRef<FlashListRef<OrderSummary>>(null);
   const outbox = useAppSelector((state) => state.outbox);
   const isNarrowed = filters.isNarrowed || filters.status !== undefined;
+  const otherView = filters.view === 'open' ? 'history' : 'open';
   const queued = filters.view === 'open' && !isNarrowed ? outbox.filter((item) => item.kind === 'order') : [];
   // On a wide screen the buttons are beside the list, which leaves room for more orders.
   const wide = useIsWide();
@@ -92,6 +93,14 @@ export function OrderList({ filters, selection, selectedId, onOpen, onMove }: Pr
           <Notice message={t('orders.savedOnly')} />
         ) : (
           queued.length > 0 && queued.map((item) => <QueuedOrderCard key={item.id} item={item} />)
+        )
+      }
+      footer={
+        filters.isNarrowed &&
+        !filters.hasDays &&
+        query?.fulfilledTimeStamp !== undefined &&
+        orders.length === 0 && (
+          <Button variant="text" label={t(`orders.lookIn.${otherView}`)} onPress={() => filters.setView(otherView)} />
         )
       }
       empty={empty}

@@ -77,9 +77,10 @@ export function SelectionBar({
       </View>
       {batches.length > 0 && (
         <View style={styles.line}>
-          {batches.map((batch) => (
+          {batches.map((batch, place) => (
             <Button
-              key={batch.status}
+              // The next step takes over this button, and so the keyboard's focus.
+              key={place}
               label={t(`orders.batch.${batch.status}.action`, { count: batch.orders.length })}
               onPress={() => setAsked(batch)}
               style={styles.grow}

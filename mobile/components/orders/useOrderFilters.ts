@@ -1,6 +1,6 @@
 import { date, id } from '@sro/domain/fields';
 import { closedStatuses, openStatuses, orderStatuses, type OrderStatus } from '@sro/domain/orders/statuses';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useDebounced } from '@/hooks/useDebounced';
 import { useSession } from '@/hooks/useSession';
@@ -42,11 +42,23 @@ export const viewRequest = (view: OrderView): OrderFilters => ({ status: viewSta
 
 const change = (params: Params): void => router.setParams(params);
 
+/** A link from another screen means all the orders that it names, so it drops what was left in the search box. */
+function useSearch(link: string): [string, (search: string) => void] {
+  const [search, setSearch] = useState('');
+  const isFocused = useIsFocused();
+  const [before, setBefore] = useState({ link, isFocused });
+  if (before.link !== link || before.isFocused !== isFocused) {
+    setBefore({ link, isFocused });
+    if (!before.isFocused && before.link !== link) setSearch('');
+  }
+  return [search, setSearch];
+}
+
 /** The filters live in the route, so that Home and other screens can link to a filtered list. */
 export function useOrderFilters(): ListFilters {
   const params = useLocalSearchParams<Params>();
   const partyKey = useSession().side === 'supplier' ? 'outletId' : 'supplierId';
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useSearch(JSON.stringify(params));
   const q = useDebounced(search).trim();
 
   const status = orderStatuses.find((known) => known === params.status);

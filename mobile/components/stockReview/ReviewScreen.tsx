@@ -63,7 +63,6 @@ export function ReviewScreen(): ReactElement {
       footer={
         (report ?? last) && (
           <>
-            {report && <VerdictBar key={report.id} report={report} onNext={finish} />}
             <View style={layouts.line}>
               {report && wide && hasKeyboard && (
                 <Text variant="caption" style={layouts.fill}>
@@ -72,6 +71,7 @@ export function ReviewScreen(): ReactElement {
               )}
               {last && <LastVerdict report={last} />}
             </View>
+            {report && <VerdictBar key={report.id} report={report} onNext={finish} />}
           </>
         )
       }

@@ -16,6 +16,7 @@ export const orders = {
     rejected: 'Rejected',
   },
   sort: { newest: 'Newest first', outlet: 'By outlet' },
+  lookIn: { open: 'Look in the open orders', history: 'Look in History' },
   views: { open: 'Open', history: 'History' },
   filters: {
     status: 'Status',

@@ -19,6 +19,7 @@ export const orders: Spanish['orders'] = {
     rejected: 'Rechazado',
   },
   sort: { newest: 'Más recientes', outlet: 'Por tienda' },
+  lookIn: { open: 'Buscar en los pedidos en curso', history: 'Buscar en el historial' },
   views: { open: 'En curso', history: 'Historial' },
   filters: {
     status: 'Estado',

@@ -17,6 +17,7 @@ export const orders: Vietnamese['orders'] = {
     rejected: 'Bị từ chối',
   },
   sort: { newest: 'Mới nhất trước', outlet: 'Theo cửa hàng' },
+  lookIn: { open: 'Tìm trong các đơn đang xử lý', history: 'Tìm trong lịch sử' },
   views: { open: 'Đang xử lý', history: 'Lịch sử' },
   filters: {
     status: 'Trạng thái',
