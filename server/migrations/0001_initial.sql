@@ -536,6 +536,7 @@ CREATE UNIQUE INDEX "ledger_external_id" ON "ledger_entries" USING btree ("suppl
 CREATE UNIQUE INDEX "ledger_reversed_once" ON "ledger_entries" USING btree ("reverses_id") WHERE "ledger_entries"."reverses_id" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_standings_open" ON "ledger_standings" USING btree ("link_id","due_date","remaining") WHERE "ledger_standings"."remaining" <> 0;--> statement-breakpoint
 CREATE INDEX "links_by_supplier" ON "links" USING btree ("supplier_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "links_by_status" ON "links" USING btree ("supplier_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "links_by_name" ON "links" USING btree ("supplier_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "links_search" ON "links" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "invites_by_org" ON "invites" USING btree ("org_id","created_at","id");--> statement-breakpoint

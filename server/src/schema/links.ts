@@ -25,6 +25,7 @@ export const links = pgTable(
     unique('links_pair').on(t.outletId, t.supplierId),
     unique('links_external_id').on(t.supplierId, t.externalId),
     index('links_by_supplier').on(t.supplierId, t.createdAt, t.id),
+    index('links_by_status').on(t.supplierId, t.status, t.createdAt, t.id),
     index('links_by_name').on(t.supplierId, t.searchText, t.id),
     index('links_search').using('gin', t.searchText.op('gin_trgm_ops')),
     check('links_status', isOneOf(t.status, linkStatuses)),
