@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
+import { errors } from '@sro/domain/errors';
 
 const isApi = (url: URL): boolean => !/^\/(app|auth|me|socket\.io|uploads|files|imports)\b/.test(url.pathname);
 const NAME = /^(name|title|subject|address|\w+Name|\w+Title)$/;
 const MONEY = /^-?\d+\.\d\d$/;
+const SERVER_ERROR = { status: 500, code: 'server-error', title: errors['server-error'].text };
 
 function stretch(key: string, value: unknown): unknown {
   if (typeof value !== 'string') return value;
@@ -24,7 +26,7 @@ export const conditions = {
       (url) => !url.pathname.startsWith('/app'),
       (route) => route.abort(),
     ),
-  failing: (page: Page) => page.route(isApi, (route) => route.fulfill({ status: 500, body: 'Internal Server Error' })),
+  failing: (page: Page) => page.route(isApi, (route) => route.fulfill({ status: 500, json: SERVER_ERROR })),
 };
 
 /** Enlarges the text on the page, as a phone's setting does. Icons and the tab bar keep their size. */

@@ -1,13 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { errors } from '@sro/domain/errors';
-import { en } from '../../mobile/constants/translations/en';
+import { wordsIn } from './wordsIn';
 
 const codes = Object.keys(errors).filter((code) => code.includes('-'));
 const RAW = new RegExp(
   [
     '[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}',
-    `\\b(${Object.keys(en).join('|')})\\.[a-z]\\w+(?!\\w*@)`,
+    `\\b(${Object.keys(wordsIn('en')).join('|')})\\.[a-z]\\w+(?!\\w*@)`,
     `\\b(${codes.join('|')})\\b`,
     '\\b(undefined|null|NaN|Invalid Date|[a-z]+_[a-z]+|(error|status|code) [45]\\d\\d)\\b',
     '\\[object|{{|\\d{4}-\\d\\d-\\d\\dT',

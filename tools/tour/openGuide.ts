@@ -2,6 +2,7 @@ import { chromium, type Browser } from '@playwright/test';
 import config from '../../playwright.config';
 import { Guide } from './Guide';
 import type { Stage } from './openStage';
+import { wordsIn } from './wordsIn';
 
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch(config.use?.launchOptions);
@@ -32,9 +33,5 @@ export async function openGuide(
     timezoneId: 'Europe/London',
   });
   page.setDefaultTimeout(60_000);
-  const translations = (await import(`../../mobile/constants/translations/${language}/index.ts`)) as Record<
-    string,
-    object
-  >;
-  return new Guide(page, stage, translations[language] ?? {});
+  return new Guide(page, stage, wordsIn(language));
 }

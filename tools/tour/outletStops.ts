@@ -1,10 +1,20 @@
-import { stop } from './Stop';
+import type { Page } from '@playwright/test';
+import { stop, typing } from './Stop';
 
 const catalogue = '/catalogue?supplierId={supplier}';
 const count = '/stock-count?supplierId={supplier}';
 
+/** A Wi-Fi portal answers in the server's place, so a placed order has to wait. */
+const holdOrders = (page: Page): Promise<unknown> =>
+  page.route(
+    ({ pathname }) => pathname === '/orders',
+    (route) =>
+      route.request().method() === 'POST' ? route.fulfill({ body: 'Sign in to the Wi-Fi' }) : route.fallback(),
+  );
+
 export const outletStops = [
   stop('home', '/'),
+  stop('catalogue-first', '/catalogue'),
   stop('catalogue', catalogue, 'cart.addNamed', 'cart.addNamed'),
   stop('supplier-picker', catalogue, 'catalogue.supplier'),
   stop('scanner', catalogue, 'scanning.scan'),
@@ -46,8 +56,12 @@ export const outletStops = [
   stop('outbox', '/outbox'),
   stop('settings', '/settings'),
   stop('profile', '/settings', 'settings.profile'),
+  stop('discarding', '/settings', 'settings.profile', typing('Sam'), 'common.cancel'),
+  stop('language', '/settings', 'settings.language.title'),
   stop('password', '/settings', 'settings.password.title'),
   stop('account-deletion', '/settings', 'settings.deletion.action'),
   stop('business', '/business'),
   stop('not-found', '/nowhere'),
+  stop('order-queued', `${catalogue}&cart=open`, holdOrders, 'cart.place'),
+  stop('outbox-waiting', '/outbox'),
 ];

@@ -51,10 +51,10 @@ await runCommand(async () => {
   }
 
   try {
-    const [desk] = await shoot('desk', views.desk, ['orders-first']);
+    const [desk] = await shoot('desk', { ...views.desk, height: 860 }, ['orders-first']);
     await save('desk.webp', sharp(desk));
     const outlet = await shoot('outlet', views.phone, ['catalogue', 'count']);
-    const supplier = await shoot('supplier', views.phone, ['orders', 'review']);
+    const supplier = await shoot('supplier', views.phone, ['orders', 'review-ready']);
     await save('phones.webp', await contactSheet([...outlet, ...supplier], 4, 'transparent'));
   } finally {
     await browser.close();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { stop } from './Stop';
+import { stop, typing } from './Stop';
 
 const webhook = '/webhook/{webhook}';
 const priceList =
@@ -17,11 +17,15 @@ async function choosePriceList(page: Page): Promise<void> {
     .waitFor();
 }
 
+/** The verdicts are held back for a moment, so that a double tap cannot judge two reports. */
+const verdictsEnabled = (page: Page): Promise<void> =>
+  page.locator('button:disabled').first().waitFor({ state: 'hidden' });
+
 export const supplierStops = [
   stop('home', '/'),
   stop('recent-reports', '/recent-reports'),
   stop('orders', '/orders'),
-  stop('orders-first', '/orders', /Corner Shop/),
+  stop('orders-first', '/orders', /Greenway Stores/),
   stop('orders-days', '/orders', 'orders.days.title'),
   stop('orders-export', '/orders', 'papers.export.title'),
   stop('orders-selected', '/orders', 'orders.batch.start', 'orders.batch.all'),
@@ -44,6 +48,7 @@ export const supplierStops = [
   stop('report-photos', '/monitor-report/{shelf}'),
   stop('outlet-status', '/outlet-status/{outlet}'),
   stop('review', '/stock-review'),
+  stop('review-ready', '/stock-review', verdictsEnabled),
   stop('review-reason', '/stock-review', 'review.other'),
   stop('compliance', '/compliance'),
   stop('analytics', '/analytics'),
@@ -83,10 +88,19 @@ export const supplierStops = [
   stop('staff', '/staff'),
   stop('staff-member', '/staff', 'staff.manageMember'),
   stop('staff-inviting', '/staff', 'staff.invite.title'),
+  stop('staff-invited', '/staff', 'staff.invite.title', typing('driver@example.com'), 'staff.invite.create'),
   stop('staff-withdrawing', '/staff', 'staff.withdraw.action'),
   stop('back-office', '/back-office'),
   stop('api-keys', '/api-keys'),
   stop('api-key-new', '/api-keys', 'backOffice.keys.add', 'backOffice.keys.chosen'),
+  stop(
+    'api-key-made',
+    '/api-keys',
+    'backOffice.keys.add',
+    typing('Warehouse'),
+    'backOffice.keys.full',
+    'backOffice.keys.create',
+  ),
   stop('api-key-revoking', '/api-keys', 'backOffice.keys.revokeNamed'),
   stop('webhooks', '/webhooks'),
   stop('webhook-new', '/webhooks', 'backOffice.webhooks.add'),
@@ -95,4 +109,6 @@ export const supplierStops = [
   stop('webhook-rotating', webhook, 'backOffice.webhooks.manage', 'backOffice.webhooks.rotate'),
   stop('audit-trail', '/audit-trail'),
   stop('business', '/business'),
+  // Last, since the app asks before it leaves an order half entered.
+  stop('phoned-review', '/phoned-order', /Corner Shop/, 'common.increase', /^[^:]+ 1 .*£/),
 ];

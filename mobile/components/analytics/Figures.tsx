@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
-/** Labelled figures, three abreast. */
+/** Labelled figures, three abreast where they fit. */
 export function Figures({ figures }: { figures: { label: string; value: string }[] }): ReactElement {
   return (
     <View style={styles.grid}>
@@ -21,5 +21,5 @@ export function Figures({ figures }: { figures: { label: string; value: string }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  figure: { width: '33.3%', paddingRight: spacing.xs },
+  figure: { minWidth: '33.3%', paddingRight: spacing.xs },
 });

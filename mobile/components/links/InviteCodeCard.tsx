@@ -32,7 +32,14 @@ export function InviteCodeCard({ link }: { link: Link }): ReactElement {
   const date = formatDate(expiresAt);
   return (
     <Card title={t('links.code.title')}>
-      <Text variant="header" align="center" selectable testID="invite-code" style={styles.code}>
+      <Text
+        variant="header"
+        align="center"
+        selectable
+        maxFontSizeMultiplier={1}
+        testID="invite-code"
+        style={styles.code}
+      >
         {code}
       </Text>
       <Text variant="secondary">{t('links.code.hint', { name: link.outlet?.name ?? link.name ?? '', date })}</Text>

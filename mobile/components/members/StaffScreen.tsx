@@ -59,7 +59,7 @@ export function StaffScreen(): ReactElement {
         items={itemsOf(query.data)}
         renderItem={memberCard}
         empty={{ icon: 'people-outline', title: t('staff.empty') }}
-        footer={isAdmin ? <OpenInvites /> : <Notice message={t('staff.adminsOnly')} />}
+        footer={query.data && (isAdmin ? <OpenInvites /> : <Notice message={t('staff.adminsOnly')} />)}
       />
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
       {managed && <MemberSheet member={managed} onClose={() => setManaged(undefined)} />}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOverdue } from '@/components/ledger/useOverdue';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { layouts } from '@/components/ui/layouts';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -51,7 +52,7 @@ export function OrderCard({ order, onPress, selected, ticked, children }: Props)
         style={styles.summary}
       >
         <OrderHeadline order={order} />
-        <View style={styles.line}>
+        <View style={[layouts.split, styles.line]}>
           {ticked !== undefined && (
             <Icon
               name={ticked ? 'checkbox' : 'square-outline'}
@@ -59,7 +60,7 @@ export function OrderCard({ order, onPress, selected, ticked, children }: Props)
               color={ticked ? colors.orange : colors.outline}
             />
           )}
-          <Text variant="title" numberOfLines={2} style={styles.name}>
+          <Text variant="title" numberOfLines={2} style={layouts.lead}>
             {name}
           </Text>
           <Text variant="title" tabular>
@@ -85,7 +86,6 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   selected: { boxShadow: `0 0 0 2px ${colors.orange} inset` },
   summary: { padding: spacing.lg, gap: spacing.xs },
-  line: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.xs },
-  name: { flex: 1 },
+  line: { alignItems: 'flex-start', marginTop: spacing.xs },
   buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

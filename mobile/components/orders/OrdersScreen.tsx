@@ -112,7 +112,7 @@ export function OrdersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', gap: spacing.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   selection: {

@@ -62,16 +62,24 @@ export function SelectionBar({
   return (
     <>
       <FocusPoint />
-      <View style={styles.line}>
-        <Text variant="strong" role="status" style={styles.grow}>
+      <View style={styles.heading}>
+        <Text variant="strong" role="status" style={styles.count}>
           {t('orders.batch.selected', { count })}
         </Text>
-        {count > 0 && <Button variant="text" label={t('orders.batch.none')} onPress={() => selection.set([])} />}
+        {count > 0 && (
+          <Button
+            variant="text"
+            label={t('orders.batch.none')}
+            onPress={() => selection.set([])}
+            style={styles.shrink}
+          />
+        )}
         <Button
           variant="text"
           label={t('orders.batch.all')}
           busy={selectAll.busy}
           onPress={() => void selectAll.run(request)}
+          style={styles.shrink}
         />
         {count > 0 && <PapersButtons orderIds={selection.items.map(({ id }) => id)} />}
       </View>
@@ -98,5 +106,8 @@ export function SelectionBar({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  grow: { flexGrow: 1 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  count: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  grow: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

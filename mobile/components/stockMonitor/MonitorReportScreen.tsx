@@ -48,12 +48,14 @@ export function MonitorReportScreen(): ReactElement {
   const heading = (
     <>
       <ReportHeading report={report} />
-      <Chips
-        label={t('monitor.show')}
-        options={views.map((value) => ({ value, label: labels[value] }))}
-        value={view}
-        onChange={(next) => router.setParams({ view: next })}
-      />
+      {views.length > 1 && (
+        <Chips
+          label={t('monitor.show')}
+          options={views.map((value) => ({ value, label: labels[value] }))}
+          value={view}
+          onChange={(next) => router.setParams({ view: next })}
+        />
+      )}
     </>
   );
   const outletLinks = (

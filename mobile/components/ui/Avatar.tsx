@@ -15,7 +15,7 @@ interface Props {
 
 export function Avatar({ name, url, size = 40, color }: Props): ReactElement {
   const accent = useAccent();
-  if (url) return <Picture url={url} size={size} style={styles.disc} />;
+  if (url) return <Picture url={url} size={size} icon="business-outline" style={styles.disc} />;
   const [initial = ''] = name.trim();
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: color ?? accent }]}>

@@ -1,3 +1,4 @@
+import { endOfYear } from 'date-fns/endOfYear';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
@@ -37,7 +38,7 @@ export function CalendarSheet({ title, value, min, max, onChoose, onClose }: Pro
   const primary = useAccent();
   const [error, setError] = useState<string>();
   const locale = pickerLocale(i18n.language);
-  const example = dayInDigits(new Date(), locale);
+  const example = dayInDigits(endOfYear(new Date()), locale);
 
   function type(text: string): void {
     const day = readTypedDay(text, locale);

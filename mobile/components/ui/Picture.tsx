@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radius } from '@/constants/theme';
 import { absoluteUrl } from '@/services/serverAddress';
@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { PrivateImage } from './PrivateImage';
 
 interface Props {
-  /** As the API gives it. Without one, the icon shows. */
+  /** As the API gives it. Without one, or when it cannot be loaded, the icon shows. */
   url: string | null | undefined;
   /** The side of a square. Leave it out to size the picture with `style`. */
   size?: number;
@@ -29,12 +29,21 @@ export function Picture({
   isPrivate,
   style,
 }: Props): ReactElement {
+  const [failedUrl, setFailedUrl] = useState<string>();
   const image = { alt: label, accessibilityLabel: label, contentFit: fit, style: StyleSheet.absoluteFill };
   return (
     <View style={[styles.frame, size !== undefined && { width: size, height: size }, style]}>
-      {!url && <Icon name={icon} size={size ? size * 0.45 : 48} color={colors.outline} />}
+      {(!url || url === failedUrl) && <Icon name={icon} size={size ? size * 0.45 : 48} color={colors.outline} />}
       {url && isPrivate ? <PrivateImage key={url} url={url} {...image} /> : null}
-      {url && !isPrivate ? <Image source={absoluteUrl(url)} recyclingKey={url} {...image} /> : null}
+      {url && !isPrivate ? (
+        <Image
+          source={absoluteUrl(url)}
+          recyclingKey={url}
+          onError={() => setFailedUrl(url)}
+          onLoad={() => setFailedUrl(undefined)}
+          {...image}
+        />
+      ) : null}
     </View>
   );
 }

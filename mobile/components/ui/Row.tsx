@@ -49,11 +49,11 @@ export function Row({
     <>
       {icon ? <IconDisc icon={icon} color={danger ? colors.danger : color} /> : left}
       <View style={styles.words}>
-        <Text variant="strong" color={danger ? colors.danger : undefined} numberOfLines={2}>
+        <Text variant="strong" color={danger ? colors.danger : undefined} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color={selected ? colors.grey : undefined} numberOfLines={2}>
+          <Text variant="secondary" color={selected ? colors.grey : undefined} numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}
