@@ -1,7 +1,7 @@
 import type { AccountDeletion } from '@sro/domain/accounts/schemas';
 import { currentCredentials } from '@/services/api/credentials';
 import { request } from '@/services/api/request';
-import { sweepPhotos } from '@/services/photos/heldPhotos';
+import { erasePhotos } from '@/services/photos/heldPhotos';
 import { dropAnswers } from '@/services/savedAnswers';
 import { erasePersonalSlices } from './savedState';
 import { signOut } from './session';
@@ -13,7 +13,7 @@ export function deleteAccount(data: AccountDeletion): AppThunk<Promise<void>> {
     const personId = currentCredentials()?.personId;
     await request({ url: '/auth/delete-account', method: 'POST', data });
     const signedOut = dispatch(signOut());
-    const erased = personId ? [erasePersonalSlices(personId), sweepPhotos(personId, () => false)] : [];
+    const erased = personId ? [erasePersonalSlices(personId), erasePhotos(personId)] : [];
     await Promise.allSettled([signedOut, dropAnswers(), ...erased]);
   };
 }

@@ -3,7 +3,8 @@ import type { Offers } from '@/components/catalogue/useOffers';
 import { orderableLines, type Cart, type CartLine } from '@/store/carts';
 
 export function discountIn(cart: Cart, discountOf: Offers['discountOf'], productId: string): number | null {
-  return cart.quotedDiscounts ? (cart.quotedDiscounts[productId] ?? null) : discountOf(productId).discountPct;
+  const quoted = cart.quotedDiscounts?.[productId];
+  return quoted === undefined ? discountOf(productId).discountPct : quoted;
 }
 
 /** A cart's figures, by the functions that the server prices an order with. */

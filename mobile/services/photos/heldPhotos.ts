@@ -42,3 +42,7 @@ export async function sweepPhotos(personId: string, isNeeded: (url: string) => b
     personId,
   );
 }
+
+export async function erasePhotos(personId: string): Promise<void> {
+  await Promise.all((await listCopies(personId)).map((id) => removeCopy(personId, id)));
+}

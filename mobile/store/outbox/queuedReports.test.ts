@@ -10,6 +10,7 @@ import { noteServerTime } from '@/services/serverClock';
 import { pickedFile, restart, signInAs, wipePhone } from '@/test/fakePhone';
 import { fakeServer, ok, refusal, tokensOf, type Reply } from '@/test/fakeServer';
 import { newId } from '@/utils/newId';
+import { deleteAccount } from '../deleteAccount';
 import { dropClosedDisplays } from '../dropClosedDisplays';
 import { draftActions, selectDraft } from '../reportDrafts';
 import { signOut } from '../session';
@@ -209,6 +210,20 @@ it('keeps a half-done count for its owner alone, and sweeps only the photos that
   const kept = await listCopies('ana');
   expect(kept).toHaveLength(2);
   expect(kept).not.toContain(abandoned.split('/')[2]);
+});
+
+it('leaves no work or photo of a deleted account, however new, and leaves those of others alone', async () => {
+  await signInAs('ben');
+  await addPhotos('kept');
+  await signInAs('ana');
+  await report('queued');
+  await addPhotos('drafted');
+
+  fakeServer(() => ({ status: 204, data: '' }));
+  await store.dispatch(deleteAccount({ currentPassword: 'a long password' }));
+  expect(await listCopies('ana')).toEqual([]);
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('ana'))).toEqual([]);
+  expect(await listCopies('ben')).toHaveLength(1);
 });
 
 it('drops the draft of a display that has closed, with its photo, and keeps the others', async () => {
