@@ -1,3 +1,5 @@
+export const DAY_MS = 86_400_000;
+
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** A phone has the zones of its system, which may be older than these names. Every system keeps the old ones. */
@@ -29,7 +31,7 @@ export function dateIn(timeZone: string, moment: Date): string {
 }
 
 /** No zone's today is earlier than this date. */
-export const earliestToday = (now: Date): string => new Date(now.getTime() - 86_400_000).toISOString().slice(0, 10);
+export const earliestToday = (now: Date): string => new Date(now.getTime() - DAY_MS).toISOString().slice(0, 10);
 
 export function isTimeZone(timeZone: string): boolean {
   try {
@@ -39,8 +41,6 @@ export function isTimeZone(timeZone: string): boolean {
     return false;
   }
 }
-
-const DAY_MS = 86_400_000;
 
 /** Calendar days from one `YYYY-MM-DD` date to another. */
 export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Problem } from '@sro/domain/errors';
 import { parseAmount } from '@sro/domain/money';
 import type { Requote } from '@sro/domain/orders/schemas';
 import type { Product } from '@sro/domain/products/schemas';
@@ -64,6 +65,10 @@ function requoteLines(lines: CartLine[], requote: Requote): CartLine[] {
     const isSame = parseAmount(unitPrice) === parseAmount(line.unitPrice);
     return isSame ? line : { ...line, unitPrice, previousPrice: line.unitPrice };
   });
+}
+
+export function isRequote(problem: Problem): problem is Problem & Requote {
+  return problem.code === 'price-changed' || problem.code === 'product-archived';
 }
 
 /** What a refusal for changed prices or products does to a cart. */

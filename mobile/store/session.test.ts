@@ -2,18 +2,14 @@ import { beforeEach, describe, expect, it } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { request } from '@/services/api/request';
 import { readTokens } from '@/services/tokenVault';
+import { signInAs } from '@/test/fakePhone';
 import { fakeServer, ok, profileOf, refusal, tokensOf, type Reply } from '@/test/fakeServer';
-import { restoreSession, signIn, signOut } from './session';
+import { restoreSession, signOut } from './session';
 import { store } from './store';
 
 const first = tokensOf('ana');
 const second = tokensOf('ana', 2);
 const session = () => store.getState().session;
-
-async function signInAs(personId: string) {
-  fakeServer(() => ok(profileOf(personId)));
-  await store.dispatch(signIn(tokensOf(personId)));
-}
 
 /** A server at which the first access token has expired. */
 function afterExpiry(refresh: () => Reply | Promise<Reply>) {

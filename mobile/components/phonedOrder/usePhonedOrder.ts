@@ -1,13 +1,13 @@
 import type { Problem } from '@sro/domain/errors';
 import type { Priced } from '@sro/domain/orders/pricing';
-import type { Order, Requote } from '@sro/domain/orders/schemas';
+import type { Order } from '@sro/domain/orders/schemas';
 import { useEffect, useRef, useState } from 'react';
 import { discountIn, priceCart } from '@/components/cart/priceCart';
 import { useOffers } from '@/components/catalogue/useOffers';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
 import { usePlaceOrderMutation } from '@/services/api/orders';
-import { requoted, withLine, type Cart, type CartLine } from '@/store/carts';
+import { isRequote, requoted, withLine, type Cart, type CartLine } from '@/store/carts';
 import { newId } from '@/utils/newId';
 
 interface Draft extends Cart {
@@ -57,8 +57,8 @@ export function usePhonedOrder(): PhonedOrder {
   }
 
   function onRefused(problem: Problem): boolean {
-    if (problem.code !== 'price-changed' && problem.code !== 'product-archived') return false;
-    change(requoted(draft, problem as Problem & Requote, draft.sentTotal ?? priced.total));
+    if (!isRequote(problem)) return false;
+    change(requoted(draft, problem, draft.sentTotal ?? priced.total));
     return true;
   }
 

@@ -1,4 +1,3 @@
-import { fitQuantity } from '@sro/domain/orders/fitQuantity';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,10 +18,7 @@ export function UsualItemsScreen(): ReactElement {
   const { supplierId } = useLocalSearchParams<{ supplierId: string }>();
   const link = useAllLinksQuery({ status: 'active' }).data?.find((candidate) => candidate.supplierId === supplierId);
   const query = useUsualItemsQuery(supplierId);
-  const items = (query.currentData?.items ?? []).map(({ product, qty }) => ({
-    product,
-    qty: fitQuantity(qty, product.orderMultiple),
-  }));
+  const items = query.currentData?.items ?? [];
   const { lines } = useAppSelector((state) => selectCart(state, supplierId));
   const fillCart = useFillCart(supplierId);
 

@@ -1,6 +1,6 @@
 import type { Issue, IssueCounts, IssueQuery, Message, NewIssue } from '@sro/domain/issues/schemas';
 import { api } from './api';
-import { pagedList, type Cursor, type Page } from './pagedList';
+import { byCursor, pagedList, type Cursor, type Page } from './pagedList';
 
 type Filters = Partial<Pick<IssueQuery, 'status' | 'orderId' | 'sort'>>;
 
@@ -24,7 +24,7 @@ export const {
     issueCounts: build.query<IssueCounts, void>({ query: () => '/issues/counts', providesTags: ['issue'] }),
     /** A new message does not outdate this, since the socket brings the message itself. */
     messages: build.infiniteQuery<Page<Message>, string, Cursor>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (last) => last.nextCursor },
+      infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => ({ url: `${pathOf(queryArg)}/messages`, params: { cursor: pageParam } }),
       providesTags: ['issue'],
     }),

@@ -5,15 +5,21 @@ export type Cursor = string | null;
 
 export type { Page };
 
+/** The `infiniteQueryOptions` of every list. */
+export const byCursor = {
+  initialPageParam: null as Cursor,
+  getNextPageParam: (last: Page<unknown>): Cursor => last.nextCursor,
+};
+
 interface PagedList<Filters> {
-  infiniteQueryOptions: { initialPageParam: Cursor; getNextPageParam: (last: Page<unknown>) => Cursor };
+  infiniteQueryOptions: typeof byCursor;
   query: (page: { queryArg: Filters; pageParam: Cursor }) => ApiRequest;
 }
 
 /** The paging half of a `build.infiniteQuery<Page<Item>, Filters, Cursor>`. Blank filters are left out. */
 export function pagedList<Filters extends object | void>(url: string): PagedList<Filters> {
   return {
-    infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (last) => last.nextCursor },
+    infiniteQueryOptions: byCursor,
     query: ({ queryArg, pageParam }) => {
       const params = Object.entries({ ...queryArg, cursor: pageParam });
       return { url, params: Object.fromEntries(params.filter(([, value]) => value !== '')) };

@@ -8,7 +8,7 @@ import type {
 } from '@sro/domain/programs/schemas';
 import { allPages } from './allPages';
 import { api } from './api';
-import { pagedList, type Cursor, type Page } from './pagedList';
+import { byCursor, pagedList, type Cursor, type Page } from './pagedList';
 
 type Filters = Pick<ProgramQuery, 'supplierId' | 'outletId' | 'status'>;
 
@@ -37,7 +37,7 @@ export const {
       providesTags: [...programTags, 'order'],
     }),
     registrations: build.infiniteQuery<Page<ProgramRegistration>, string, Cursor>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (last) => last.nextCursor },
+      infiniteQueryOptions: byCursor,
       query: ({ queryArg, pageParam }) => ({
         url: `/programs/${queryArg}/registrations`,
         params: { cursor: pageParam },

@@ -11,7 +11,7 @@ import type {
 import type { Compliance, ComplianceFilter, Monitor, MonitorQuery, MonitorRow } from '@sro/domain/stock/statusSchemas';
 import { allPages } from './allPages';
 import { api } from './api';
-import { pagedList, type Cursor } from './pagedList';
+import { byCursor, pagedList, type Cursor } from './pagedList';
 
 export type MonitorFilters = Omit<MonitorQuery, 'limit' | 'cursor'>;
 type QueueFilters = Pick<ReviewQueueQuery, 'programId'>;
@@ -64,7 +64,7 @@ export const {
       invalidatesTags: ['stockReport'],
     }),
     compliance: build.infiniteQuery<Compliance, ComplianceFilter & { programId: string }, Cursor>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (last) => last.nextCursor },
+      infiniteQueryOptions: byCursor,
       query: ({ queryArg: { programId, ...filters }, pageParam }) => ({
         url: `/programs/${programId}/compliance`,
         params: { ...filters, cursor: pageParam },

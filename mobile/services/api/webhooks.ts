@@ -9,7 +9,7 @@ import type {
   WebhookWithSecret,
 } from '@sro/domain/webhooks/schemas';
 import { api } from './api';
-import { pagedList, type Cursor, type Page } from './pagedList';
+import { byCursor, pagedList, type Cursor, type Page } from './pagedList';
 
 type LogFilters = Pick<WebhookDeliveryQuery, 'status'> & { id: string };
 
@@ -21,7 +21,7 @@ const webhooksApi = api.injectEndpoints({
     webhooks: build.infiniteQuery<Page<Webhook>, void, Cursor>({ ...pagedList<void>('/webhooks'), ...reads }),
     webhook: build.query<Webhook, string>({ query: (id) => `/webhooks/${id}`, ...reads }),
     webhookDeliveries: build.infiniteQuery<Page<WebhookDelivery>, LogFilters, Cursor>({
-      ...pagedList<LogFilters>(''),
+      infiniteQueryOptions: byCursor,
       query: ({ queryArg: { id, status }, pageParam: cursor }) => ({
         url: `/webhooks/${id}/deliveries`,
         params: { status, cursor },

@@ -1,9 +1,9 @@
+import { DAY_MS } from '@sro/domain/dates';
 import { newId } from '@/utils/newId';
 import { currentCredentials } from '../api/credentials';
 import { findCopy, listCopies, removeCopy, saveCopy } from './photoCopies';
 
 const PREFIX = '/uploads/';
-const DAY_MS = 86_400_000;
 
 export const uploadIdOf = (url: string): string => url.slice(PREFIX.length, PREFIX.length + 36);
 

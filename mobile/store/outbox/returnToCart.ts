@@ -1,13 +1,8 @@
 import type { Problem } from '@sro/domain/errors';
-import type { Requote } from '@sro/domain/orders/schemas';
-import { cartActions, orderableLines, type CartLine } from '../carts';
+import { cartActions, isRequote, orderableLines, type CartLine } from '../carts';
 import type { AppThunk } from '../store';
 import { withdraw } from './changeOutbox';
 import type { OrderWork, OutboxItem } from './outboxSlice';
-
-export function isRequote(problem: Problem): problem is Problem & Requote {
-  return problem.code === 'price-changed' || problem.code === 'product-archived';
-}
 
 function multiplesIn(problem: Problem, sent: CartLine[]): Record<string, number> {
   const named = (problem.errors ?? []).flatMap(({ pointer, rule, params }) => {

@@ -1,16 +1,14 @@
 import type { Scope } from '@sro/domain/apiKeys/scopes';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 /** A revoked key keeps its row, so that the audit trail can still name it. */
 export const apiKeys = pgTable(
   'api_keys',
   {
     id: uuid().primaryKey(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     name: text().notNull(),
     scopes: text().array().$type<Scope[]>().notNull(),
     keyHash: text().notNull().unique('api_keys_hash'),

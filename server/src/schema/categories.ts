@@ -1,15 +1,13 @@
 import { integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { version } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const categories = pgTable(
   'categories',
   {
     id: uuid().primaryKey(),
     version: version(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     name: text().notNull(),
     sort: integer().notNull().default(0),
   },

@@ -2,16 +2,14 @@ import type { Delivery } from '@sro/domain/deliveries/schemas';
 import { index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { links } from './links';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 /** Sales made outside the app, and returns. They belong to the link, whichever outlet holds it. */
 export const deliveries = pgTable(
   'deliveries',
   {
     id: uuid().primaryKey(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     linkId: uuid()
       .notNull()
       .references(() => links.id),

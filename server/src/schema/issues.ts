@@ -5,18 +5,14 @@ import { check, index, integer, pgTable, primaryKey, text, unique, uuid } from '
 import { users } from './accounts';
 import { instant, isOneOf, version } from './columns';
 import { orders } from './orders';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const issues = pgTable(
   'issues',
   {
     id: uuid().primaryKey(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
-    outletId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
+    outletId: organizationId(),
     subject: text().notNull(),
     orderId: uuid().references(() => orders.id),
     status: text({ enum: issueStatuses }).notNull(),

@@ -2,16 +2,14 @@ import { linkStatuses } from '@sro/domain/links/schemas';
 import { sql } from 'drizzle-orm';
 import { check, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId, organizations } from './organizations';
 
 export const links = pgTable(
   'links',
   {
     id: uuid().primaryKey(),
     version: version(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     outletId: uuid().references(() => organizations.id),
     status: text({ enum: linkStatuses }).notNull(),
     name: text().notNull(),

@@ -2,7 +2,7 @@ import { roles } from '@sro/domain/members/schemas';
 import { check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { instant, isOneOf } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const members = pgTable(
   'members',
@@ -10,9 +10,7 @@ export const members = pgTable(
     userId: uuid()
       .primaryKey()
       .references(() => users.id),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    orgId: organizationId(),
     role: text({ enum: roles }).notNull(),
     createdAt: instant().notNull(),
   },
@@ -23,9 +21,7 @@ export const invites = pgTable(
   'invites',
   {
     id: uuid().primaryKey(),
-    orgId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    orgId: organizationId(),
     identifier: text().notNull(),
     role: text({ enum: roles }).notNull(),
     invitedBy: uuid()

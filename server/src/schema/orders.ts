@@ -18,7 +18,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, isOneOf, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 const TOTAL = { precision: 20, scale: 2 };
 
@@ -28,12 +28,8 @@ export const orders = pgTable(
   {
     id: uuid().primaryKey(),
     version: version(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
-    outletId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
+    outletId: organizationId(),
     number: bigint({ mode: 'number' }).notNull(),
     externalId: text(),
     status: text({ enum: orderStatuses }).notNull(),

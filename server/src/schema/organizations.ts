@@ -1,6 +1,15 @@
 import { organizationKinds } from '@sro/domain/organizations/schemas';
-import { getTableColumns, sql } from 'drizzle-orm';
-import { check, doublePrecision, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { getTableColumns, sql, type NotNull } from 'drizzle-orm';
+import {
+  check,
+  doublePrecision,
+  index,
+  numeric,
+  pgTable,
+  text,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 import { instant, isOneOf } from './columns';
 
 export const organizations = pgTable(
@@ -31,3 +40,9 @@ const { searchText: _searchText, ...shown } = getTableColumns(organizations);
 
 /** The columns that the API gives. */
 export const organizationColumns = shown;
+
+/** Another table's column that names an organisation. */
+export const organizationId = (): NotNull<PgUUIDBuilderInitial<''>> =>
+  uuid()
+    .notNull()
+    .references(() => organizations.id);

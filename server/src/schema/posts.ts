@@ -1,14 +1,12 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const posts = pgTable(
   'posts',
   {
     id: uuid().primaryKey(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     title: text().notNull(),
     body: text().notNull().default(''),
     imageUrl: text(),

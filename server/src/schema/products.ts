@@ -2,16 +2,14 @@ import { sql } from 'drizzle-orm';
 import { boolean, check, index, integer, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { categories } from './categories';
 import { instant, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const products = pgTable(
   'products',
   {
     id: uuid().primaryKey(),
     version: version(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     categoryId: uuid().references(() => categories.id),
     sku: text().notNull(),
     name: text().notNull(),

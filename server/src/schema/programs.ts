@@ -2,16 +2,14 @@ import { programStatuses, programTypes, registrationStatuses } from '@sro/domain
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, numeric, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const programs = pgTable(
   'programs',
   {
     id: uuid().primaryKey(),
     version: version(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     type: text({ enum: programTypes }).notNull(),
     title: text().notNull(),
     body: text().notNull(),
@@ -41,9 +39,7 @@ export const registrations = pgTable(
     programId: uuid()
       .notNull()
       .references(() => programs.id),
-    outletId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    outletId: organizationId(),
     status: text({ enum: registrationStatuses }).notNull(),
     createdAt: instant().notNull(),
   },

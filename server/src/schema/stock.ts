@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, isOneOf, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId, organizations } from './organizations';
 import { programs } from './programs';
 
 /** Only the verdict ever changes. `countedOn` is the supplier's day. */
@@ -25,12 +25,8 @@ export const stockReports = pgTable(
     version: version(),
     /** The order of arrival, which tells two reports with one `countedAt` apart. */
     arrival: bigint({ mode: 'number' }).notNull().generatedByDefaultAsIdentity(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
-    outletId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
+    outletId: organizationId(),
     programId: uuid().references(() => programs.id),
     countedAt: instant().notNull(),
     countedOn: date().notNull(),
@@ -118,9 +114,7 @@ export const countRequests = pgTable(
   'count_requests',
   {
     id: uuid().primaryKey(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     note: text().notNull().default(''),
     byName: text().notNull(),
     createdAt: instant().notNull(),

@@ -1,15 +1,13 @@
 import { surveyStatuses, type Answers, type Question } from '@sro/domain/surveys/schemas';
 import { check, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, isOneOf, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const surveys = pgTable(
   'surveys',
   {
     id: uuid().primaryKey(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     title: text().notNull(),
     status: text({ enum: surveyStatuses }).notNull(),
     questions: jsonb().$type<Question[]>().notNull(),
@@ -31,9 +29,7 @@ export const surveyResponses = pgTable(
     surveyId: uuid()
       .notNull()
       .references(() => surveys.id),
-    outletId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    outletId: organizationId(),
     answers: jsonb().$type<Answers>().notNull(),
     /** Those among the answers, so that the sweep of unused uploads can find them. */
     photoUrls: text().array().notNull(),

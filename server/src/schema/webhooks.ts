@@ -4,16 +4,14 @@ import { sql } from 'drizzle-orm';
 import { bigint, boolean, check, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { apiKeys } from './apiKeys';
 import { instant, isOneOf, version } from './columns';
-import { organizations } from './organizations';
+import { organizationId } from './organizations';
 
 export const webhooks = pgTable(
   'webhooks',
   {
     id: uuid().primaryKey(),
     version: version(),
-    supplierId: uuid()
-      .notNull()
-      .references(() => organizations.id),
+    supplierId: organizationId(),
     apiKeyId: uuid().references(() => apiKeys.id),
     url: text().notNull(),
     eventTypes: text().array().$type<EventType[]>().notNull(),

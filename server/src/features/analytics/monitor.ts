@@ -4,10 +4,10 @@ import type { StockSettings } from '@sro/domain/stock/schemas';
 import type { Monitor, MonitorFilter, MonitorQuery, MonitorRow, MonitorSort } from '@sro/domain/stock/statusSchemas';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { isoTime } from '../../platform/database/isoTime';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { matchesOutlet } from '../links/matchesOutlet';
-import { isoTime } from '../stock/countFacts';
 import { readSchedule } from '../stock/settings';
 import { NO_LEVELS, readLevels, readMonitorRows, type Levels } from './monitorRows';
 import { fillPage, pageOfOutlets } from './pageOfOutlets';
@@ -16,7 +16,7 @@ import { fillPage, pageOfOutlets } from './pageOfOutlets';
 type Standing = Pick<MonitorRow, 'outletId' | 'outletName' | 'countState' | 'lastReportAt'> & { levels: Levels };
 
 const lastReportAt: SQL<string | null> = sql`(
-  select ${isoTime('max(r.counted_at)')} from stock_reports r
+  select ${isoTime(sql`max(r.counted_at)`)} from stock_reports r
   where r.outlet_id = links.outlet_id and r.supplier_id = links.supplier_id
 )`;
 

@@ -5,11 +5,12 @@ import type { MonitorRow } from '@sro/domain/stock/statusSchemas';
 import { and, count, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/isAnyOf';
+import { isoTime } from '../../platform/database/isoTime';
 import { links } from '../../schema/links';
 import { organizations } from '../../schema/organizations';
 import { products } from '../../schema/products';
 import { isWaiting, stockLevels, stockReports } from '../../schema/stock';
-import { countFacts, isoTime } from '../stock/countFacts';
+import { countFacts } from '../stock/countFacts';
 
 export type Levels = Pick<
   MonitorRow,
@@ -41,7 +42,7 @@ export async function readLevels(
     .select({
       outletId,
       levels: sql<Levels>`json_build_object(
-        'lastCountedAt', ${isoTime('max(counted_at)')},
+        'lastCountedAt', ${isoTime(sql`max(counted_at)`)},
         'countedProducts', count(*) filter (where ${isSold}),
         'outOfStock', count(*) filter (where ${isSold} and ${qty} = 0),
         'lowCover', count(*) filter (where ${isSold} and ${qty} > 0 and ${coverageDays} < ${lowBelow}),

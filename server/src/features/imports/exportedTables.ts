@@ -3,7 +3,7 @@ import { importFields } from '@sro/domain/imports/importFields';
 import type { LedgerExportQuery } from '@sro/domain/imports/schemas';
 import { limits } from '@sro/domain/limits';
 import type { Link } from '@sro/domain/links/schemas';
-import { formatAmount, parseAmount } from '@sro/domain/money';
+import { respellAmount } from '@sro/domain/money';
 import type { Product } from '@sro/domain/products/schemas';
 import { and, eq, gte, lte, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
@@ -112,7 +112,7 @@ export async function ledgerTable(ctx: Context, { from, to }: LedgerExportQuery)
     column(fields.linkExternalId, ({ link }) => link.externalId, 22),
     column(fields.kind, ({ kind }) => kind),
     column(fields.ref, ({ ref }) => ref),
-    column(fields.amount, ({ amount }) => ({ decimal: formatAmount(parseAmount(amount), currency) })),
+    column(fields.amount, ({ amount }) => ({ decimal: respellAmount(amount, currency) })),
     column(fields.dueDate, ({ dueDate }) => dueDate),
     column(fields.invoiceRef, ({ invoiceRef }) => invoiceRef),
     column(fields.externalId, ({ externalId }) => externalId),

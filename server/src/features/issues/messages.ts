@@ -3,6 +3,7 @@ import { channelOf, type Message, type NewMessage } from '@sro/domain/issues/sch
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
+import { isPartyTo } from '../../platform/database/isPartyTo';
 import { paginate } from '../../platform/database/paginate';
 import { logChange } from '../../platform/logChange';
 import { found, Refusal } from '../../platform/Refusal';
@@ -28,7 +29,7 @@ export async function listMessages(ctx: Context, issueId: string, page: PageQuer
 }
 
 export async function readMessages({ db, caller }: Context, ids: string[]): Promise<Message[]> {
-  const isOwn = eq(caller.side === 'supplier' ? messages.supplierId : messages.outletId, caller.orgId);
+  const isOwn = isPartyTo(messages, caller);
   const rows = await db
     .select()
     .from(messages)

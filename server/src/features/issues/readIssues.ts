@@ -3,6 +3,7 @@ import { channelOf, type Issue, type IssueCounts, type IssueQuery } from '@sro/d
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
+import { isPartyTo } from '../../platform/database/isPartyTo';
 import { paginate } from '../../platform/database/paginate';
 import { found } from '../../platform/Refusal';
 import { issues, messages, readMarkers } from '../../schema/issues';
@@ -18,8 +19,7 @@ const LATEST_THREADS = 500;
 const suppliers = alias(organizations, 'suppliers');
 const outlets = alias(organizations, 'outlets');
 
-export const isOwnIssue = ({ side, orgId }: Member): SQL =>
-  eq(side === 'supplier' ? issues.supplierId : issues.outletId, orgId);
+export const isOwnIssue = (caller: Member): SQL => isPartyTo(issues, caller);
 
 const isMarkerOf = ({ userId }: Member): SQL | undefined =>
   and(eq(readMarkers.issueId, issues.id), eq(readMarkers.userId, userId));

@@ -1,16 +1,12 @@
 import type { NewLedgerEntry } from '@sro/domain/ledger/schemas';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
+import { isAnyOf } from '../../platform/database/isAnyOf';
 import { ledgerEntries } from '../../schema/ledger';
 import { links } from '../../schema/links';
 
 export type EntryRow = Omit<typeof ledgerEntries.$inferSelect, 'serial'>;
 type LinkKeys = Pick<typeof links.$inferSelect, 'id' | 'outletId' | 'externalId'>;
-
-function isAmong(column: PgColumn, values: (string | null | undefined)[]): SQL {
-  return sql`${column} = any(${sql.param([...new Set(values.filter(Boolean))])})`;
-}
 
 /** The links and the stored entries that some new entries could refer to or repeat, and then those entries too. */
 export class KnownEntries {
@@ -24,7 +20,7 @@ export class KnownEntries {
   /** A few statements, however many the inputs. */
   async load({ db, caller }: Context, inputs: NewLedgerEntry[]): Promise<void> {
     const all = (field: keyof NewLedgerEntry): (string | null | undefined)[] => inputs.map((input) => input[field]);
-    const isNamed = sql`(${isAmong(links.id, all('linkId'))} or ${isAmong(links.externalId, all('linkExternalId'))})`;
+    const isNamed = sql`(${isAnyOf(links.id, all('linkId'))} or ${isAnyOf(links.externalId, all('linkExternalId'))})`;
     const named = await db
       .select({ id: links.id, outletId: links.outletId, externalId: links.externalId })
       .from(links)
@@ -42,15 +38,15 @@ export class KnownEntries {
       }
     };
     const { id, supplierId, externalId, linkId, ref, reversesId } = ledgerEntries;
-    await loadWhere(and(eq(supplierId, caller.orgId), isAmong(externalId, all('externalId'))));
-    await loadWhere(isAmong(id, [...all('id'), ...all('reversesId')]));
+    await loadWhere(and(eq(supplierId, caller.orgId), isAnyOf(externalId, all('externalId'))));
+    await loadWhere(isAnyOf(id, [...all('id'), ...all('reversesId')]));
     const refs = inputs.flatMap((input) => {
       const link = this.linkOf(input);
       return link ? [input.ref, input.invoiceRef].flatMap((text) => (text ? [{ link: link.id, text }] : [])) : [];
     });
     const pairs = sql`select link, text from json_to_recordset(${JSON.stringify(refs)}) as r (link uuid, text text)`;
     await loadWhere(sql`(${linkId}, ${ref}) in (${pairs})`);
-    await loadWhere(isAmong(reversesId, loadedIds));
+    await loadWhere(isAnyOf(reversesId, loadedIds));
   }
 
   add(row: EntryRow): void {

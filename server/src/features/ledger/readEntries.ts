@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@sro/domain/fields';
 import type { LedgerEntry } from '@sro/domain/ledger/schemas';
-import { formatAmount, parseAmount } from '@sro/domain/money';
+import { respellAmount } from '@sro/domain/money';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { paginate } from '../../platform/database/paginate';
@@ -30,7 +30,7 @@ export function pageOfEntries(
       ...entry,
       outletId,
       currency,
-      amount: formatAmount(parseAmount(entry.amount), currency),
+      amount: respellAmount(entry.amount, currency),
       externalId: isSupplier ? entry.externalId : null,
     }),
   });

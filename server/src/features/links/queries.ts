@@ -6,6 +6,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
 import { hasWords } from '../../platform/database/hasWords';
+import { isPartyTo } from '../../platform/database/isPartyTo';
 import { paginate } from '../../platform/database/paginate';
 import { found, invalidField } from '../../platform/Refusal';
 import { links } from '../../schema/links';
@@ -17,8 +18,7 @@ export type LinkRow = typeof links.$inferSelect;
 const supplier = alias(organizations, 'supplier');
 const outlet = alias(organizations, 'outlet');
 
-export const isOwnLink = ({ side, orgId }: Member): SQL =>
-  eq(side === 'supplier' ? links.supplierId : links.outletId, orgId);
+export const isOwnLink = (caller: Member): SQL => isPartyTo(links, caller);
 
 export const managesLinks = ({ role, scopes }: Member): boolean =>
   scopes ? grants(scopes, 'links:write') : isAdmin(role);

@@ -5,6 +5,7 @@ import { alias, type PgSelect } from 'drizzle-orm/pg-core';
 import type { Context } from '../../platform/context';
 import { asJson } from '../../platform/database/asJson';
 import { isAnyOf, isListed } from '../../platform/database/isAnyOf';
+import { isPartyTo } from '../../platform/database/isPartyTo';
 import type { Db } from '../../platform/database/openDatabase';
 import { statement, type Marks } from '../../platform/database/statement';
 import { JsonText } from '../../platform/http/JsonText';
@@ -33,9 +34,7 @@ const fullRow = asJson({ ...headColumns, lines, timeZone: sql<string>`${supplier
 export type FullRow = OrderRow &
   Pick<Order, 'supplierName' | 'outletName' | 'outletAddress' | 'currency'> & { timeZone: string };
 
-export function ownOrders({ side, orgId }: { side: Side; orgId: string | Placeholder }): SQL {
-  return eq(side === 'supplier' ? orders.supplierId : orders.outletId, orgId);
-}
+export const ownOrders = (caller: { side: Side; orgId: string | Placeholder }): SQL => isPartyTo(orders, caller);
 
 /** Orders with both their parties. */
 export function selectOrders<Row>(db: Db, row: SQL<Row>): PgSelect<'orders', { row: SQL<Row> }, 'partial'> {

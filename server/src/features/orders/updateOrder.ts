@@ -1,4 +1,4 @@
-import { formatAmount, parseAmount } from '@sro/domain/money';
+import { respellAmount } from '@sro/domain/money';
 import type { Order } from '@sro/domain/orders/schemas';
 import { and, eq } from 'drizzle-orm';
 import { changesBetween } from '../../platform/changesBetween';
@@ -22,7 +22,7 @@ async function assertNoDelivery({ db }: Context, supplierId: string, externalId:
   if (await db.$count(deliveries, isTwin)) throw new Refusal('external-id-taken');
 }
 
-const shown = (row: FullRow): FullRow => ({ ...row, total: formatAmount(parseAmount(row.total), row.currency) });
+const shown = (row: FullRow): FullRow => ({ ...row, total: respellAmount(row.total, row.currency) });
 
 async function save(outer: Context, before: FullRow, row: FullRow, arrivals?: Arrival[]): Promise<boolean> {
   const { status, deliveredAt } = row;

@@ -1,4 +1,4 @@
-import { limits } from '@sro/domain/limits';
+import { fitQuantity } from '@sro/domain/orders/fitQuantity';
 import type { UsualItems } from '@sro/domain/products/schemas';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
@@ -9,11 +9,7 @@ import { readProducts } from './queries';
 const DAYS_BACK = 90;
 const MOST_ITEMS = 100;
 
-/** The multiple may have changed since, and the quantity must be one that can be ordered today. */
-const orderable = (qty: number, multiple: number): number =>
-  Math.min(Math.ceil(qty / multiple), Math.floor(limits.orderQty / multiple)) * multiple;
-
-/** What the outlet ordered most often and can still order, each with its median quantity. */
+/** What the outlet ordered most often and can still order, each with its median quantity in today's multiple. */
 export async function listUsualItems(ctx: Context, supplierId: string): Promise<UsualItems> {
   await assertMayBrowse(ctx, supplierId);
   const { rows } = await ctx.db.execute<{ id: string; qty: number; orders: number }>(sql`
@@ -36,7 +32,7 @@ export async function listUsualItems(ctx: Context, supplierId: string): Promise<
   );
   const items = rows.flatMap(({ id, qty, orders }) => {
     const product = products.find((one) => one.id === id);
-    return product ? [{ product, qty: orderable(qty, product.orderMultiple), orders }] : [];
+    return product ? [{ product, qty: fitQuantity(qty, product.orderMultiple), orders }] : [];
   });
   return { items };
 }

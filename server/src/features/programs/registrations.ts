@@ -5,6 +5,7 @@ import type { ProgramRegistration, RegistrationPatch, RegistrationQuery } from '
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
+import { isPartyTo } from '../../platform/database/isPartyTo';
 import { paginate } from '../../platform/database/paginate';
 import { logChange } from '../../platform/logChange';
 import { found, Refusal } from '../../platform/Refusal';
@@ -14,8 +15,7 @@ import { assertMayBrowse } from '../links/assertMayBrowse';
 import { readProgram } from './readPrograms';
 import { progressQty, viewRegistration } from './registrationViews';
 
-const isOwn = ({ caller: { side, orgId } }: Context): SQL =>
-  eq(side === 'supplier' ? registrations.supplierId : registrations.outletId, orgId);
+const isOwn = ({ caller }: Context): SQL => isPartyTo(registrations, caller);
 
 function pageOfRegistrations(ctx: Context, page: PageQuery, where?: SQL): Promise<Page<ProgramRegistration>> {
   const select = ctx.db

@@ -1,18 +1,15 @@
 import type { CountStatus } from '@sro/domain/stock/statusSchemas';
-import { sql, type SQL } from 'drizzle-orm';
-
-/** A time, written as the API writes times. */
-export const isoTime = (column: string): SQL =>
-  sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+import { sql } from 'drizzle-orm';
+import { isoTime } from '../../platform/database/isoTime';
 
 /** What `countStatusOf` needs, for a select from `links`. */
 export const countFacts = {
   lastCountedAt: sql<string | null>`(
-    select ${isoTime('max(r.counted_at)')} from stock_reports r
+    select ${isoTime(sql`max(r.counted_at)`)} from stock_reports r
     where r.outlet_id = links.outlet_id and r.supplier_id = links.supplier_id and r.line_count > 0
   )`,
   request: sql<CountStatus['request']>`(
-    select json_build_object('id', q.id, 'note', q.note, 'createdAt', ${isoTime('q.created_at')})
+    select json_build_object('id', q.id, 'note', q.note, 'createdAt', ${isoTime(sql`q.created_at`)})
     from count_requests q
     where q.id = (
       select a.request_id from asked_outlets a

@@ -3,9 +3,9 @@ import { needsPhoto, type Schedule } from '@sro/domain/stock/countStatus';
 import type { Display, DisplayRecord } from '@sro/domain/stock/statusSchemas';
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
+import { isoTime } from '../../platform/database/isoTime';
 import { programs, registrations } from '../../schema/programs';
 import type { Pair } from '../stockLevels/readCoverage';
-import { isoTime } from './countFacts';
 
 const latestReport = sql`(
   select * from stock_reports r where r.program_id = registrations.program_id and r.outlet_id = registrations.outlet_id
@@ -23,7 +23,7 @@ export const displayState = sql<
 export const displayRecord = sql<DisplayRecord>`(
   select json_build_object(
     'state', coalesce(${stateOfLatest}, 'silent'),
-    'lastReportId', latest.id, 'lastReportAt', ${isoTime('latest.counted_at')},
+    'lastReportId', latest.id, 'lastReportAt', ${isoTime(sql`latest.counted_at`)},
     'reason', latest.verdicts -> -1 ->> 'reason',
     'reports', tally.reports, 'compliantReports', tally.compliant, 'nonCompliantReports', tally.non_compliant
   )

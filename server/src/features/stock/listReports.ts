@@ -3,6 +3,7 @@ import type { ReviewQueue, ReviewQueueQuery, StockReportQuery, StockReportSummar
 import { and, eq, gt, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context, Member } from '../../platform/context';
+import { isPartyTo } from '../../platform/database/isPartyTo';
 import { paginate } from '../../platform/database/paginate';
 import { later } from '../../platform/later';
 import { organizations } from '../../schema/organizations';
@@ -14,8 +15,7 @@ type Names = Pick<StockReportSummary, 'supplierName' | 'outletName' | 'programTi
 const supplier = alias(organizations, 'supplier');
 const outlet = alias(organizations, 'outlet');
 
-export const isOwnReport = ({ side, orgId }: Member): SQL =>
-  eq(side === 'supplier' ? stockReports.supplierId : stockReports.outletId, orgId);
+export const isOwnReport = (caller: Member): SQL => isPartyTo(stockReports, caller);
 
 export const isRecent = (now: Date): SQL => gt(stockReports.submittedAt, later(now, { days: -7 }));
 

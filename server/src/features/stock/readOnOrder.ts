@@ -1,3 +1,4 @@
+import { latestQty } from '@sro/domain/orders/lowerQuantities';
 import { openStatuses } from '@sro/domain/orders/statuses';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
@@ -11,8 +12,8 @@ export async function readOnOrder({ db }: Context, { supplierId, outletId }: Pai
     .from(orders)
     .where(and(eq(orders.outletId, outletId), eq(orders.supplierId, supplierId), inArray(orders.status, openStatuses)));
   const units = new Map<string, number>();
-  for (const { productId, qty, confirmedQty } of open.flatMap(({ lines }) => lines)) {
-    units.set(productId, (units.get(productId) ?? 0) + (confirmedQty ?? qty));
+  for (const line of open.flatMap(({ lines }) => lines)) {
+    units.set(line.productId, (units.get(line.productId) ?? 0) + latestQty(line));
   }
   return units;
 }

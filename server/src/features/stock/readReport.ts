@@ -2,11 +2,11 @@ import type { StockLine, StockReport } from '@sro/domain/stock/schemas';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { isAnyOf } from '../../platform/database/isAnyOf';
+import { isoTime } from '../../platform/database/isoTime';
 import { found } from '../../platform/Refusal';
 import { programs } from '../../schema/programs';
 import { stockReports } from '../../schema/stock';
 import { lastCountSql, packCount, unpackCount, type PackedCount } from '../stockLevels/lastCountSql';
-import { isoTime } from './countFacts';
 import { pageOfReports } from './listReports';
 
 const packedLines = sql<(Omit<StockLine, 'previous'> & { previous: PackedCount })[]>`(
@@ -22,7 +22,7 @@ const packedLines = sql<(Omit<StockLine, 'previous'> & { previous: PackedCount }
 
 const previousPhotos = sql<StockReport['previousPhotos']>`(
   select json_build_object(
-    'id', r.id, 'countedAt', ${isoTime('r.counted_at')}, 'photoUrls', r.photo_urls, 'displayStatus', r.display_status,
+    'id', r.id, 'countedAt', ${isoTime(sql`r.counted_at`)}, 'photoUrls', r.photo_urls, 'displayStatus', r.display_status,
     'reason', r.verdicts -> -1 ->> 'reason'
   )
   from stock_reports r

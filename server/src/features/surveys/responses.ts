@@ -5,6 +5,7 @@ import { surveyPhase } from '@sro/domain/surveys/surveyPhase';
 import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
+import { isPartyTo } from '../../platform/database/isPartyTo';
 import { paginate } from '../../platform/database/paginate';
 import { logChange } from '../../platform/logChange';
 import { accepted, found, Refusal } from '../../platform/Refusal';
@@ -20,7 +21,7 @@ function pageOfResponses({ db, caller }: Context, page: PageQuery, where?: SQL):
     .from(responses)
     .innerJoin(organizations, eq(organizations.id, responses.outletId));
   return paginate(select, page, {
-    where: and(eq(caller.side === 'supplier' ? responses.supplierId : responses.outletId, caller.orgId), where),
+    where: and(isPartyTo(responses, caller), where),
     by: [responses.submittedAt, responses.id],
     key: ({ row }) => [row.submittedAt, row.id],
     direction: 'desc',

@@ -20,7 +20,7 @@ function progressOf(delivery: DeliveryRow, { outcome, retryAfter }: Answer, now:
   return { status: nextAttemptAt ? 'pending' : 'failed', nextAttemptAt };
 }
 
-/** By the specification, a receiver that answers 410 wants no more. */
+/** By the Standard Webhooks specification, a receiver that answers 410 wants no more. */
 async function noteHealth(ctx: Context<null>, { id, supplierId, url }: WebhookRow, answer: Answer): Promise<void> {
   const isThis = and(eq(webhooks.id, id), eq(webhooks.url, url));
   const failing = answer.outcome !== 'accepted';

@@ -5,7 +5,7 @@ import type { DeliveryRow, WebhookRow } from './signing';
 
 type Event = Omit<Entry, 'type'> & Pick<DeliveryRow, 'type'>;
 
-/** Its body is the feed's entry, with the time also under the name that the specification gives it. */
+/** Its body is the feed's entry, with the time also under the name that Standard Webhooks gives it. */
 export function newDelivery({ id: webhookId, supplierId }: WebhookRow, event: Event, now: Date): DeliveryRow {
   const { id, type, at, dataJson } = event;
   const createdAt = now.toISOString();

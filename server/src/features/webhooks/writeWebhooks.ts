@@ -10,10 +10,10 @@ import type {
 import { and, eq } from 'drizzle-orm';
 import { inTransaction, type Context } from '../../platform/context';
 import { createOnce, type Creation } from '../../platform/createOnce';
+import { lockOrganization } from '../../platform/database/lockOrganization';
 import { later } from '../../platform/later';
 import { logChange } from '../../platform/logChange';
 import { found, invalidField, Refusal } from '../../platform/Refusal';
-import { organizations } from '../../schema/organizations';
 import { webhooks } from '../../schema/webhooks';
 import { latestPosition, numberOwnChanges } from '../feed/readEntries';
 import { mayBeOpen } from './addressGuard';
@@ -33,7 +33,7 @@ function checkTerms({ services }: Context, { url, eventTypes = [] }: WebhookPatc
 
 async function assertRoom({ db, caller: { orgId } }: Context): Promise<void> {
   // The lock keeps two creations from both taking the last place.
-  await db.select().from(organizations).where(eq(organizations.id, orgId)).for('no key update');
+  await lockOrganization(db, orgId);
   const count = await db.$count(webhooks, eq(webhooks.supplierId, orgId));
   if (count >= MOST_WEBHOOKS) throw new Refusal('webhook-limit', { limit: MOST_WEBHOOKS });
 }

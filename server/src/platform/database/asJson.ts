@@ -1,5 +1,6 @@
 import { is, SQL, sql, type GetColumnData } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { isoTime } from './isoTime';
 
 type Field = PgColumn | SQL;
 type ValueOf<F> = F extends PgColumn ? GetColumnData<F> : F extends SQL<infer Value> ? Value : never;
@@ -7,7 +8,7 @@ type ValueOf<F> = F extends PgColumn ? GetColumnData<F> : F extends SQL<infer Va
 function valueOf(field: Field): SQL {
   if (is(field, SQL)) return field;
   const type = field.getSQLType();
-  if (type.startsWith('timestamp')) return sql`to_char(${field} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  if (type.startsWith('timestamp')) return isoTime(field);
   return type.startsWith('numeric') && field.dataType === 'string' ? sql`${field}::text` : sql`${field}`;
 }
 

@@ -1,9 +1,9 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-/** As `inArray`, but with one parameter however many values there are. Missing values are left out. */
+/** As `inArray`, but with one parameter however many values there are. Missing and repeated values are left out. */
 export function isAnyOf(column: PgColumn, values: (string | null | undefined)[]): SQL {
-  return sql`${column} = any(${sql.param(values.filter(Boolean))})`;
+  return sql`${column} = any(${sql.param([...new Set(values.filter(Boolean))])})`;
 }
 
 /** As `isAnyOf`, in a `statement`, whose value is the ids joined by commas. */

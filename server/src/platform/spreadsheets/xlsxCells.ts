@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sro/domain/dates';
 import type { SheetCell } from './sheets';
 import type { Attributes } from './XlsxArchive';
 
@@ -9,7 +10,6 @@ export interface CellTables {
   unixEpoch: number;
 }
 
-const DAY_MS = 86_400_000;
 const BUILT_IN_DATES = [
   [14, 17],
   [22, 22],
