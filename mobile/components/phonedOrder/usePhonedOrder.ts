@@ -6,6 +6,7 @@ import { discountIn, priceCart } from '@/components/cart/priceCart';
 import { useOffers } from '@/components/catalogue/useOffers';
 import { useAction } from '@/hooks/useAction';
 import { useSession } from '@/hooks/useSession';
+import { isNetworkError } from '@/services/api/ApiError';
 import { usePlaceOrderMutation } from '@/services/api/orders';
 import { isRequote, requoted, withLine, type Cart, type CartLine } from '@/store/carts';
 import { newId } from '@/utils/newId';
@@ -32,7 +33,7 @@ export interface PhonedOrder {
 export function usePhonedOrder(): PhonedOrder {
   const { organization } = useSession();
   const currency = organization?.currency ?? '';
-  const [placeOrder, { data: placed }] = usePlaceOrderMutation();
+  const [placeOrder, { data: placed, error, originalArgs: sent }] = usePlaceOrderMutation();
   const [draft, setDraft] = useState<Draft>(() => ({ id: newId(), lines: [], note: '', requestedDate: null }));
   const offers = useOffers(organization?.id ?? '', draft.outlet?.id);
   const priced = priceCart(draft, offers.discountOf, currency);
@@ -63,8 +64,10 @@ export function usePhonedOrder(): PhonedOrder {
   }
 
   const { run, busy } = useAction<void, Order>(send, { onRefused });
+  const isUnanswered = isNetworkError(error) && sent?.id === draft.id;
+
   return {
-    draft,
+    draft: { ...draft, orderId: isUnanswered ? draft.id : undefined },
     currency,
     priced,
     discountOf: (productId) => discountIn(draft, offers.discountOf, productId),
