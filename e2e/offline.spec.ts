@@ -71,3 +71,16 @@ test('orders placed with no signal outlast a restart, arrive once, and a refused
   const totals = (await outlet.api.list<Order>('/orders')).map(({ total }) => total);
   expect(totals).toEqual(['12.00', '10.00', '60.00', '20.00', earlier.total]);
 });
+
+test('two tabs of one browser fill the same cart', async ({ given, openApp }) => {
+  const { supplier, outlet } = await given.linkedPair();
+  await Promise.all(['Tea', 'Rice'].map((name) => given.product(supplier, { name })));
+  const first = await openApp(outlet, '/catalogue');
+  await expect(button(first, 'Add Tea to cart')).toBeVisible();
+  const second = await first.context().newPage();
+  await second.goto('/app/catalogue');
+  await button(second, 'Add Rice to cart').click();
+  await expect(button(first, 'Increase Quantity of Rice')).toBeVisible();
+  await button(first, 'Add Tea to cart').click();
+  for (const name of ['Tea', 'Rice']) await expect(button(second, `Increase Quantity of ${name}`)).toBeVisible();
+});

@@ -14,7 +14,7 @@ import { useAction } from '@/hooks/useAction';
 import { useAppDispatch } from '@/store/hooks';
 import { discard, queue } from '@/store/outbox/changeOutbox';
 import type { OutboxItem } from '@/store/outbox/outboxSlice';
-import { photoLost } from '@/store/outbox/sendItem';
+import { otherBusiness, photoLost } from '@/store/outbox/sendItem';
 import { errorText } from '@/utils/errorText';
 import { formatDateTime } from '@/utils/format';
 import { toast } from '@/utils/toast';
@@ -52,7 +52,9 @@ export function QueuedCard({ item, title, children, edit, explain }: Props): Rea
   const removeLabel = t(problem ? 'common.discard' : 'outbox.withdraw');
 
   function reason(refusal: Problem): string {
-    return refusal.title === photoLost.title ? t('outbox.photoLost') : (explain?.(refusal) ?? errorText(refusal));
+    if (refusal.title === photoLost.title) return t('outbox.photoLost');
+    if (refusal.title === otherBusiness.title) return t('outbox.otherBusiness');
+    return explain?.(refusal) ?? errorText(refusal);
   }
 
   return (

@@ -31,13 +31,15 @@ export function queue(work: Work): AppThunk<Promise<unknown>> {
     uploaded: [],
     queuedAt: new Date().toISOString(),
   };
-  return (dispatch, getState) =>
-    dispatch(
-      changeOutbox(getState().session.profile?.user.id, (items) => {
+  return (dispatch, getState) => {
+    const { user, organization } = getState().session.profile ?? {};
+    return dispatch(
+      changeOutbox(user?.id, (items) => {
         const kept = items.filter(({ id, state }) => id !== work.id || state !== 'refused');
-        return kept.some(({ id }) => id === work.id) ? kept : [...kept, item];
+        return kept.some(({ id }) => id === work.id) ? kept : [...kept, { ...item, orgId: organization?.id }];
       }),
     );
+  };
 }
 
 /** Takes an item out to be edited, and leaves its photos held. False if it may have reached the server meanwhile. */

@@ -2,9 +2,9 @@ import { afterEach, beforeEach, expect, it, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadAnswer, saveAnswer } from '@/services/savedAnswers';
 import { restart, signInAs, wipePhone } from '@/test/fakePhone';
-import { fakeServer, ok, refusal, tokensOf, type Reply } from '@/test/fakeServer';
+import { fakeServer, ok, profileOf, refusal, tokensOf, type Reply } from '@/test/fakeServer';
 import { keepTrying } from '@/utils/keepTrying';
-import { signOut } from '../session';
+import { signIn, signOut } from '../session';
 import { store } from '../store';
 import { queue, withdraw } from './changeOutbox';
 import { firstTry } from './firstTry';
@@ -49,6 +49,17 @@ it('sends after a restart with no network event, and a refused order holds up no
   stop();
   expect(sent).toEqual(['A', 'B', 'C']);
   expect(store.getState().outbox).toMatchObject([{ id: 'B', state: 'refused', problem: { code: 'product-archived' } }]);
+});
+
+it('does not send an order in the name of a business that the person joined after making it', async () => {
+  await place('A');
+  fakeServer(() => ok({ ...profileOf('ana'), organization: { id: 'new-shop', kind: 'outlet' } }));
+  await store.dispatch(signIn(tokensOf('ana')));
+  await place('B');
+  const sent = serveOrders();
+  await store.dispatch(sendOutbox());
+  expect(sent).toEqual(['B']);
+  expect(states()).toEqual(['A refused']);
 });
 
 it('stops watching an order after two seconds of a dead signal, and still sends it', async () => {

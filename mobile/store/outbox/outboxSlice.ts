@@ -28,6 +28,8 @@ export type Work = OrderWork | SurveyWork | ReportWork;
 
 export type OutboxItem<Kind extends Work = Work> = Kind & {
   queuedAt: string;
+  /** The business that it was made for, which the person may leave before it is sent. */
+  orgId?: string;
   /** `sent` may have arrived, so it can be neither edited nor withdrawn. */
   state: 'waiting' | 'sent' | 'refused';
   problem?: Problem;

@@ -13,8 +13,11 @@ import { workKinds } from './workKinds';
 
 type Dispatch = Parameters<AppThunk>[0];
 
-/** The one refusal that the device makes itself, since no retry would bring the photo back. */
+/** The device refuses this itself, since no retry would bring the photo back. */
 export const photoLost: Problem = { status: 422, code: 'not-an-image', title: 'photo-lost' };
+
+/** The server would take the item as the work of the person's new business. */
+export const otherBusiness: Problem = { status: 403, code: 'forbidden', title: 'other-business' };
 
 /** An expired token, a rate limit or a fault of the server says nothing about the item, which stays queued. */
 function isRefusal(error: unknown): error is Problem {
@@ -64,12 +67,13 @@ export function sendItem(id: string, credentials: Credentials): AppThunk<Promise
     await releasePhotos(photos?.urls ?? [], personId);
   }
 
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     try {
       for (;;) {
         // An item can be edited or withdrawn until its last photo is in, so each step starts from the disk.
         const item = await update(dispatch, (latest) => (nextPhoto(latest) ? {} : { state: 'sent' }));
         if (!item || currentCredentials() !== credentials) return;
+        if (item.orgId !== getState().session.profile?.organization?.id) throw otherBusiness;
         const photo = nextPhoto(item);
         if (!photo) return await post(dispatch, item);
         await upload(dispatch, photo.url, photo.purpose);

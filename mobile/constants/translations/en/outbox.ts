@@ -11,6 +11,7 @@ export const outbox = {
   orderFor: 'Order for {{name}}',
   state: { waiting: 'Waiting to send', sent: 'Waiting for an answer', refused: 'Refused' },
   uploading: 'Uploading photo {{number}} of {{total}}',
+  otherBusiness: 'This was made for a business that you have left, so it is not sent.',
   photoLost: 'A photo is no longer on this device. Edit this, and add the photo again.',
   sentHint: 'This may have arrived, so it cannot be changed now. It will not arrive twice.',
   tooLate: 'This has just been sent.',

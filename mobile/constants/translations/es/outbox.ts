@@ -14,6 +14,7 @@ export const outbox: Spanish['outbox'] = {
   orderFor: 'Pedido para {{name}}',
   state: { waiting: 'Por enviar', sent: 'Esperando respuesta', refused: 'Rechazado' },
   uploading: 'Subiendo foto {{number}} de {{total}}',
+  otherBusiness: 'Esto se creó para un negocio al que ya no perteneces, así que no se envía.',
   photoLost: 'Una foto ya no está en este dispositivo. Edita esto y agrégala de nuevo.',
   sentHint: 'Puede que ya haya llegado, así que no se puede cambiar. No llegará dos veces.',
   tooLate: 'Esto se acaba de enviar.',

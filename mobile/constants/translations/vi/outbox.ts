@@ -12,6 +12,7 @@ export const outbox: Vietnamese['outbox'] = {
   orderFor: 'Đơn gửi {{name}}',
   state: { waiting: 'Chờ gửi', sent: 'Chờ phản hồi', refused: 'Bị từ chối' },
   uploading: 'Đang tải ảnh {{number}}/{{total}}',
+  otherBusiness: 'Mục này được tạo cho doanh nghiệp mà bạn đã rời, nên sẽ không được gửi.',
   photoLost: 'Một ảnh không còn trên thiết bị. Hãy sửa mục này và thêm lại ảnh.',
   sentHint: 'Mục này có thể đã tới nơi nên không sửa được nữa. Sẽ không bị gửi trùng.',
   tooLate: 'Mục này vừa được gửi.',
