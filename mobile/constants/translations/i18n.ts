@@ -1,5 +1,3 @@
-// Hermes has no Intl.PluralRules, by which i18next picks a plural form.
-import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import i18next, { type FormatterModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -7,6 +5,7 @@ import { formatNumber } from '@/utils/format';
 import { en } from './en';
 import { es } from './es';
 import { languageNames } from './languages';
+import './pluralRules';
 import { vi } from './vi';
 
 declare module 'i18next' {
