@@ -14,6 +14,9 @@ import { seedSurveys } from './seedSurveys';
 const signInLine = (label: string, { identifier, organization }: Member): string =>
   `  ${label.padEnd(16)}${identifier.padEnd(34)}${organization.name}`;
 
+/** Reads the password back from the sign-ins that `seedDemo` gives. */
+export const passwordIn = (signIns: string): string => /password (\S+)/.exec(signIns)?.[1] ?? '';
+
 /** Fills an empty server through its public API, moving its clock through three months. Gives the sign-ins as text. */
 export async function seedDemo(url: string, setTime: (time: number) => void): Promise<string> {
   const now = Date.now();

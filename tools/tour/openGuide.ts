@@ -1,12 +1,7 @@
-import { chromium, type Browser } from '@playwright/test';
-import config from '../../playwright.config';
+import type { Browser } from '@playwright/test';
 import { Guide } from './Guide';
 import type { Stage } from './openStage';
 import { wordsIn } from './wordsIn';
-
-export function launchBrowser(): Promise<Browser> {
-  return chromium.launch(config.use?.launchOptions);
-}
 
 export interface View {
   width: number;

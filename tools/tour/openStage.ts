@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { Organization } from '@sro/domain/organizations/schemas';
 import { prepareDemo } from '../demo/prepareDemo';
+import { passwordIn } from '../demo/seedDemo';
 import { bundledCommand } from '../package/bundleServer';
 import { ApiClient } from '../support/ApiClient';
 import { launchServer } from '../support/launchServer';
@@ -30,7 +31,7 @@ async function member(url: string, identifier: string, password: string): Promis
 export async function openStage(keptDemo?: string): Promise<Stage> {
   const folder = await mkdtemp(join(tmpdir(), 'sro-tour-'));
   const dataDir = join(folder, 'data');
-  const password = /password (\S+)/.exec(await prepareDemo(keptDemo ?? dataDir))?.[1] ?? '';
+  const password = passwordIn(await prepareDemo(keptDemo ?? dataDir));
   if (keptDemo) await cp(keptDemo, dataDir, { recursive: true });
   const { url, env, stop } = await launchServer({ DATA_DIR: dataDir });
   const close = (): Promise<void> => stop().then(() => rm(folder, { recursive: true }));

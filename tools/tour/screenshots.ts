@@ -1,11 +1,13 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import type { Browser } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 import { root } from '../support/root';
 import { runCommand } from '../support/runCommand';
+import { withBrowser } from '../support/withBrowser';
 import { contactSheet } from './contactSheet';
-import { launchBrowser, openGuide, views, type View } from './openGuide';
+import { openGuide, views, type View } from './openGuide';
 import { openStage } from './openStage';
 import { stops, type Walker } from './stops';
 
@@ -35,9 +37,8 @@ await runCommand(async () => {
   const { demo } = parseArgs({ options: { demo: { type: 'string' } } }).values;
   await mkdir(FOLDER, { recursive: true });
   const stage = await openStage(demo);
-  const browser = await launchBrowser();
 
-  async function shoot(walker: Walker, view: View, names: string[]): Promise<Buffer[]> {
+  async function shoot(browser: Browser, walker: Walker, view: View, names: string[]): Promise<Buffer[]> {
     const guide = await openGuide(browser, stage, { ...view, scale: 1.5 });
     await guide.signIn(walker);
     const pictures = [];
@@ -50,14 +51,11 @@ await runCommand(async () => {
     return pictures;
   }
 
-  try {
-    const [desk] = await shoot('desk', { ...views.desk, height: 860 }, ['orders-first']);
+  await withBrowser(async (browser) => {
+    const [desk] = await shoot(browser, 'desk', { ...views.desk, height: 860 }, ['orders-first']);
     await save('desk.webp', sharp(desk));
-    const outlet = await shoot('outlet', views.phone, ['catalogue', 'count']);
-    const supplier = await shoot('supplier', views.phone, ['orders', 'review-ready']);
+    const outlet = await shoot(browser, 'outlet', views.phone, ['catalogue', 'count']);
+    const supplier = await shoot(browser, 'supplier', views.phone, ['orders', 'review-ready']);
     await save('phones.webp', await contactSheet([...outlet, ...supplier], 4, 'transparent'));
-  } finally {
-    await browser.close();
-    await stage.close();
-  }
+  }).finally(stage.close);
 });

@@ -2,14 +2,16 @@ import { mkdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import type { Browser } from '@playwright/test';
 import { z } from 'zod';
 import { createOwner } from '../support/people';
 import { runCommand } from '../support/runCommand';
+import { withBrowser } from '../support/withBrowser';
 import { conditions, enlargeText } from './conditions';
 import { contactSheet } from './contactSheet';
 import { findAccessFaults, findFaults } from './findFaults';
 import type { Guide } from './Guide';
-import { launchBrowser, openGuide } from './openGuide';
+import { openGuide } from './openGuide';
 import { openStage } from './openStage';
 import type { Stop } from './Stop';
 import { stops, walkers, type Walker } from './stops';
@@ -34,7 +36,6 @@ await runCommand(async () => {
   const hasSignal = state !== 'offline' && state !== 'failing';
   await mkdir(out, { recursive: true });
   const stage = await openStage(demo);
-  const browser = await launchBrowser();
 
   async function shoot(guide: Guide, stop: Stop, name: string): Promise<Buffer> {
     await guide.visit(stop).catch((error: Error) => console.log(`${name}: ${error.message.slice(0, 200)}`));
@@ -48,7 +49,7 @@ await runCommand(async () => {
     return guide.page.screenshot({ path: join(out, `${name}.png`) });
   }
 
-  async function walk(walker: Walker): Promise<void> {
+  async function walk(browser: Browser, walker: Walker): Promise<void> {
     const chosen = stops[walker].filter(
       ({ name, path, steps }) =>
         new RegExp(only).test(`${walker}-${name}`) &&
@@ -72,16 +73,13 @@ await runCommand(async () => {
     }
   }
 
-  try {
+  await withBrowser(async (browser) => {
     if (state === 'empty') {
       const fields = { name: 'New business', currency: 'GBP', timeZone: 'Europe/London' };
       stage.people.supplier = await createOwner(stage.url, { kind: 'supplier', ...fields });
       stage.people.outlet = await createOwner(stage.url, { kind: 'outlet', name: fields.name });
     }
-    await Promise.all(walkers.filter((walker) => walker !== 'desk').map(walk));
+    await Promise.all(walkers.filter((walker) => walker !== 'desk').map((walker) => walk(browser, walker)));
     console.log(`The pictures are in ${out}.`);
-  } finally {
-    await browser.close();
-    await stage.close();
-  }
+  }).finally(stage.close);
 });

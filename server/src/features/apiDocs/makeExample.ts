@@ -1,3 +1,4 @@
+import { capitalised } from './capitalised';
 import { nameIn, type Components, type JsonSchema } from './Components';
 import { commonValues, exampleIdOf, exampleTime, valuesByCall } from './exampleValues';
 import { aliases, optionalFieldsSent, valuesByNoun } from './exampleValuesByNoun';
@@ -10,8 +11,6 @@ interface Place {
   /** The schemas and members that enclose the value, the innermost first. */
   within: string[];
 }
-
-const capitalised = (word: string): string => word.replace(/^./, (first) => first.toUpperCase());
 
 /** `NewOrder`, `OrderSummary` and the member `order` all speak of the same order. */
 function nounOf(name: string): string {

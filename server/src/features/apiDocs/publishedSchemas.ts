@@ -15,6 +15,7 @@ import { Program, ProgramRegistration } from '@sro/domain/programs/schemas';
 import { CountRequest, StockReport } from '@sro/domain/stock/schemas';
 import { Survey, SurveyResponse } from '@sro/domain/surveys/schemas';
 import { z } from 'zod';
+import { capitalised } from './capitalised';
 
 // These say in full what the domain's schemas leave open, so that a generated client knows each member's type.
 
@@ -45,10 +46,7 @@ function changeOf(kind: string, record: z.ZodType): z.ZodType {
 }
 
 const changes = Object.fromEntries(
-  Object.entries(records).map(([kind, record]) => [
-    `${kind.replace(/^./, (first) => first.toUpperCase())}Change`,
-    changeOf(kind, record),
-  ]),
+  Object.entries(records).map(([kind, record]) => [`${capitalised(kind)}Change`, changeOf(kind, record)]),
 );
 
 const Change = z.union(Object.values(changes));
